@@ -1,0 +1,32 @@
+import { DAY_MS, MINUTE_MS } from './durations';
+import { type Hours, isWithinHours } from './hours';
+import { LIMITS } from './limits';
+
+/** Brazil's UTC offsets are whole hours, so UTC half hours are local half hours too. */
+export const SLOT_DURATION_MS = 30 * MINUTE_MS;
+const SCHEDULE_HORIZON_MS = LIMITS.scheduleDaysAhead * DAY_MS;
+
+export interface SchedulingRules {
+  hours: Hours;
+  timeZone: string;
+  prepMinutes: number;
+}
+
+/** True when `start` is a half hour inside opening hours, between the prep time and seven days ahead. */
+export function isSchedulableSlot(rules: SchedulingRules, start: Date, now: Date): boolean {
+  const leadTimeMs = start.getTime() - now.getTime();
+  return (
+    start.getTime() % SLOT_DURATION_MS === 0 &&
+    leadTimeMs >= rules.prepMinutes * MINUTE_MS &&
+    leadTimeMs <= SCHEDULE_HORIZON_MS &&
+    isWithinHours(rules.hours, rules.timeZone, start)
+  );
+}
+
+export function listSchedulableSlots(rules: SchedulingRules, now: Date): Date[] {
+  const firstStartMs = Math.ceil(now.getTime() / SLOT_DURATION_MS) * SLOT_DURATION_MS;
+  return Array.from(
+    { length: SCHEDULE_HORIZON_MS / SLOT_DURATION_MS + 1 },
+    (_, index) => new Date(firstStartMs + index * SLOT_DURATION_MS),
+  ).filter((start) => isSchedulableSlot(rules, start, now));
+}
