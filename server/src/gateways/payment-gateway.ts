@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 /**
  * - `open`: can still be paid. PIX has no expired status, so an expired charge stays open until closed.
- * - `processing`: a card attempt is in progress. The charge cannot be closed and may still be paid.
- * - `paid`: `payments` holds the money.
- * - `declined`: the card was refused. Final.
+ * - `processing`: a payment is in progress. The charge cannot be closed and may still be paid.
+ * - `paid`: `payments` holds the money. A closed or declined charge becomes paid if money arrives late.
+ * - `declined`: the card was refused.
  * - `closed`: removed, cancelled or expired at the provider.
  * - `needs_review`: a status or currency that we never request. Flag it for the operator.
  */
@@ -34,7 +34,7 @@ export interface Charge {
   status: ChargeStatus;
   /** The provider's own status, for the operator. */
   providerStatus: string;
-  /** Check this in every status: a closed PIX charge can receive late money, and a paid one a duplicate. */
+  /** More than one if a PIX code was paid twice. */
   payments: ReceivedPayment[];
   reversals: Reversal[];
   /** The acquirer's code when `declined`, such as `insufficient_funds`. */
