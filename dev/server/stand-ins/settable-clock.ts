@@ -1,0 +1,28 @@
+import type { Clock } from '@freguesia/server/gateways/clock';
+import type { Store } from './store';
+
+const STORE_KEY = 'clock-offset-ms';
+
+/** System time plus an offset. A change applies at once; its promise resolves when the offset is stored. */
+export class SettableClock implements Clock {
+  private offsetMs = 0;
+
+  constructor(private readonly store: Store) {}
+
+  async load(): Promise<void> {
+    [this.offsetMs = 0] = await this.store.list<number>(STORE_KEY);
+  }
+
+  now(): Date {
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  set(date: Date): Promise<void> {
+    return this.advance(date.getTime() - this.now().getTime());
+  }
+
+  advance(durationMs: number): Promise<void> {
+    this.offsetMs += durationMs;
+    return this.store.set(STORE_KEY, this.offsetMs);
+  }
+}
