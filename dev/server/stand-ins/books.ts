@@ -1,3 +1,5 @@
+import { sumCents } from '@freguesia/core/money';
+
 export type RefundOutcome = 'succeeded' | 'failed' | 'pending';
 
 /** Timestamps in these records are ISO 8601 strings, so that the records are plain JSON. */
@@ -59,5 +61,5 @@ export function getExpiry(charge: ChargeRecord): Date {
 }
 
 function sumAmounts(records: { amountCents: number }[]): number {
-  return records.reduce((total, record) => total + record.amountCents, 0);
+  return sumCents(records.map((record) => record.amountCents));
 }

@@ -20,6 +20,8 @@ import { CardSwitch } from './card/card-switch';
 import { createHyperswitchRoutes } from './card/hyperswitch-routes';
 import { createControlRoutes, type StandInServices } from './control-routes';
 import { Outbox } from './outbox';
+import { createCardPageRoutes } from './pages/card-page';
+import { createFrontPageRoutes } from './pages/front-page-routes';
 import { SettableClock } from './settable-clock';
 import { nullStore, type Store } from './store';
 
@@ -86,7 +88,9 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
 
 function createRoutes(services: StandInServices, cardPublicUrl: string): Hono {
   return new Hono()
+    .route('/', createFrontPageRoutes(services))
     .route('/', createControlRoutes(services))
+    .route('/card', createCardPageRoutes(services.cardGateway))
     .route('/bank/oauth/token', createTokenRoute(services.bank))
     .route('/bank/v2', createApiPixRoutes(services.bank))
     .route('/card', createHyperswitchRoutes(services.cardGateway, cardPublicUrl));

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@freguesia/core/durations';
 import { parseJson } from '@freguesia/server/gateways/http-client';
 import { pixAmountSchema } from '@freguesia/server/gateways/pix/api-pix-schemas';
 import { buildBrCode } from '@freguesia/server/gateways/pix/br-code';
@@ -9,7 +10,7 @@ import type { Bank, BankCharge } from './bank';
 import { BANK_ACCOUNT } from './bank-account';
 import { requireScope } from './oauth-routes';
 
-const REFUND_WINDOW_MS = 90 * 24 * 60 * 60 * 1000;
+const REFUND_WINDOW_MS = 90 * DAY_MS;
 
 const positiveAmountSchema = pixAmountSchema.pipe(z.number().positive());
 const newChargeSchema = z.object({

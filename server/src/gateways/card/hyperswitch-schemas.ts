@@ -16,7 +16,6 @@ export const paymentResponseSchema = z.object({
   currency: z.string(),
   updated: z.iso.datetime({ offset: true }).nullish(),
   error_code: z.string().nullish(),
-  issuer_error_code: z.string().nullish(),
   payment_link: z.object({ link: z.url() }).nullish(),
   disputes: z.array(disputeSchema).nullish(),
 });

@@ -12,7 +12,7 @@ export function formatPixAmount(amountCents: number): string {
   return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-const timestampSchema = z.iso.datetime({ offset: true }).transform((timestamp) => new Date(timestamp));
+const timestampSchema = z.string().pipe(z.coerce.date());
 
 export const refundResponseSchema = z.object({
   id: z.string(),
