@@ -27,5 +27,5 @@ export const LIMITS = {
   scheduleDaysAhead: 7,
   defaultPageSize: 20,
   maxPageSize: 100,
-  jsonBodyBytes: 1024 * 1024,
+  jsonBodyBytes: 256 * 1024,
 } as const;

@@ -17,7 +17,7 @@ export const ERROR_STATUSES = {
   email_taken: 409,
 
   // Businesses and catalogs
-  business_exists: 409,
+  invalid_image: 400,
 
   // Placement re-check
   lines_changed: 409,

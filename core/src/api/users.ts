@@ -21,8 +21,10 @@ export const userSchema = z.object({
   isEmailVerified: z.boolean(),
   hasPassword: z.boolean(),
   roles: z.array(z.enum(['customer', 'merchant', 'operator'])),
-  /** The business that the user owns or works at. */
-  membership: z.object({ businessId: z.string(), role: z.enum(MEMBER_ROLES) }).nullable(),
+  /** The businesses that the user owns or works at, oldest first. */
+  memberships: z.array(
+    z.object({ businessId: z.string(), businessName: z.string(), role: z.enum(MEMBER_ROLES) }),
+  ),
   cityId: z.string().nullable(),
   /** Saves the app from loading the whole city list to show one name. */
   city: citySchema.nullable(),

@@ -1,0 +1,305 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"is_phone_verified" boolean DEFAULT false NOT NULL,
+	"email" text,
+	"is_email_verified" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"is_operator" boolean DEFAULT false NOT NULL,
+	"city_id" text,
+	"language" text DEFAULT 'pt-BR' NOT NULL,
+	"notifications_enabled" boolean DEFAULT true NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_language" CHECK ("users"."language" in ('pt-BR', 'en'))
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"label" text NOT NULL,
+	"street" text NOT NULL,
+	"number" text NOT NULL,
+	"complement" text,
+	"district" text NOT NULL,
+	"city_id" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"reference" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "addresses_coordinates" CHECK (abs("addresses"."lat") <= 90 and abs("addresses"."lng") <= 180)
+);
+--> statement-breakpoint
+CREATE TABLE "business_members" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "business_members_business_id_user_id_pk" PRIMARY KEY("business_id","user_id"),
+	CONSTRAINT "business_members_role" CHECK ("business_members"."role" in ('owner', 'staff'))
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"phone" text NOT NULL,
+	"logo_photo_id" uuid,
+	"cover_photo_id" uuid,
+	"address_id" uuid NOT NULL,
+	"city_id" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"hours" jsonb NOT NULL,
+	"is_open_manual" boolean DEFAULT true NOT NULL,
+	"reopen_at" timestamp (3) with time zone,
+	"is_auto_paused" boolean DEFAULT false NOT NULL,
+	"consecutive_timeout_count" integer DEFAULT 0 NOT NULL,
+	"modes" text[] NOT NULL,
+	"delivery_fee_cents" integer DEFAULT 0 NOT NULL,
+	"delivery_radius_km" double precision DEFAULT 5 NOT NULL,
+	"delivery_bands" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"free_delivery_above_cents" integer,
+	"min_order_cents" integer DEFAULT 0 NOT NULL,
+	"prep_minutes" integer DEFAULT 30 NOT NULL,
+	"accepts_scheduled" boolean DEFAULT false NOT NULL,
+	"slot_capacity" integer,
+	"legal_name" text,
+	"tax_id" text,
+	"contact_email" text,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"catalog_version" integer DEFAULT 0 NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "businesses_category" CHECK ("businesses"."category" in ('restaurant', 'market', 'pharmacy', 'shop', 'services', 'other')),
+	CONSTRAINT "businesses_modes" CHECK (cardinality("businesses"."modes") > 0 and "businesses"."modes" <@ array['pickup', 'delivery']),
+	CONSTRAINT "businesses_amounts" CHECK (least("businesses"."delivery_fee_cents", "businesses"."min_order_cents", "businesses"."free_delivery_above_cents") >= 0),
+	CONSTRAINT "businesses_rating" CHECK ("businesses"."rating_sum" between "businesses"."rating_count" and 5 * "businesses"."rating_count")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"section_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price_cents" integer NOT NULL,
+	"code" text,
+	"photo_id" uuid,
+	"available" boolean DEFAULT true NOT NULL,
+	"stock" integer,
+	"position" integer NOT NULL,
+	CONSTRAINT "items_price" CHECK ("items"."price_cents" >= 0),
+	CONSTRAINT "items_stock" CHECK ("items"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "option_choices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"extra_cents" integer NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "option_choices_extra" CHECK ("option_choices"."extra_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "option_groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"min" integer NOT NULL,
+	"max" integer NOT NULL,
+	"pricing" text DEFAULT 'sum' NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "option_groups_range" CHECK ("option_groups"."min" between 0 and "option_groups"."max" and "option_groups"."max" >= 1),
+	CONSTRAINT "option_groups_pricing" CHECK ("option_groups"."pricing" in ('sum', 'average', 'highest'))
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "sections_business" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"amount_off_cents" integer,
+	"percent_off" integer,
+	"free_delivery" boolean DEFAULT false NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"min_order_cents" integer DEFAULT 0 NOT NULL,
+	"max_uses" integer,
+	"max_uses_per_customer" integer,
+	"first_order_only" boolean DEFAULT false NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coupons_one_benefit" CHECK (num_nonnulls("coupons"."amount_off_cents", "coupons"."percent_off", nullif("coupons"."free_delivery", false)) = 1),
+	CONSTRAINT "coupons_amount" CHECK ("coupons"."amount_off_cents" > 0),
+	CONSTRAINT "coupons_percent" CHECK ("coupons"."percent_off" between 1 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"reset_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"order_id" uuid,
+	"from_account" text NOT NULL,
+	"to_account" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_from_account" CHECK ("ledger_entries"."from_account" in ('captured', 'in_progress', 'refund_owed', 'refunded', 'reversed', 'commission', 'merchant_owed', 'paid_out', 'list_price', 'discount')),
+	CONSTRAINT "ledger_entries_to_account" CHECK ("ledger_entries"."to_account" in ('captured', 'in_progress', 'refund_owed', 'refunded', 'reversed', 'commission', 'merchant_owed', 'paid_out', 'list_price', 'discount')),
+	CONSTRAINT "ledger_entries_transfer" CHECK ("ledger_entries"."amount_cents" > 0 and "ledger_entries"."from_account" <> "ledger_entries"."to_account")
+);
+--> statement-breakpoint
+CREATE TABLE "outgoing_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "outgoing_messages_channel" CHECK ("outgoing_messages"."channel" in ('sms', 'mail'))
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"customer_id" uuid,
+	"business_id" uuid NOT NULL,
+	"idempotency_key" text,
+	"request_hash" text,
+	"mode" text NOT NULL,
+	"address_snapshot" jsonb,
+	"lines" jsonb NOT NULL,
+	"subtotal_cents" integer NOT NULL,
+	"delivery_fee_cents" integer NOT NULL,
+	"discount_cents" integer DEFAULT 0 NOT NULL,
+	"item_discount_cents" integer DEFAULT 0 NOT NULL,
+	"total_cents" integer NOT NULL,
+	"coupon_id" uuid,
+	"coupon_code" text,
+	"commission_basis_points" integer NOT NULL,
+	"payment_method" text NOT NULL,
+	"payment_failure" text,
+	"status" text NOT NULL,
+	"status_history" jsonb NOT NULL,
+	"reject_reason" text,
+	"payment_expires_at" timestamp (3) with time zone NOT NULL,
+	"scheduled_for" timestamp (3) with time zone,
+	"estimated_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_code" UNIQUE("code"),
+	CONSTRAINT "orders_mode" CHECK ("orders"."mode" in ('pickup', 'delivery')),
+	CONSTRAINT "orders_payment_method" CHECK ("orders"."payment_method" in ('pix', 'card')),
+	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('pending_payment', 'paid', 'accepted', 'preparing', 'ready', 'out_for_delivery', 'delivered', 'picked_up', 'payment_failed', 'rejected', 'cancelled')),
+	CONSTRAINT "orders_total" CHECK ("orders"."total_cents" > 0 and "orders"."total_cents" = "orders"."subtotal_cents" + "orders"."delivery_fee_cents" - "orders"."discount_cents"),
+	CONSTRAINT "orders_discount" CHECK ("orders"."item_discount_cents" between 0 and "orders"."discount_cents"),
+	CONSTRAINT "orders_delivery_fee" CHECK ("orders"."delivery_fee_cents" = 0 or ("orders"."delivery_fee_cents" > 0 and "orders"."mode" = 'delivery'))
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"full" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"reply" text,
+	"hidden_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_order" UNIQUE("order_id"),
+	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_members" ADD CONSTRAINT "business_members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_members" ADD CONSTRAINT "business_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "businesses" ADD CONSTRAINT "businesses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "businesses" ADD CONSTRAINT "businesses_logo_photo_id_photos_id_fk" FOREIGN KEY ("logo_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "businesses" ADD CONSTRAINT "businesses_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "businesses" ADD CONSTRAINT "businesses_address_id_addresses_id_fk" FOREIGN KEY ("address_id") REFERENCES "public"."addresses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_section_of_same_business" FOREIGN KEY ("business_id","section_id") REFERENCES "public"."sections"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "option_choices" ADD CONSTRAINT "option_choices_group_id_option_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."option_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "option_groups" ADD CONSTRAINT "option_groups_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sections" ADD CONSTRAINT "sections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outgoing_messages" ADD CONSTRAINT "outgoing_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_verified_phone" ON "users" USING btree ("phone") WHERE "users"."is_phone_verified";--> statement-breakpoint
+CREATE INDEX "users_phone" ON "users" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "business_members_user" ON "business_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "businesses_city" ON "businesses" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "businesses_owner" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "businesses_address" ON "businesses" USING btree ("address_id");--> statement-breakpoint
+CREATE INDEX "items_business" ON "items" USING btree ("business_id","section_id");--> statement-breakpoint
+CREATE INDEX "items_photo" ON "items" USING btree ("photo_id") WHERE "items"."photo_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "items_code" ON "items" USING btree ("business_id","code") WHERE "items"."code" is not null;--> statement-breakpoint
+CREATE INDEX "option_choices_group" ON "option_choices" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "option_groups_item" ON "option_groups" USING btree ("item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coupons_code" ON "coupons" USING btree ("business_id","code");--> statement-breakpoint
+CREATE INDEX "rate_limits_reset" ON "rate_limits" USING btree ("reset_at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_business" ON "ledger_entries" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_order" ON "ledger_entries" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "outgoing_messages_due" ON "outgoing_messages" USING btree ("send_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("customer_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "orders_customer" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "reviews_business" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_customer" ON "reviews" USING btree ("customer_id");

@@ -1,0 +1,51 @@
+import { hash, randomBytes } from 'node:crypto';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { DAY_MS } from '@freguesia/core/durations';
+import type { Language } from '@freguesia/core/languages';
+import type { AppContext } from '../context';
+import type { Executor } from '../database/connection';
+import { prepareQuery } from '../database/queries';
+import { sessions, users } from './tables';
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+/** The caller of an authenticated route. */
+export interface SessionUser {
+  id: string;
+  sessionId: string;
+  isOperator: boolean;
+  language: Language;
+}
+
+const sessionUserQuery = prepareQuery((executor) =>
+  executor
+    .select({ id: users.id, sessionId: sessions.id, isOperator: users.isOperator, language: users.language })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+        isNull(users.suspendedAt),
+        isNull(users.deletionRequestedAt),
+      ),
+    )
+    .prepare('find_session_user'),
+);
+
+function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(executor: Executor, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);
+  await executor.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt, createdAt: now });
+  return token;
+}
+
+export async function findSessionUser({ db, clock }: AppContext, token: string): Promise<SessionUser | null> {
+  const [user] = await sessionUserQuery(db).execute({ tokenHash: hashToken(token), now: clock.now() });
+  return user ?? null;
+}

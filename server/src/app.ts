@@ -1,0 +1,39 @@
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import type { AppContext } from './context';
+import { createErrorResponse } from './http/error-response';
+import { ApiError } from './http/errors';
+import { mountRoute } from './http/mount-route';
+import { createOpenApiDocument } from './http/openapi';
+import { createRequestLogger } from './http/request-log';
+import { createDefaultHeaders } from './http/response-headers';
+import { mountWebApp } from './http/web-app';
+import { memoizeByObject } from './memoize';
+import { routes } from './routes';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+const getOpenApiDocument = memoizeByObject(createOpenApiDocument);
+
+export function createApp(context: AppContext): Hono {
+  const { settings, logger } = context;
+  const app = new Hono();
+  app.use(createRequestLogger(context), createDefaultHeaders(context));
+  if (settings.corsOrigins.length > 0) {
+    app.use(
+      cors({
+        origin: settings.corsOrigins.includes('*') ? '*' : settings.corsOrigins,
+        exposeHeaders: ['X-Server-Time', 'X-Request-Id', 'Retry-After', 'ETag', 'Content-Disposition'],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+      }),
+    );
+  }
+
+  for (const route of routes) mountRoute(app, context, route);
+  app.get('/openapi.json', (hono) => hono.json(getOpenApiDocument(routes)));
+  if (settings.webRoot) mountWebApp(app, settings.webRoot, settings.mapTileUrl);
+
+  app.notFound((hono) => createErrorResponse(new ApiError('not_found', 'Route not found'), hono, logger));
+  app.onError((error, hono) => createErrorResponse(error, hono, logger));
+  return app;
+}
