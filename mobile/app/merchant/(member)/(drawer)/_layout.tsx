@@ -1,0 +1,42 @@
+import { hasPermission } from '@freguesia/core/permissions';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import Star from 'lucide-react-native/icons/star';
+import Store from 'lucide-react-native/icons/store';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoleDrawer } from '@/components/navigation/RoleDrawer';
+import { useMembership, useMyBusiness } from '@/hooks/useMyBusiness';
+
+const ENTRIES = [
+  { name: 'orders', icon: ConciergeBell, permission: 'handle_orders' },
+  { name: 'catalog', icon: BookOpen, permission: 'set_availability' },
+  { name: 'business', icon: Store, permission: 'edit_business' },
+  { name: 'reviews', icon: Star, permission: 'reply_to_reviews' },
+  { name: 'payouts', icon: Wallet, permission: 'manage_payouts' },
+  { name: 'coupons', icon: TicketPercent, permission: 'manage_coupons' },
+  { name: 'staff', icon: UsersRound, permission: 'manage_staff' },
+  { name: 'profile', icon: UserRound, permission: null },
+] as const;
+
+export default function MerchantDrawerLayout(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  const { data: business } = useMyBusiness();
+  return (
+    <RoleDrawer
+      title={business?.name ?? t('common.appName')}
+      subtitle={t(`navigation.memberRoles.${role}`)}
+      entries={ENTRIES.map(({ name, icon, permission }) => ({
+        name,
+        icon,
+        title: t(`navigation.merchant.${name}`),
+        isAllowed: permission === null || hasPermission(role, permission),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { STACK_OPTIONS } from '@/constants/navigation';
+
+export default function MemberLayout(): ReactNode {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(drawer)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { StatusTone } from '@/constants/theme';
+import { Button, type ButtonProps } from './Button';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  tone?: StatusTone;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  return (
+    <View className="w-full max-w-form grow items-center justify-center gap-2 self-center px-6 py-10">
+      <IconDisc icon={icon} tone={tone} size={88} />
+      <Text role="heading" aria-level={2} variant="heading" className="mt-3 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" className="text-center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button className="mt-4 min-w-44" {...action} />}
+    </View>
+  );
+}

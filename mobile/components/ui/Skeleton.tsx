@@ -1,0 +1,53 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, View } from 'react-native';
+
+const PULSE = { duration: 700, useNativeDriver: Platform.OS !== 'web' };
+
+/** A grey block; `className` gives its size and corner radius. */
+export function Skeleton({ className }: { className: string }): ReactNode {
+  return <View className={`bg-divider ${className}`} />;
+}
+
+/** Pulses the blocks inside it and announces them as one progress indicator. */
+export function SkeletonGroup({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const animation = Animated.loop(
+      Animated.sequence([0.45, 1].map((toValue) => Animated.timing(opacity, { ...PULSE, toValue }))),
+    );
+    animation.start();
+    return () => animation.stop();
+  }, [opacity]);
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={{ opacity }}>
+      <View className={className}>{children}</View>
+    </Animated.View>
+  );
+}
+
+export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+  return (
+    <SkeletonGroup className="gap-3">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View
+          key={index}
+          className="flex-row items-center gap-3 rounded-card border border-divider bg-white p-4"
+        >
+          <Skeleton className="h-14 w-14 rounded-card" />
+          <View className="flex-1 gap-2.5">
+            <Skeleton className="h-4 w-2/3 rounded-full" />
+            <Skeleton className="h-3 w-2/5 rounded-full" />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Config } from '@freguesia/core/api/config';
+import { MINUTE_MS } from '@freguesia/core/durations';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { fetchJson } from '@/lib/api';
+
+export function useConfig(): UseQueryResult<Config> {
+  return useQuery({
+    queryKey: ['config'],
+    queryFn: () => fetchJson<Config>('/config'),
+    staleTime: MINUTE_MS,
+    meta: { persist: true },
+  });
+}

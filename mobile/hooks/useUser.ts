@@ -1,0 +1,50 @@
+import type { User, UserPatch } from '@freguesia/core/api/users';
+import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { api, fetchJson } from '@/lib/api';
+import { sessionStore, updateSessionUser, USER_QUERY_KEY } from '@/lib/session';
+import { useStore } from './useStore';
+
+const userQuery = queryOptions({
+  queryKey: USER_QUERY_KEY,
+  queryFn: async ({ signal }) => {
+    const user = await fetchJson<User>('/me', { signal });
+    await updateSessionUser(user);
+    return user;
+  },
+});
+
+export function useOptionalUser(): User | undefined {
+  return useStore(sessionStore).session?.user;
+}
+
+/** The signed-in user, for screens behind the sign-in guard. */
+export function useUser(): User {
+  const user = useOptionalUser();
+  if (!user) throw new Error('useUser requires a session; use useOptionalUser on public screens.');
+  return user;
+}
+
+/** Refetches the user on start, focus and reconnect. Mounted once. */
+export function useUserSync(): void {
+  useQuery(userQuery);
+}
+
+/** Refetches the user after a request that changed them, such as creating a business. */
+export async function refreshUser(): Promise<void> {
+  const { queryClient } = sessionStore.get();
+  await queryClient.cancelQueries(userQuery);
+  await queryClient.refetchQueries(userQuery);
+}
+
+/** Stores the user that a mutation returned, and drops any older copy that is still in flight. */
+export async function saveUser(user: User): Promise<void> {
+  await sessionStore.get().queryClient.cancelQueries(userQuery);
+  await updateSessionUser(user);
+}
+
+export function useUpdateUser(): UseMutationResult<User, Error, UserPatch> {
+  return useMutation({
+    mutationFn: async (patch) => (await api.patch<User>('/me', patch)).data,
+    onSuccess: saveUser,
+  });
+}

@@ -1,0 +1,50 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@freguesia/core/languages';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
+import { en } from '@/locales/en';
+import { ptBR } from '@/locales/pt-BR';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const LANGUAGE_KEY = 'freguesia.language';
+
+function getDeviceLanguage(): Language {
+  const locale = getLocales().find(({ languageCode }) => languageCode === 'pt' || languageCode === 'en');
+  return locale?.languageCode === 'en' ? 'en' : 'pt-BR';
+}
+
+export const i18n = createInstance();
+
+if (Platform.OS === 'web') {
+  i18n.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));
+}
+
+void i18n.use(initReactI18next).init({
+  lng: getDeviceLanguage(),
+  fallbackLng: false,
+  resources: { en: { translation: en }, 'pt-BR': { translation: ptBR } },
+  interpolation: { escapeValue: false },
+});
+
+export function getLanguage(): Language {
+  return i18n.language === 'en' ? 'en' : 'pt-BR';
+}
+
+export async function saveLanguage(language: Language): Promise<void> {
+  await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(LANGUAGE_KEY, language);
+}
+
+export async function restoreLanguage(): Promise<void> {
+  const storedLanguage = await AsyncStorage.getItem(LANGUAGE_KEY);
+  await i18n.changeLanguage(LANGUAGES.find((language) => language === storedLanguage) ?? getDeviceLanguage());
+}

@@ -1,0 +1,89 @@
+import { DAY_MS, SECOND_MS } from '@freguesia/core/durations';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { getApiError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Saves the query on the device, for offline use and a fast cold start. */
+      persist?: boolean;
+    };
+  }
+}
+
+const CACHE_MAX_AGE_MS = 7 * DAY_MS;
+/** Android cannot read back an AsyncStorage value larger than 2 MB. */
+const MAX_CACHE_CHARACTERS = 1_700_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: CACHE_MAX_AGE_MS,
+        retry: (failureCount, error) => failureCount < 1 && !getApiError(error),
+      },
+      // Offline, a mutation fails at once instead of being sent later without the user's knowledge.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Serializes the most recently updated queries that fit in `MAX_CACHE_CHARACTERS`. */
+function serializeCache(cache: PersistedClient): string {
+  let remainingCharacters = MAX_CACHE_CHARACTERS;
+  const queries = [...cache.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // A failed refetch leaves an axios error in the state, and its request headers hold the token.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const characterCount = JSON.stringify(query).length;
+      if (characterCount > remainingCharacters) return false;
+      remainingCharacters -= characterCount;
+      return true;
+    });
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+}
+
+/** Restores `queryClient` from `storageKey` and keeps saving it. Returns a function that deletes both. */
+export async function persistQueries(
+  queryClient: QueryClient,
+  storageKey: string,
+): Promise<() => Promise<void>> {
+  let isActive = true;
+  const persister = createAsyncStoragePersister({
+    key: storageKey,
+    serialize: serializeCache,
+    throttleTime: SECOND_MS,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // A throttled write can still be pending at sign-out.
+      setItem: (key, value) => isActive && AsyncStorage.setItem(key, value),
+    },
+  });
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    persister,
+    buster: Constants.expoConfig?.version,
+    maxAge: CACHE_MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
+    },
+  });
+  // The library discards an unreadable cache; the app then starts without one.
+  await restoration.catch(() => undefined);
+
+  return async () => {
+    isActive = false;
+    unsubscribe();
+    queryClient.clear();
+    await persister.removeClient();
+  };
+}

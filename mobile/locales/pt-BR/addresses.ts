@@ -1,0 +1,3 @@
+import type { addresses as en } from '../en/addresses';
+
+export const addresses: typeof en = {};

@@ -1,0 +1,3 @@
+import type { catalogEditor as en } from '../en/catalog-editor';
+
+export const catalogEditor: typeof en = {};

@@ -1,0 +1,3 @@
+import type { catalogImport as en } from '../en/catalog-import';
+
+export const catalogImport: typeof en = {};

@@ -1,0 +1,3 @@
+import type { payouts as en } from '../en/payouts';
+
+export const payouts: typeof en = {};
