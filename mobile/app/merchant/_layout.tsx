@@ -4,7 +4,7 @@ import { STACK_OPTIONS } from '@/constants/navigation';
 import { useUser } from '@/hooks/useUser';
 
 export default function MerchantLayout(): ReactNode {
-  const isMember = useUser().membership !== null;
+  const isMember = useUser().memberships.length > 0;
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={isMember}>

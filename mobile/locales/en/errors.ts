@@ -13,7 +13,6 @@ export const errors: Record<ErrorCode, string> = {
   invalid_credentials: 'Incorrect e-mail or password.',
   account_suspended: 'This account is suspended. Contact support.',
   email_taken: 'An account already uses this e-mail.',
-  business_exists: 'This account already belongs to a business.',
   lines_changed: 'Some items changed. Review your cart.',
   total_changed: 'The total changed. Review your cart.',
   business_closed: 'This business is closed right now.',

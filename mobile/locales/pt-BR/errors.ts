@@ -13,7 +13,6 @@ export const errors: typeof en = {
   invalid_credentials: 'E-mail ou senha incorretos.',
   account_suspended: 'Esta conta está suspensa. Fale com o atendimento.',
   email_taken: 'Já existe uma conta com este e-mail.',
-  business_exists: 'Esta conta já faz parte de uma loja.',
   lines_changed: 'Alguns itens mudaram. Revise seu carrinho.',
   total_changed: 'O total mudou. Revise seu carrinho.',
   business_closed: 'Esta loja está fechada no momento.',
