@@ -38,8 +38,13 @@ function formatTime(dayMinute: number): string {
   return [Math.floor(dayMinute / 60), dayMinute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
+/** Returns a Date whose UTC fields are the local date and time of `instant` in `timeZone`. */
+export function shiftToTimeZone(instant: Date, timeZone: string): Date {
+  return new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS);
+}
+
 export function getWeekMinute(instant: Date, timeZone: string): number {
-  const local = new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS);
+  const local = shiftToTimeZone(instant, timeZone);
   return local.getUTCDay() * DAY_MINUTES + local.getUTCHours() * 60 + local.getUTCMinutes();
 }
 

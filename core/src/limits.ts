@@ -11,6 +11,8 @@ export const LIMITS = {
   passwordMaxLength: 200,
   itemCodeLength: 60,
   couponCodeLength: 30,
+  couponUses: 1_000_000,
+  couponsPerBusiness: 1000,
   lineQuantity: 99,
   linesPerOrder: 200,
   choicesPerLine: 100,

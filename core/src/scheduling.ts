@@ -1,5 +1,6 @@
+import type { Slot } from './api/slots';
 import { DAY_MS, MINUTE_MS } from './durations';
-import { type Hours, isWithinHours } from './hours';
+import { type Hours, isWithinHours, shiftToTimeZone } from './hours';
 import { LIMITS } from './limits';
 
 /** Brazil's UTC offsets are whole hours, so UTC half hours are local half hours too. */
@@ -29,4 +30,18 @@ export function listSchedulableSlots(rules: SchedulingRules, now: Date): Date[] 
     { length: SCHEDULE_HORIZON_MS / SLOT_DURATION_MS + 1 },
     (_, index) => new Date(firstStartMs + index * SLOT_DURATION_MS),
   ).filter((start) => isSchedulableSlot(rules, start, now));
+}
+
+function getLocalDayNumber(instant: Date, timeZone: string): number {
+  return Math.floor(shiftToTimeZone(instant, timeZone).getTime() / DAY_MS);
+}
+
+export function describeSlot(start: Date, timeZone: string, now: Date): Slot {
+  const localDateTime = shiftToTimeZone(start, timeZone).toISOString();
+  return {
+    startsAt: start.toISOString(),
+    date: localDateTime.slice(0, 10),
+    time: localDateTime.slice(11, 16),
+    daysAhead: getLocalDayNumber(start, timeZone) - getLocalDayNumber(now, timeZone),
+  };
 }

@@ -33,6 +33,7 @@ export const ERROR_STATUSES = {
 
   // Coupons
   coupon_unavailable: 409,
+  coupon_code_taken: 409,
 
   // Orders and payments
   status_conflict: 409,

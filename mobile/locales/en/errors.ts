@@ -24,6 +24,7 @@ export const errors: Record<ErrorCode, string> = {
   too_many_unpaid_orders: 'You have too many orders awaiting payment. Pay one or wait for it to expire.',
   idempotency_key_reused: 'This order was already sent. Check Orders before trying again.',
   coupon_unavailable: 'This coupon can’t be used on this order.',
+  coupon_code_taken: 'You already have a coupon with this code.',
   status_conflict: 'This order has just changed. Check its current status.',
   provider_unavailable: 'The payment service is not answering. Try again in a moment.',
   already_reviewed: 'You have already reviewed this order.',

@@ -24,6 +24,7 @@ export const errors: typeof en = {
   too_many_unpaid_orders: 'Você tem muitos pedidos aguardando pagamento. Pague um deles ou espere expirar.',
   idempotency_key_reused: 'Este pedido já foi enviado. Confira em Pedidos antes de tentar de novo.',
   coupon_unavailable: 'Este cupom não vale para este pedido.',
+  coupon_code_taken: 'Você já tem um cupom com este código.',
   status_conflict: 'Este pedido acabou de mudar. Confira a situação atual.',
   provider_unavailable: 'O serviço de pagamento não está respondendo. Tente de novo em instantes.',
   already_reviewed: 'Você já avaliou este pedido.',
