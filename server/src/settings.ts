@@ -4,7 +4,6 @@ export interface ServerSettings {
   databaseUrl: string;
   databasePoolSize: number;
   host: string;
-  /** 0 picks a free port. */
   port: number;
   /** The API's URL as providers and phones reach it, without a trailing slash. */
   publicUrl: string;

@@ -1,5 +1,6 @@
 import { connectDatabase } from '../database/connection';
 import { isDatabaseUnavailable } from '../database/queries';
+import { loadEnvFile } from '../env-file';
 import { createLogger } from '../logger';
 import { type Command, CommandError } from './command';
 
@@ -34,6 +35,7 @@ async function runCommand([name, ...parameters]: string[]): Promise<number> {
   }
 }
 
+loadEnvFile();
 try {
   process.exitCode = await runCommand(process.argv.slice(2));
 } catch (error) {
