@@ -26,6 +26,8 @@ export const LIMITS = {
   /** R$ 100.000,00: the ceiling on any price and on an order's total. */
   amountCents: 10_000_000,
   unpaidOrdersPerCustomer: 3,
+  addressesPerUser: 50,
+  staffPerBusiness: 100,
   scheduleDaysAhead: 7,
   defaultPageSize: 20,
   maxPageSize: 100,

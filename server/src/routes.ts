@@ -1,4 +1,6 @@
+import { authRoutes } from './accounts/auth-routes';
 import { accountRoutes } from './accounts/routes';
+import { addressRoutes } from './addresses/routes';
 import { couponRoutes } from './coupons/routes';
 import type { Route } from './http/route';
 import { schedulingRoutes } from './scheduling/routes';
@@ -9,7 +11,9 @@ export const routes: Route[] = [
   // Of two routes that match one URL, the earlier wins.
   ...systemRoutes,
   ...metricsRoutes,
+  ...authRoutes,
   ...accountRoutes,
+  ...addressRoutes,
   ...couponRoutes,
   ...schedulingRoutes,
 ];

@@ -17,8 +17,10 @@ export const postalCodeSchema = z
   .overwrite((text) => text.replace(/[\s.\u2010-\u2015-]/g, ''))
   .refine((digits) => /^\d{8}$/.test(digits), describeRule('postalCode', 'Expected eight digits'));
 
+const labelSchema = createTextSchema(40);
+
 export const addressInputSchema = z.object({
-  label: createTextSchema(40).default(''),
+  label: labelSchema.default(''),
   street: nameSchema,
   number: createTextSchema(20).min(1),
   complement: createOptionalTextSchema(LIMITS.nameLength),
@@ -30,6 +32,8 @@ export const addressInputSchema = z.object({
   reference: createOptionalTextSchema(LIMITS.noteLength),
 });
 export type AddressInput = z.output<typeof addressInputSchema>;
+
+export const addressPatchSchema = addressInputSchema.extend({ label: labelSchema }).partial();
 
 export const addressFieldsSchema = z.object({
   label: z.string(),

@@ -15,6 +15,13 @@ export const ERROR_STATUSES = {
   invalid_credentials: 401,
   account_suspended: 403,
   email_taken: 409,
+  phone_taken: 409,
+  email_released: 409,
+  invalid_code: 400,
+  name_required: 400,
+  wrong_password: 403,
+  phone_verification_required: 409,
+  sms_unavailable: 409,
 
   // Businesses and catalogs
   invalid_image: 400,

@@ -1,11 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, ne, sql } from 'drizzle-orm';
 import { DAY_MS } from '@freguesia/core/durations';
 import type { Language } from '@freguesia/core/languages';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { prepareQuery } from '../database/queries';
-import { sessions, users } from './tables';
+import { oneTimeCodes, sessions, users } from './tables';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
@@ -48,4 +48,29 @@ export async function createSession(executor: Executor, userId: string, now: Dat
 export async function findSessionUser({ db, clock }: AppContext, token: string): Promise<SessionUser | null> {
   const [user] = await sessionUserQuery(db).execute({ tokenHash: hashToken(token), now: clock.now() });
   return user ?? null;
+}
+
+/** Restarts the session's lifetime, at most once a day, so that a device in use stays signed in. */
+export async function extendSession({ db, clock }: AppContext, sessionId: string): Promise<void> {
+  const expiresAtMs = clock.now().getTime() + SESSION_LIFETIME_MS;
+  await db
+    .update(sessions)
+    .set({ expiresAt: new Date(expiresAtMs) })
+    .where(and(eq(sessions.id, sessionId), lt(sessions.expiresAt, new Date(expiresAtMs - DAY_MS))));
+}
+
+export async function revokeSession(executor: Executor, sessionId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Deletes the user's unused codes, and every session except `keptSessionId`. */
+export async function revokeCredentials(
+  executor: Executor,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await executor.delete(oneTimeCodes).where(eq(oneTimeCodes.userId, userId));
+  await executor
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined));
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '@freguesia/core/languages';
 import { instant, isOneOf } from '../database/columns';
 
@@ -19,6 +19,8 @@ export const users = pgTable(
     notificationsEnabled: boolean().notNull().default(true),
     suspendedAt: instant(),
     deletionRequestedAt: instant(),
+    /** When the erasure job next runs for this account. Null once nothing is left to erase. */
+    erasureDueAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -27,6 +29,9 @@ export const users = pgTable(
       .on(table.phone)
       .where(sql`${table.isPhoneVerified}`),
     index('users_phone').on(table.phone),
+    index('users_erasure_due')
+      .on(table.erasureDueAt)
+      .where(sql`${table.erasureDueAt} is not null`),
     check('users_language', isOneOf(table.language, LANGUAGES)),
   ],
 );
@@ -44,4 +49,38 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
+);
+
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    /** A hash of the purpose and subject, so that a new code replaces the previous one. */
+    key: text().primaryKey(),
+    codeHash: text().notNull(),
+    /** Null for a sign-in code sent to a number that has no account. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** The phone or e-mail that the code was sent to, and therefore proves. */
+    recipient: text().notNull(),
+    failureCount: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('one_time_codes_user').on(table.userId)],
+);
+export type OneTimeCodeRow = typeof oneTimeCodes.$inferSelect;
+
+/** Sign-ins, which Marco Civil art. 15 requires keeping for six months, also after an account is erased. */
+export const accessRecords = pgTable(
+  'access_records',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    ipAddress: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('access_records_user').on(table.userId),
+    index('access_records_time').on(table.createdAt),
+  ],
 );

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { MINUTE_MS, SECOND_MS } from '@freguesia/core/durations';
 import type { AppContext } from '../context';
 import { getOnlyRow, prepareQuery } from '../database/queries';
@@ -29,6 +29,10 @@ const incrementQuery = prepareQuery((executor) => {
     .prepare('increment_rate_limit');
 });
 
+function createKey(limit: RateLimit, subject: string): string {
+  return hash('sha256', `${limit.name}:${subject}`, 'base64url');
+}
+
 /** Counts one use by `subject` in a fixed window, and throws 429 past the limit. Call it outside transactions. */
 export async function enforceRateLimit(
   context: AppContext,
@@ -38,7 +42,7 @@ export async function enforceRateLimit(
   const now = context.clock.now();
   const { count, resetAt } = getOnlyRow(
     await incrementQuery(context.db).execute({
-      key: hash('sha256', `${limit.name}:${subject}`, 'base64url'),
+      key: createKey(limit, subject),
       now,
       resetAt: new Date(now.getTime() + limit.windowMs),
     }),
@@ -48,6 +52,10 @@ export async function enforceRateLimit(
   throw new ApiError('rate_limited', `Too many requests; retry in ${retryAfterSeconds} s`, {
     retryAfterSeconds,
   });
+}
+
+export async function resetRateLimit({ db }: AppContext, limit: RateLimit, subject: string): Promise<void> {
+  await db.delete(rateLimits).where(eq(rateLimits.key, createKey(limit, subject)));
 }
 
 export const rateLimitCleanupWorker: Worker = {
