@@ -346,6 +346,8 @@ CREATE INDEX "business_members_user" ON "business_members" USING btree ("user_id
 CREATE INDEX "businesses_city" ON "businesses" USING btree ("city_id");--> statement-breakpoint
 CREATE INDEX "businesses_owner" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "businesses_address" ON "businesses" USING btree ("address_id");--> statement-breakpoint
+CREATE INDEX "businesses_logo_photo" ON "businesses" USING btree ("logo_photo_id");--> statement-breakpoint
+CREATE INDEX "businesses_cover_photo" ON "businesses" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "items_business" ON "items" USING btree ("business_id","section_id");--> statement-breakpoint
 CREATE INDEX "items_photo" ON "items" USING btree ("photo_id") WHERE "items"."photo_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code" ON "items" USING btree ("business_id","code") WHERE "items"."code" is not null;--> statement-breakpoint

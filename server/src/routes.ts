@@ -2,9 +2,12 @@ import { authRoutes } from './accounts/auth-routes';
 import { accountRoutes } from './accounts/routes';
 import { addressRoutes } from './addresses/routes';
 import { couponRoutes } from './coupons/routes';
+import { businessRoutes } from './businesses/routes';
+import { catalogRoutes } from './catalog/routes';
 import type { Route } from './http/route';
 import { schedulingRoutes } from './scheduling/routes';
 import { metricsRoutes } from './system/metrics-routes';
+import { photoRoutes } from './photos/routes';
 import { systemRoutes } from './system/routes';
 
 export const routes: Route[] = [
@@ -16,4 +19,7 @@ export const routes: Route[] = [
   ...addressRoutes,
   ...couponRoutes,
   ...schedulingRoutes,
+  ...businessRoutes,
+  ...catalogRoutes,
+  ...photoRoutes,
 ];

@@ -69,3 +69,5 @@ export type BusinessInput = z.output<typeof businessInputSchema>;
 
 export const businessPatchSchema = businessInputSchema.partial();
 export type BusinessPatch = z.output<typeof businessPatchSchema>;
+
+export const pauseInputSchema = z.object({ minutes: z.int().min(1).max(LIMITS.pauseMinutes) });

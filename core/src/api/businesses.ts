@@ -62,6 +62,8 @@ export const businessSchema = businessSummarySchema.extend({
   reopenAt: instantSchema.nullable(),
   /** True when the business paused itself after two accept timeouts in a row. */
   isAutoPaused: z.boolean(),
+  /** Only members and operators can read a suspended business. */
+  isSuspended: z.boolean(),
   acceptsScheduled: z.boolean(),
   /** The maximum number of scheduled orders in one half-hour slot; null for no limit. */
   slotCapacity: z.number().nullable(),

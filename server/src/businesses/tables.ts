@@ -73,6 +73,8 @@ export const businesses = pgTable(
     index('businesses_city').on(table.cityId),
     index('businesses_owner').on(table.ownerId),
     index('businesses_address').on(table.addressId),
+    index('businesses_logo_photo').on(table.logoPhotoId),
+    index('businesses_cover_photo').on(table.coverPhotoId),
     check('businesses_category', isOneOf(table.category, CATEGORIES)),
     check(
       'businesses_modes',

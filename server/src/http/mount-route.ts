@@ -8,7 +8,11 @@ import type { Access, Route } from './route';
 
 const MAX_REPORTED_ISSUES = 10;
 
-async function authenticate(context: AppContext, hono: Context, access: Access): Promise<SessionUser | null> {
+export async function authenticate(
+  context: AppContext,
+  hono: Context,
+  access: Access,
+): Promise<SessionUser | null> {
   if (access === 'public') return null;
   const token = /^Bearer +(\S+)$/i.exec(hono.req.header('authorization') ?? '')?.[1];
   const user = token ? await findSessionUser(context, token) : null;

@@ -1,4 +1,9 @@
+export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
 /** Relative to the API's address, which differs between phones, browsers and deployments. */
-export function getPhotoUrl(photoId: string | null, size: 'full' | 'thumbnail'): string | null {
+export function getPhotoUrl(photoId: string, size: PhotoSize): string;
+export function getPhotoUrl(photoId: string | null, size: PhotoSize): string | null;
+export function getPhotoUrl(photoId: string | null, size: PhotoSize): string | null {
   return photoId && `/photos/${photoId}/${size}`;
 }

@@ -1,0 +1,71 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import { type Catalog, catalogSchema, type Item } from '@freguesia/core/api/catalog';
+import { type AppContext, definePerServer } from '../context';
+import type { Executor } from '../database/connection';
+import { loadSections } from './edit-sections';
+import { loadAllItems } from './load-items';
+
+export interface EncodedCatalog {
+  gzippedJson: Uint8Array;
+  jsonByteLength: number;
+  etag: string;
+}
+
+interface CacheEntry {
+  version: number;
+  /** A promise, so that concurrent requests share one rebuild. */
+  catalog: Promise<EncodedCatalog>;
+}
+
+const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 1024;
+
+const gzipAsync = promisify(gzip);
+const getCache = definePerServer(() => new LRUCache<string, CacheEntry>({ maxSize: MAX_CACHE_BYTES }));
+
+async function loadCatalog(executor: Executor, businessId: string): Promise<Catalog> {
+  const [sections, items] = await Promise.all([
+    loadSections(executor, businessId),
+    loadAllItems(executor, businessId),
+  ]);
+  const sectionsById = new Map(sections.map((section) => [section.id, { ...section, items: [] as Item[] }]));
+  for (const item of items) sectionsById.get(item.sectionId)?.items.push(item);
+  return { sections: [...sectionsById.values()] };
+}
+
+async function encodeCatalog(catalog: Catalog): Promise<EncodedCatalog> {
+  const json = Buffer.from(JSON.stringify(catalogSchema.parse(catalog)));
+  return {
+    // zlib returns a view of a larger buffer; the copy holds only the bytes that the cache counts.
+    gzippedJson: new Uint8Array(await gzipAsync(json)),
+    jsonByteLength: json.length,
+    etag: `W/"${hash('sha1', json, 'base64url')}"`,
+  };
+}
+
+/** Returns the catalog as of `version` or later. The caller reads `version` from the database first. */
+export async function getEncodedCatalog(
+  context: AppContext,
+  businessId: string,
+  version: number,
+): Promise<EncodedCatalog> {
+  const cache = getCache(context);
+  const cachedEntry = cache.get(businessId);
+  if (cachedEntry?.version === version) return cachedEntry.catalog;
+
+  const entry = { version, catalog: loadCatalog(context.db, businessId).then(encodeCatalog) };
+  cache.set(businessId, entry, { size: ENTRY_OVERHEAD_BYTES });
+  try {
+    const catalog = await entry.catalog;
+    // lru-cache updates an entry's size only when its value is a different object.
+    if (cache.peek(businessId) === entry)
+      cache.set(businessId, { ...entry }, { size: ENTRY_OVERHEAD_BYTES + catalog.gzippedJson.length });
+    return catalog;
+  } catch (error) {
+    cache.delete(businessId);
+    throw error;
+  }
+}

@@ -1,0 +1,49 @@
+import { promisify } from 'node:util';
+import { constants, gunzip } from 'node:zlib';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from 'hono';
+import { accepts } from 'hono/accepts';
+import { isBusinessListed } from '../businesses/access';
+import { requireUnlistedAccess } from '../businesses/require-unlisted-access';
+import { businesses } from '../businesses/tables';
+import type { AppContext } from '../context';
+import { prepareQuery } from '../database/queries';
+import { requireFound } from '../http/errors';
+import { authenticate } from '../http/mount-route';
+import { type EncodedCatalog, getEncodedCatalog } from './catalog-cache';
+
+const gunzipAsync = promisify(gunzip);
+
+const versionQuery = prepareQuery((executor) =>
+  executor
+    .select({ version: businesses.catalogVersion, isListed: sql<boolean>`${isBusinessListed}` })
+    .from(businesses)
+    .where(eq(businesses.id, sql.placeholder('businessId')))
+    .prepare('read_catalog_version'),
+);
+
+async function createCatalogResponse(hono: Context, catalog: EncodedCatalog): Promise<Response> {
+  const cacheHeaders = { ETag: catalog.etag, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding' };
+  if (hono.req.header('if-none-match')?.includes(catalog.etag))
+    return new Response(null, { status: 304, headers: cacheHeaders });
+
+  const headers = { ...cacheHeaders, 'Content-Type': 'application/json' };
+  if (accepts(hono, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) === 'gzip')
+    return new Response(catalog.gzippedJson, { headers: { ...headers, 'Content-Encoding': 'gzip' } });
+  // A chunk that fits the whole result makes it one allocation and one trip to the thread pool.
+  const chunkSize = catalog.jsonByteLength + constants.Z_MIN_CHUNK;
+  return new Response(await gunzipAsync(catalog.gzippedJson, { chunkSize }), { headers });
+}
+
+/** Costs one indexed lookup when cached. The caller is identified only if the business is unlisted. */
+export async function serveCatalog(
+  context: AppContext,
+  hono: Context,
+  businessId: string,
+): Promise<Response> {
+  const [business] = await versionQuery(context.db).execute({ businessId });
+  const { version, isListed } = requireFound(business, 'Business');
+  if (!isListed)
+    await requireUnlistedAccess(context.db, await authenticate(context, hono, 'optional'), businessId);
+  return createCatalogResponse(hono, await getEncodedCatalog(context, businessId, version));
+}
