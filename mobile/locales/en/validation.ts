@@ -16,6 +16,8 @@ export const validation = {
   rules: {
     required: 'Fill in this field.',
     phone: 'Enter a valid phone number with its area code.',
+    mobilePhone: 'Enter a mobile number. Landlines can’t receive SMS.',
+    code: 'Enter the 6 digits of the code.',
     postalCode: 'Enter the 8 digits of the postal code.',
     taxId: 'Enter a valid CPF or CNPJ.',
     duplicate: 'Remove the repeated value.',

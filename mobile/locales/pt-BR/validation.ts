@@ -18,6 +18,8 @@ export const validation: typeof en = {
   rules: {
     required: 'Preencha este campo.',
     phone: 'Digite um telefone válido, com DDD.',
+    mobilePhone: 'Informe um celular. Telefone fixo não recebe SMS.',
+    code: 'Digite os 6 números do código.',
     postalCode: 'Digite os 8 dígitos do CEP.',
     taxId: 'Digite um CPF ou CNPJ válido.',
     duplicate: 'Remova o valor repetido.',

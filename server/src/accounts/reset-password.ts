@@ -42,12 +42,8 @@ export async function resetPassword(
     const user = await lockUser(tx, eq(users.email, email));
     if (!user) throw createInvalidCodeError();
     await consumeCode(tx, storedCode);
+    if (await releaseUnverifiedEmail(tx, email)) return null;
 
-    // Such an account belongs to whoever holds its phone, who may have mistyped the address.
-    if (user.isPhoneVerified && !user.isEmailVerified) {
-      await releaseUnverifiedEmail(tx, email);
-      return null;
-    }
     await tx.update(users).set({ passwordHash, isEmailVerified: true }).where(eq(users.id, user.id));
     await revokeCredentials(tx, user.id);
     return startSession(tx, user, ipAddress, context.clock.now());

@@ -18,8 +18,7 @@ export async function updateProfile(
   return runTransaction(db, async (tx) => {
     const user = await lockSessionUser(tx, caller);
     const isNewPhone = patch.phone !== undefined && patch.phone !== user.phone;
-    const canSignInWithPassword = user.email !== null && user.passwordHash !== null;
-    if (isNewPhone && user.isPhoneVerified && !canSignInWithPassword)
+    if (isNewPhone && !user.passwordHash)
       throw new ApiError(
         'phone_verification_required',
         'This account signs in by phone; change the number with POST /me/phone/request',
