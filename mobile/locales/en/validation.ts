@@ -20,6 +20,8 @@ export const validation = {
     code: 'Enter the 6 digits of the code.',
     postalCode: 'Enter the 8 digits of the postal code.',
     taxId: 'Enter a valid CPF or CNPJ.',
+    minAboveMax: 'The minimum can’t be more than the maximum.',
+    minAboveChoiceCount: 'The minimum can’t be more than the number of choices.',
     duplicate: 'Remove the repeated value.',
     text: 'Remove the unsupported characters.',
     year: 'Check the year.',

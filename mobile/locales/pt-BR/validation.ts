@@ -22,6 +22,8 @@ export const validation: typeof en = {
     code: 'Digite os 6 números do código.',
     postalCode: 'Digite os 8 dígitos do CEP.',
     taxId: 'Digite um CPF ou CNPJ válido.',
+    minAboveMax: 'O mínimo não pode ser maior que o máximo.',
+    minAboveChoiceCount: 'O mínimo não pode ser maior que o número de opções.',
     duplicate: 'Remova o valor repetido.',
     text: 'Remova os caracteres não aceitos.',
     year: 'Confira o ano.',
