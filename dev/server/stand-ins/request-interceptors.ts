@@ -26,7 +26,7 @@ export interface InterceptedRequest {
 }
 
 /** `drop` closes the connection without a response. */
-export type Fault = 'drop' | { status: number; retryAfterSeconds?: number; body?: unknown };
+export type Fault = 'drop' | { status: number; retryAfterSeconds?: number; body?: string };
 
 /** May wait, to pause the request, and may return a fault, to replace the response. */
 export type Interceptor = (request: InterceptedRequest) => Fault | undefined | Promise<Fault | undefined>;
@@ -136,5 +136,5 @@ function applyFault(context: NodeContext, fault: Fault): Response {
   }
   const headers = new Headers();
   if (fault.retryAfterSeconds !== undefined) headers.set('retry-after', String(fault.retryAfterSeconds));
-  return Response.json(fault.body ?? { code: 'injected_fault' }, { status: fault.status, headers });
+  return new Response(fault.body ?? '{"code":"injected_fault"}', { status: fault.status, headers });
 }

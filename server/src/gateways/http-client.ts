@@ -1,4 +1,4 @@
-import { request, type Dispatcher } from 'undici';
+import { Agent, request, type Dispatcher } from 'undici';
 import type { z } from 'zod';
 import { GatewayError, type GatewayErrorKind } from './gateway-error';
 
@@ -30,10 +30,17 @@ const ERROR_KIND_BY_STATUS: Record<number, GatewayErrorKind> = {
   429: 'rate_limited',
 };
 
+/** The global dispatcher may belong to Node's bundled undici, which is another major version. */
+const defaultDispatcher = new Agent();
+
 /** Resolves with a response of any status. Rejects with `unknown_outcome` if none arrives in time. */
 export async function sendRequest({ label, url, timeoutMs, ...options }: HttpRequest): Promise<HttpResponse> {
   try {
-    const response = await request(url, { ...options, signal: AbortSignal.timeout(timeoutMs) });
+    const response = await request(url, {
+      dispatcher: defaultDispatcher,
+      ...options,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
     return {
       label,
       status: response.statusCode,

@@ -85,7 +85,7 @@ function renderForm(charge: CardChargeRecord, texts: CardPageTexts, unknownNumbe
         </label>
         <div class="columns">
           <label>${texts.expiry} <input required value="12/39" /></label>
-          <label>${texts.securityCode} <input inputmode="numeric" required value="123" /></label>
+          <label>CVV <input inputmode="numeric" required value="123" /></label>
         </div>
         <button class="primary">${texts.pay} ${formatMoney(charge.amountCents)}</button>
       </form>

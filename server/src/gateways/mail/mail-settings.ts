@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { isLoopbackHost } from '../loopback';
 import { reportAlways, requiredTextSchema, timeoutSchema } from '../setting-schemas';
+
+const IMPLICIT_TLS_PORT = 465;
 
 export const mailVariablesSchema = z.object({
   SMTP_HOST: requiredTextSchema.pipe(
@@ -27,6 +30,7 @@ export const mailSettingsSchema = mailVariablesSchema
   .transform((variables) => ({
     host: variables.SMTP_HOST,
     port: variables.SMTP_PORT,
+    tlsMode: getTlsMode(variables.SMTP_HOST, variables.SMTP_PORT),
     username: variables.SMTP_USERNAME,
     password: variables.SMTP_PASSWORD,
     from: variables.SMTP_FROM,
@@ -34,3 +38,9 @@ export const mailSettingsSchema = mailVariablesSchema
   }));
 
 export type MailSettings = z.output<typeof mailSettingsSchema>;
+
+function getTlsMode(host: string, port: number): 'implicit' | 'starttls' | 'none' {
+  if (port === IMPLICIT_TLS_PORT) return 'implicit';
+  // A local relay's STARTTLS certificate is usually self-signed and would fail verification.
+  return isLoopbackHost(host) ? 'none' : 'starttls';
+}

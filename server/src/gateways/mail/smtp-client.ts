@@ -1,11 +1,8 @@
 import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
 import { GatewayError, type GatewayErrorKind } from '../gateway-error';
-import { isLoopbackHost } from '../loopback';
 import type { MailGateway, MailMessage } from './mail-gateway';
 import type { MailSettings } from './mail-settings';
-
-const IMPLICIT_TLS_PORT = 465;
 
 const smtpErrorSchema = z
   .object({ code: z.string().optional(), responseCode: z.number().optional() })
@@ -15,14 +12,12 @@ export class SmtpClient implements MailGateway {
   private readonly transporter: Transporter;
 
   constructor(private readonly settings: MailSettings) {
-    const isLoopback = isLoopbackHost(settings.host);
     this.transporter = createTransport({
       host: settings.host,
       port: settings.port,
-      secure: settings.port === IMPLICIT_TLS_PORT,
-      requireTLS: !isLoopback,
-      // A local relay usually offers STARTTLS with a self-signed certificate.
-      ignoreTLS: isLoopback,
+      secure: settings.tlsMode === 'implicit',
+      requireTLS: settings.tlsMode === 'starttls',
+      ignoreTLS: settings.tlsMode === 'none',
       auth: settings.username ? { user: settings.username, pass: settings.password } : undefined,
       connectionTimeout: settings.timeoutMs,
       greetingTimeout: settings.timeoutMs,
