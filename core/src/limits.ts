@@ -38,5 +38,8 @@ export const LIMITS = {
   scheduleDaysAhead: 7,
   defaultPageSize: 20,
   maxPageSize: 100,
+  unreadCount: 100,
+  pushWaitSeconds: 25,
+  pushPollsPerDevice: 20,
   jsonBodyBytes: 256 * 1024,
 } as const;

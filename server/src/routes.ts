@@ -8,6 +8,7 @@ import type { Route } from './http/route';
 import { schedulingRoutes } from './scheduling/routes';
 import { metricsRoutes } from './system/metrics-routes';
 import { photoRoutes } from './photos/routes';
+import { notificationRoutes } from './notifications/routes';
 import { systemRoutes } from './system/routes';
 
 export const routes: Route[] = [
@@ -22,4 +23,5 @@ export const routes: Route[] = [
   ...businessRoutes,
   ...catalogRoutes,
   ...photoRoutes,
+  ...notificationRoutes,
 ];

@@ -7,6 +7,10 @@ import { createFieldError } from './errors';
 
 const timeCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
+export function encodeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -25,7 +29,7 @@ export function createPage<Row, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(toItem),
-    nextCursor: lastRow ? Buffer.from(JSON.stringify(getCursorKey(lastRow))).toString('base64url') : null,
+    nextCursor: lastRow ? encodeCursor(getCursorKey(lastRow)) : null,
   };
 }
 

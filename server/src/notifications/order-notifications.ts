@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { formatMoney } from '@freguesia/core/money';
 import { REFUNDED_STATUSES } from '@freguesia/core/order-states';
@@ -7,6 +8,7 @@ import type { OrderRow } from '../orders/tables';
 import { insertNotifications, type NewNotification } from './insert-notifications';
 import { listOrderRecipients, type OrderRecipient } from './order-recipients';
 import type { OrderTextKind, StandaloneRefundReason } from './order-texts';
+import { notifications } from './tables';
 
 const CUSTOMER_BACKSTOP_DELAY_MS = MINUTE_MS;
 const MERCHANT_BACKSTOP_DELAY_MS = 2 * MINUTE_MS;
@@ -73,6 +75,14 @@ function buildMemberContent(
   return { kind, backstopDelayMs, ...texts[kind](values) };
 }
 
+/** Marks them read, so that a device that reconnects later does not announce an order that no longer waits. */
+async function dismissNewOrderNotifications(executor: Executor, orderId: string): Promise<void> {
+  await executor
+    .update(notifications)
+    .set({ read: true, backstopAt: null })
+    .where(and(eq(notifications.orderId, orderId), eq(notifications.kind, 'new_order')));
+}
+
 /** Notifies the customer and the members of `event`, in the caller's transaction. `order` is the updated row. */
 export async function createOrderNotifications(
   context: AppContext,
@@ -80,6 +90,9 @@ export async function createOrderNotifications(
   order: OrderRow,
   event: OrderEvent = { type: 'status_changed' },
 ): Promise<void> {
+  const hasLeftPaidStatus = event.type === 'status_changed' && order.statusHistory.at(-2)?.status === 'paid';
+  if (hasLeftPaidStatus) await dismissNewOrderNotifications(executor, order.id);
+
   const recipients = await listOrderRecipients(executor, order);
   const newNotifications = recipients.flatMap((recipient) =>
     [
