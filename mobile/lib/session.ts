@@ -2,6 +2,7 @@ import type { Session, User } from '@freguesia/core/api/users';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { clearAccountStorage, getAccountStorageKey } from './account-storage';
+import { restoreCart, unloadCart } from './cart/cart-store';
 import { restorePreferences } from './preferences';
 import { createQueryClient, persistQueries } from './query-client';
 import { createStore } from './store';
@@ -24,7 +25,7 @@ let deleteQueryCache: (() => Promise<void>) | undefined;
 
 async function activateSession(session: Session): Promise<void> {
   const queryClient = createQueryClient();
-  await restorePreferences(session.user.id);
+  await Promise.all([restorePreferences(session.user.id), restoreCart(session.user.id)]);
   deleteQueryCache = await persistQueries(queryClient, getAccountStorageKey(session.user.id, 'queries'));
   sessionStore.set({ session, queryClient });
 }
@@ -55,6 +56,7 @@ export async function updateSessionUser(user: User): Promise<void> {
 export async function endSession(endReason: SessionEndReason): Promise<void> {
   if (!sessionStore.get().session && endReason === 'expired') return;
   sessionStore.set({ session: null, queryClient: createQueryClient(), endReason });
+  unloadCart();
   await Promise.all([deleteToken(), AsyncStorage.removeItem(USER_KEY), deleteQueryCache?.()]);
   if (endReason === 'signed_out') await clearAccountStorage();
 }

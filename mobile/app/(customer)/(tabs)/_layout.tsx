@@ -7,14 +7,16 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabEntry } from '@/components/navigation/TabBar';
+import { useCartUnitCount } from '@/hooks/useCart';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
+  const cartUnitCount = useCartUnitCount();
   const entries: TabEntry[] = [
     { name: '(home)', title: t('navigation.home'), icon: House, rootHref: '/' },
     { name: '(saved)', title: t('navigation.favorites'), icon: Heart, rootHref: '/favorites' },
     { name: 'orders', title: t('navigation.orders'), icon: ReceiptText },
-    { name: 'cart', title: t('navigation.cart'), icon: ShoppingBag },
+    { name: 'cart', title: t('navigation.cart'), icon: ShoppingBag, badgeCount: cartUnitCount },
     { name: 'profile', title: t('navigation.profile'), icon: UserRound },
   ];
   return (

@@ -1,0 +1,45 @@
+import type { OrderLine } from '@freguesia/core/api/orders';
+import { formatMoney } from '@freguesia/core/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+
+type DisplayedLine = Pick<OrderLine, 'name' | 'qty' | 'options' | 'note' | 'totalCents' | 'removedQty'>;
+
+function OrderLineRow({ line }: { line: DisplayedLine }): ReactNode {
+  const { t } = useTranslation();
+  const decoration = line.removedQty === line.qty ? 'line-through' : '';
+  return (
+    <View className="flex-row items-start gap-3">
+      <View className="min-w-8 items-center rounded-md bg-field px-1.5 py-0.5">
+        <Text variant="label" weight="semibold" tone="ink">{`${line.qty}×`}</Text>
+      </View>
+      <View className="flex-1">
+        <Text weight="medium" className={decoration}>
+          {line.name}
+        </Text>
+        {line.options.length > 0 && <Text variant="small">{line.options.join(', ')}</Text>}
+        {line.note ? <Text variant="small">{t('orders.lineNote', { note: line.note })}</Text> : null}
+        {line.removedQty > 0 && (
+          <Text variant="label" tone="danger">
+            {t('orders.removedUnits', { count: line.removedQty })}
+          </Text>
+        )}
+      </View>
+      <Text tone="body" className={decoration}>
+        {formatMoney(line.totalCents)}
+      </Text>
+    </View>
+  );
+}
+
+export function OrderLines({ lines }: { lines: readonly DisplayedLine[] }): ReactNode {
+  return (
+    <View className="gap-3">
+      {lines.map((line, index) => (
+        <OrderLineRow key={index} line={line} />
+      ))}
+    </View>
+  );
+}
