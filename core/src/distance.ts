@@ -5,7 +5,7 @@ export interface Coordinates {
 
 export const EARTH_RADIUS_KM = 6371;
 
-function toRadians(degrees: number): number {
+export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

@@ -178,6 +178,25 @@ CREATE TABLE "coupons" (
 	CONSTRAINT "coupons_percent" CHECK ("coupons"."percent_off" between 1 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "listing_versions" (
+	"city_id" text NOT NULL,
+	"business_id" uuid NOT NULL,
+	"version" bigserial NOT NULL,
+	CONSTRAINT "listing_versions_city_id_business_id_pk" PRIMARY KEY("city_id","business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text NOT NULL,
+	"variants" text[] GENERATED ALWAYS AS (list_deletion_variants(word)) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favorites" (
+	"user_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favorites_user_id_business_id_pk" PRIMARY KEY("user_id","business_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -286,6 +305,25 @@ CREATE TABLE "photos" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "author_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "author_blocks_user" UNIQUE("user_id","author_id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"review_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "review_reports_review" UNIQUE("review_id","reporter_id"),
+	CONSTRAINT "review_reports_reason" CHECK ("review_reports"."reason" in ('offensive', 'spam', 'personal_data', 'misleading'))
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -316,6 +354,8 @@ ALTER TABLE "option_choices" ADD CONSTRAINT "option_choices_group_id_option_grou
 ALTER TABLE "option_groups" ADD CONSTRAINT "option_groups_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_messages" ADD CONSTRAINT "outgoing_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,6 +369,10 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -349,11 +393,16 @@ CREATE INDEX "businesses_address" ON "businesses" USING btree ("address_id");-->
 CREATE INDEX "businesses_logo_photo" ON "businesses" USING btree ("logo_photo_id");--> statement-breakpoint
 CREATE INDEX "businesses_cover_photo" ON "businesses" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "items_business" ON "items" USING btree ("business_id","section_id");--> statement-breakpoint
+CREATE INDEX "items_search" ON "items" USING gin (array_to_tsvector(string_to_array("search_name", ' '))) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "items_photo" ON "items" USING btree ("photo_id") WHERE "items"."photo_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code" ON "items" USING btree ("business_id","code") WHERE "items"."code" is not null;--> statement-breakpoint
 CREATE INDEX "option_choices_group" ON "option_choices" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "option_groups_item" ON "option_groups" USING btree ("item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "coupons_code" ON "coupons" USING btree ("business_id","code");--> statement-breakpoint
+CREATE INDEX "listing_versions_city" ON "listing_versions" USING btree ("city_id","version");--> statement-breakpoint
+CREATE INDEX "search_words_prefix" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "search_words_variants" ON "search_words" USING gin ("variants") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "search_words_trigrams" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "rate_limits_reset" ON "rate_limits" USING btree ("reset_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business" ON "ledger_entries" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_order" ON "ledger_entries" USING btree ("order_id");--> statement-breakpoint
@@ -369,5 +418,9 @@ CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("customer_
 CREATE INDEX "orders_customer" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photos_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "author_blocks_author" ON "author_blocks" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "review_reports_reporter" ON "review_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "review_reports_open" ON "review_reports" USING btree ("created_at","id") WHERE "review_reports"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "reviews_business" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("business_id","created_at","id") WHERE "reviews"."reply" is null;--> statement-breakpoint
 CREATE INDEX "reviews_customer" ON "reviews" USING btree ("customer_id");

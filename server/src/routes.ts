@@ -4,11 +4,14 @@ import { addressRoutes } from './addresses/routes';
 import { couponRoutes } from './coupons/routes';
 import { businessRoutes } from './businesses/routes';
 import { catalogRoutes } from './catalog/routes';
+import { discoveryRoutes } from './discovery/routes';
+import { favoriteRoutes } from './favorites/routes';
 import type { Route } from './http/route';
 import { schedulingRoutes } from './scheduling/routes';
 import { metricsRoutes } from './system/metrics-routes';
 import { photoRoutes } from './photos/routes';
 import { notificationRoutes } from './notifications/routes';
+import { reviewRoutes } from './reviews/routes';
 import { systemRoutes } from './system/routes';
 
 export const routes: Route[] = [
@@ -24,4 +27,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...photoRoutes,
   ...notificationRoutes,
+  ...discoveryRoutes,
+  ...favoriteRoutes,
+  ...reviewRoutes,
 ];

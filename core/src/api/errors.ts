@@ -49,6 +49,8 @@ export const ERROR_STATUSES = {
 
   // Reviews
   already_reviewed: 409,
+  order_not_completed: 409,
+  own_business_review: 403,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -42,3 +42,12 @@ export async function requirePermission(
     throw new ApiError('forbidden', `The ${role} role lacks the ${permission} permission`);
   return role;
 }
+
+/** Throws 404 unless customers can see the business. */
+export async function requireListedBusiness(executor: Executor, businessId: string): Promise<void> {
+  const [business] = await executor
+    .select({ id: businesses.id })
+    .from(businesses)
+    .where(and(eq(businesses.id, businessId), isBusinessListed));
+  requireFound(business, 'Business');
+}

@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   check,
   foreignKey,
@@ -29,6 +30,11 @@ export const sections = pgTable(
   (table) => [unique('sections_business').on(table.businessId, table.id)],
 );
 
+/** The indexed expression of the city-wide item search. */
+export function toSearchVector(searchName: AnyPgColumn | SQL): SQL {
+  return sql`array_to_tsvector(string_to_array(${searchName}, ' '))`;
+}
+
 export const items = pgTable(
   'items',
   {
@@ -54,6 +60,8 @@ export const items = pgTable(
       foreignColumns: [sections.businessId, sections.id],
     }).onDelete('cascade'),
     index('items_business').on(table.businessId, table.sectionId),
+    // Every search scans the whole pending list, so it is kept at its minimum size.
+    index('items_search').using('gin', toSearchVector(table.searchName)).with({ gin_pending_list_limit: 64 }),
     index('items_photo')
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { REVIEW_REPORT_REASONS } from '@freguesia/core/reviews';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
-import { instant } from '../database/columns';
+import { instant, isOneOf } from '../database/columns';
 import { orders } from '../orders/tables';
 
 export const reviews = pgTable(
@@ -27,7 +28,55 @@ export const reviews = pgTable(
   },
   (table) => [
     index('reviews_business').on(table.businessId, table.createdAt, table.id),
+    index('reviews_unanswered')
+      .on(table.businessId, table.createdAt, table.id)
+      .where(sql`${table.reply} is null`),
     index('reviews_customer').on(table.customerId),
     check('reviews_stars', sql`${table.stars} between 1 and 5`),
+  ],
+);
+export type ReviewRow = typeof reviews.$inferSelect;
+
+export const reviewReports = pgTable(
+  'review_reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reviewId: uuid()
+      .notNull()
+      .references(() => reviews.id, { onDelete: 'cascade' }),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    reason: text({ enum: REVIEW_REPORT_REASONS }).notNull(),
+    /** Set when the operator hides the review or dismisses the report. */
+    resolvedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('review_reports_review').on(table.reviewId, table.reporterId),
+    index('review_reports_reporter').on(table.reporterId),
+    index('review_reports_open')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.resolvedAt} is null`),
+    check('review_reports_reason', isOneOf(table.reason, REVIEW_REPORT_REASONS)),
+  ],
+);
+
+/** `userId` does not see the reviews that `authorId` writes. */
+export const authorBlocks = pgTable(
+  'author_blocks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('author_blocks_user').on(table.userId, table.authorId),
+    index('author_blocks_author').on(table.authorId),
   ],
 );

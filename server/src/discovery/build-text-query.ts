@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm';
+import { splitSearchWords } from '@freguesia/core/search-text';
+import type { Executor } from '../database/connection';
+import { prepareQuery } from '../database/queries';
+import { searchWords } from './tables';
+
+const MAX_WORDS = 8;
+/** "pizza de calabresa" must find "Pizza Calabresa". */
+const STOP_WORDS = new Set(['a', 'o', 'e', 'ao', 'de', 'da', 'do', 'das', 'dos', 'em', 'com', 'para']);
+
+/** `unknown_words` corrects a word only when no word of the vocabulary starts with it. */
+export type CorrectionScope = 'unknown_words' | 'all_words';
+
+/** "{" is the character after "z". Unlike LIKE, a range uses the index with a pattern that is not constant. */
+const isKnownPrefix = sql`exists (select from ${searchWords} where word ~>=~ typed and word ~<~ (typed || '{'))`;
+
+/** "burguer" gives "hamburguer". */
+const containingWords = sql`array(
+  select word from ${searchWords} where word like '%_' || typed || '%' order by length(word), word limit 8
+)`;
+
+const wordsOneEditAway = sql`array(
+  select word from ${searchWords} where variants && (select list_deletion_variants(typed))
+  order by word <-> typed, word limit 8
+)`;
+
+/** Slower and less precise than `wordsOneEditAway`, but it takes "mozarela" to "mussarela". */
+const similarWords = sql`array(
+  select word from ${searchWords} where word % typed and similarity(word, typed) >= 0.35
+  order by word <-> typed, word limit 2
+)`;
+
+const alternativesQuery = prepareQuery((executor) =>
+  executor
+    .select({
+      typed: sql<string>`typed`,
+      compounds: sql<string[]>`case when typed ~ '^[a-z]{4,}$' then ${containingWords} else '{}' end`,
+      corrections: sql<string[]>`case
+        when typed ~ '^[a-z]{3,}$' and (${sql.placeholder('scope')} = 'all_words' or not ${isKnownPrefix})
+        then coalesce(nullif(${wordsOneEditAway}, '{}'), ${similarWords})
+        else '{}' end`,
+    })
+    .from(sql`unnest((select ${sql.placeholder('words')}::text[])) as typed`)
+    .prepare('list_word_alternatives'),
+);
+
+/** The words of `searchText` that an item's name must match. They hold only a-z and 0-9. */
+export function listSignificantWords(searchText: string): string[] {
+  const words = [...new Set(splitSearchWords(searchText))];
+  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  return (significantWords.length > 0 ? significantWords : words).slice(0, MAX_WORDS);
+}
+
+/** Builds a `tsquery` in which each of `words` matches as a prefix, inside a longer word, or corrected. */
+export async function buildTextQuery(
+  executor: Executor,
+  words: readonly string[],
+  scope: CorrectionScope,
+): Promise<string> {
+  const rows = await alternativesQuery(executor).execute({ words, scope });
+  return rows
+    .map(
+      ({ typed, compounds, corrections }) => `(${[`${typed}:*`, ...compounds, ...corrections].join(' | ')})`,
+    )
+    .join(' & ');
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import type { BusinessSummary } from '@freguesia/core/api/businesses';
+import type { BusinessListQuery, BusinessSort, ListedBusiness } from '@freguesia/core/api/discovery';
+import type { Page } from '@freguesia/core/api/pages';
+import { calculateDistanceKm, type Coordinates } from '@freguesia/core/distance';
+import { requireCity } from '../addresses/require-city';
+import { createPage, decodeCursor } from '../http/pagination';
+import type { ListingEntry } from './listing-entry';
+import { calculateSquaredChord, toUnitVector } from './unit-vector';
+
+const sortKeySchema = z.object({
+  summary: z.object({ id: z.string(), isOpen: z.boolean(), ratingAvg: z.number(), ratingCount: z.number() }),
+  squaredChord: z.number(),
+});
+type SortKey = z.output<typeof sortKeySchema>;
+
+export interface RankedBusiness extends SortKey {
+  summary: BusinessSummary;
+}
+
+export interface Ranking {
+  sort: BusinessSort;
+  origin: Coordinates | null;
+  /** The last business of the previous page. */
+  cursorKey: SortKey | null;
+  nowMs: number;
+}
+
+/** Without coordinates the origin is the city centre; without a centre either, rating is the only order. */
+export function createRanking(
+  query: Pick<BusinessListQuery, 'cityId' | 'lat' | 'lng' | 'sort' | 'cursor'>,
+  now: Date,
+): Ranking {
+  const city = requireCity(query.cityId);
+  const { lat = city.lat, lng = city.lng, sort = 'distance' } = query;
+  const origin = lat === null || lng === null ? null : { lat, lng };
+  return {
+    sort: origin ? sort : 'rating',
+    origin,
+    cursorKey: query.cursor ? decodeCursor(query.cursor, sortKeySchema) : null,
+    nowMs: now.getTime(),
+  };
+}
+
+function isRankedBefore(first: SortKey, second: SortKey, sort: BusinessSort): boolean {
+  const { summary: a } = first;
+  const { summary: b } = second;
+  if (a.isOpen !== b.isOpen) return a.isOpen;
+  if (sort === 'rating' && a.ratingAvg !== b.ratingAvg) return a.ratingAvg > b.ratingAvg;
+  if (sort === 'rating' && a.ratingCount !== b.ratingCount) return a.ratingCount > b.ratingCount;
+  if (first.squaredChord !== second.squaredChord) return first.squaredChord < second.squaredChord;
+  return a.id < b.id;
+}
+
+/** The first `count` businesses after the cursor. A bounded insertion avoids sorting the whole city. */
+export function rankBusinesses(
+  entries: readonly ListingEntry[],
+  { sort, origin, cursorKey, nowMs }: Ranking,
+  count: number,
+): RankedBusiness[] {
+  const originVector = origin && toUnitVector(origin);
+  const ranked: RankedBusiness[] = [];
+  for (const entry of entries) {
+    const candidate = {
+      summary: entry.getSummary(nowMs),
+      squaredChord: originVector ? calculateSquaredChord(originVector, entry.position) : 0,
+    };
+    const last = ranked[count - 1];
+    if (last && !isRankedBefore(candidate, last, sort)) continue;
+    if (cursorKey && !isRankedBefore(cursorKey, candidate, sort)) continue;
+
+    insertInOrder(ranked, candidate, sort);
+    if (ranked.length > count) ranked.pop();
+  }
+  return ranked;
+}
+
+function insertInOrder(ranked: RankedBusiness[], candidate: RankedBusiness, sort: BusinessSort): void {
+  const index = ranked.findIndex((other) => isRankedBefore(candidate, other, sort));
+  ranked.splice(index === -1 ? ranked.length : index, 0, candidate);
+}
+
+/** `ranked` holds up to `limit + 1` businesses. */
+export function createBusinessPage(
+  ranked: readonly RankedBusiness[],
+  { origin }: Ranking,
+  limit: number,
+): Page<ListedBusiness> {
+  return createPage(
+    ranked,
+    limit,
+    (business) => sortKeySchema.parse(business),
+    ({ summary }) => ({ ...summary, distanceKm: origin && calculateDistanceKm(summary, origin) }),
+  );
+}

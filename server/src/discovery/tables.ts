@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import { bigserial, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+/**
+ * The latest change to each business, written by a trigger on `businesses`.
+ * A business that leaves a city keeps its row there, so that cached listings drop it.
+ */
+export const listingVersions = pgTable(
+  'listing_versions',
+  {
+    cityId: text().notNull(),
+    businessId: uuid().notNull(),
+    version: bigserial({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.cityId, table.businessId] }),
+    index('listing_versions_city').on(table.cityId, table.version),
+  ],
+);
+
+/**
+ * The vocabulary for spelling correction: every word that an item's name has had, written by a
+ * trigger on `items`. `word` is not unique, so that concurrent imports never wait for each other.
+ */
+export const searchWords = pgTable(
+  'search_words',
+  {
+    word: text().notNull(),
+    variants: text()
+      .array()
+      .notNull()
+      .generatedAlwaysAs(sql`list_deletion_variants(word)`),
+  },
+  (table) => [
+    index('search_words_prefix').on(table.word.op('text_pattern_ops')),
+    index('search_words_variants').using('gin', table.variants).with({ fastupdate: 'off' }),
+    index('search_words_trigrams').using('gin', table.word.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
+  ],
+);
