@@ -1,6 +1,9 @@
 import type { User, UserPatch } from '@freguesia/core/api/users';
 import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { api, fetchJson } from '@/lib/api';
+import { getLanguage } from '@/lib/i18n';
 import { sessionStore, updateSessionUser, USER_QUERY_KEY } from '@/lib/session';
 import { useStore } from './useStore';
 
@@ -24,9 +27,15 @@ export function useUser(): User {
   return user;
 }
 
-/** Refetches the user on start, focus and reconnect. Mounted once. */
+/** Refetches the user on start, focus and reconnect, and tells the server which language to write in. */
 export function useUserSync(): void {
-  useQuery(userQuery);
+  const { isSuccess, dataUpdatedAt } = useQuery(userQuery);
+  const { mutate } = useUpdateUser();
+  const { i18n } = useTranslation();
+  useEffect(() => {
+    if (isSuccess && sessionStore.get().session?.user.language !== i18n.language)
+      mutate({ language: getLanguage() });
+  }, [isSuccess, dataUpdatedAt, i18n.language, mutate]);
 }
 
 /** Refetches the user after a request that changed them, such as creating a business. */
@@ -46,5 +55,7 @@ export function useUpdateUser(): UseMutationResult<User, Error, UserPatch> {
   return useMutation({
     mutationFn: async (patch) => (await api.patch<User>('/me', patch)).data,
     onSuccess: saveUser,
+    // Sends rapid changes in order, so that the last one wins.
+    scope: { id: 'user' },
   });
 }

@@ -67,3 +67,8 @@ export function formatNumber(value: number, fractionDigits = 0): string {
     maximumFractionDigits: fractionDigits,
   });
 }
+
+/** "Curitiba, PR". */
+export function formatCity({ name, state }: { name: string; state: string }): string {
+  return `${name}, ${state}`;
+}

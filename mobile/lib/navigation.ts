@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import type { Role } from './preferences';
 import { sessionStore } from './session';
 
 /** The first screen that the guards allow. */
@@ -12,4 +13,8 @@ export function getStartHref(): Href {
 export function goBack(fallbackHref: Href = getStartHref()): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallbackHref);
+}
+
+export function getRoleHref(role: Role): Href {
+  return { customer: getStartHref(), merchant: '/merchant/orders', operator: '/operator' }[role];
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
+import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useFormField } from '@/hooks/useFormField';
 
@@ -7,6 +8,8 @@ export interface FieldProps extends Omit<TextFieldProps, 'value' | 'error'> {
   /** Applied to the initial value and to every edit, such as a mask. */
   formatText?: (text: string) => string;
   submitOnEnter?: boolean;
+  /** The field that the keyboard's Next key moves to. */
+  nextFieldRef?: RefObject<TextInput | null>;
 }
 
 /** A text field bound to the string `name` of the surrounding form. */
@@ -14,6 +17,7 @@ export function Field({
   name,
   formatText = String,
   submitOnEnter = false,
+  nextFieldRef,
   onChangeText,
   ...props
 }: FieldProps): ReactNode {
@@ -27,6 +31,11 @@ export function Field({
         onChangeText?.(formatText(text));
       }}
       {...(submitOnEnter && { enterKeyHint: 'done', onSubmitEditing: submitForm })}
+      {...(nextFieldRef && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => nextFieldRef.current?.focus(),
+      })}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { LIMITS } from '@freguesia/core/limits';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
@@ -26,4 +27,10 @@ export function PasswordField(props: FieldProps): ReactNode {
       {...props}
     />
   );
+}
+
+export function NewPasswordField(props: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const hint = t('validation.minLength', { count: LIMITS.passwordMinLength });
+  return <PasswordField autoComplete="new-password" hint={hint} {...props} />;
 }

@@ -25,9 +25,18 @@ interface DrawerMenuProps extends DrawerContentComponentProps {
   title: string;
   subtitle: string;
   entries: DrawerEntry[];
+  /** Shown below the entries. */
+  menuFooter?: ReactNode;
 }
 
-export function DrawerMenu({ title, subtitle, entries, state, navigation }: DrawerMenuProps): ReactNode {
+export function DrawerMenu({
+  title,
+  subtitle,
+  entries,
+  menuFooter,
+  state,
+  navigation,
+}: DrawerMenuProps): ReactNode {
   const insets = useSafeAreaInsets();
   const currentName = state.routes[state.index]?.name;
 
@@ -78,6 +87,7 @@ export function DrawerMenu({ title, subtitle, entries, state, navigation }: Draw
               <CountBadge count={badgeCount} />
             </Touchable>
           ))}
+        {menuFooter}
       </View>
     </ScrollView>
   );

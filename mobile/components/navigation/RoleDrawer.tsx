@@ -13,6 +13,7 @@ interface RoleDrawerProps {
   title: string;
   subtitle: string;
   entries: DrawerEntry[];
+  menuFooter?: ReactNode;
   /** Shown at the right of the bar on every screen. */
   headerTrailing?: ReactNode;
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@freguesia/core/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/theme';
@@ -12,6 +12,7 @@ interface SearchPillProps extends TextInputProps {
   accessibilityLabel: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
   variant?: 'default' | 'onBrand';
 }
 

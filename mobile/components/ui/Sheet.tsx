@@ -18,6 +18,8 @@ interface SheetProps {
   title: string;
   /** Called after the user dismisses the sheet; it must set `visible` to false. */
   onClose: () => void;
+  /** Called once the sheet is in place. Focus an input here: `autoFocus` would scroll the moving sheet. */
+  onOpen?: () => void;
   /** Scrolls when taller than the screen. Unmounted while the sheet is closed. */
   children: ReactNode;
   /** Pinned below the content. */
@@ -33,6 +35,7 @@ export function Sheet({
   visible,
   title,
   onClose,
+  onOpen,
   children,
   footer,
   fullHeight = false,
@@ -75,6 +78,7 @@ export function Sheet({
               backgroundComponent={SheetBackground}
               handleComponent={SheetHeader}
               footerComponent={footer ? SheetFooter : undefined}
+              onChange={(index) => index === 0 && onOpen?.()}
               onClose={onClose}
               style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
             >

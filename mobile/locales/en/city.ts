@@ -1,1 +1,25 @@
-export const city = {};
+export const city = {
+  greeting: 'Hi, {{name}}!',
+  change: 'Change city',
+  titleStart: 'Choose your',
+  titleEnd: 'city',
+  subtitle: 'We’ll show you the businesses nearby.',
+  detect: 'Use my location',
+  saving: 'Saving your city',
+  search: 'Search for a city',
+  name: 'City name',
+  searchHint: 'Type the name of any city in Brazil.',
+  noResults: 'No city found',
+  noResultsHint: 'Check the spelling, or type only part of the name.',
+  confirmTitle: 'Is this your city?',
+  confirm: 'Confirm city',
+  served: 'Already on Freguesia',
+  businessCount_one: '{{count, number}} business',
+  businessCount_other: '{{count, number}} businesses',
+  location: {
+    denied: 'We don’t have permission to use your location. You can search instead.',
+    blocked: 'Location is blocked for Freguesia. Allow it in settings, or search instead.',
+    unavailable: 'We couldn’t find your location. Check that it is turned on, or search instead.',
+    openSettings: 'Open settings',
+  },
+};

@@ -1,1 +1,7 @@
-export const legal = {};
+export const legal = {
+  terms: 'Terms of use',
+  privacy: 'Privacy notice',
+  contact: 'Contact',
+  operatedBy: 'Operated by',
+  contactHint: 'For questions about your account or your data, get in touch:',
+};

@@ -4,6 +4,7 @@ export const navigation = {
   orders: 'Orders',
   cart: 'Cart',
   profile: 'Profile',
+  businesses: 'Your businesses',
   openMenu: 'Open menu',
   closeMenu: 'Close menu',
   memberRoles: {

@@ -1,1 +1,32 @@
-export const profile = {};
+export const profile = {
+  roleSwitch: 'Use Freguesia as',
+  roles: {
+    customer: 'Customer',
+    merchant: 'Merchant',
+    operator: 'Operator',
+  },
+  account: 'Account',
+  details: 'Name and phone',
+  phoneChangeHint: 'A new number has to be verified again.',
+  addresses: 'Addresses',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  passwordHint: 'Your other devices will be signed out.',
+  passwordChanged: 'Password changed',
+  preferences: 'Preferences',
+  city: 'City',
+  notifications: 'Notifications',
+  notificationsHint: 'Updates on your orders',
+  language: 'Language',
+  privacy: 'Your data',
+  download: 'Download my data',
+  delete: 'Delete my data',
+  deleteTitle: 'Delete your account and data?',
+  deleteMessage:
+    'You will be signed out now and your data will be erased within 30 days. Orders are kept, anonymised, for fiscal records. This cannot be undone.',
+  deleteOwnerMessage: 'Your business will close at once.',
+  deleted: 'Your data will be erased within 30 days',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your cart will be removed from this device.',
+};

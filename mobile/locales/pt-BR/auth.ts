@@ -1,3 +1,55 @@
 import type { auth as en } from '../en/auth';
 
-export const auth: typeof en = {};
+export const auth: typeof en = {
+  tagline: 'O comércio da sua cidade, na palma da mão',
+  welcome: 'Boas-vindas',
+  signIn: 'Entrar',
+  signUp: 'Cadastrar',
+  createAccount: 'Criar conta',
+  signUpTitle: 'Crie sua conta',
+  consent: 'Ao se cadastrar, você aceita os termos de uso e o aviso de privacidade.',
+  name: 'Nome',
+  phone: 'Celular',
+  email: 'E-mail',
+  password: 'Senha',
+  newPassword: 'Nova senha',
+  forgotPassword: 'Esqueceu a senha?',
+  method: 'Como entrar',
+  methods: {
+    email: 'E-mail',
+    phone: 'Celular',
+  },
+  phoneHint: 'Vamos enviar um código de 6 dígitos por SMS.',
+  nameHint: 'Este número é novo por aqui. Como podemos chamar você?',
+  code: {
+    label: 'Código de 6 dígitos',
+    send: 'Enviar código',
+    sentTo: 'Digite o código que enviamos para {{destination}}.',
+    resend: 'Reenviar código',
+    resendIn: 'Reenviar em {{time}}',
+    resent: 'Enviamos um novo código',
+    incomplete: 'Digite os 6 dígitos.',
+    changeNumber: 'Trocar número',
+  },
+  reset: {
+    title: 'Redefinir senha',
+    hint: 'Informe o e-mail da sua conta para receber um código.',
+    sent: 'Se {{email}} tiver uma conta, enviamos um código para lá. Confira também o spam.',
+    submit: 'Salvar nova senha',
+    changeEmail: 'Trocar e-mail',
+  },
+  verification: {
+    offerTitle: 'Proteja sua conta',
+    offerMessage: 'Confirme seus dados para nunca perder o acesso. Dá para fazer depois, no Perfil.',
+    submit: 'Confirmar',
+    willSend: 'Vamos enviar um código de 6 dígitos para {{destination}}.',
+    phone: {
+      action: 'Confirmar celular',
+      done: 'Celular confirmado',
+    },
+    email: {
+      action: 'Confirmar e-mail',
+      done: 'E-mail confirmado',
+    },
+  },
+};

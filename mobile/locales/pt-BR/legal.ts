@@ -1,3 +1,9 @@
 import type { legal as en } from '../en/legal';
 
-export const legal: typeof en = {};
+export const legal: typeof en = {
+  terms: 'Termos de uso',
+  privacy: 'Aviso de privacidade',
+  contact: 'Contato',
+  operatedBy: 'Operado por',
+  contactHint: 'Para dúvidas sobre sua conta ou seus dados, fale com a gente:',
+};

@@ -6,6 +6,7 @@ export const navigation: typeof en = {
   orders: 'Pedidos',
   cart: 'Carrinho',
   profile: 'Perfil',
+  businesses: 'Suas lojas',
   openMenu: 'Abrir menu',
   closeMenu: 'Fechar menu',
   memberRoles: {

@@ -9,6 +9,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BusinessSwitcher } from '@/components/navigation/BusinessSwitcher';
 import { RoleDrawer } from '@/components/navigation/RoleDrawer';
 import { useMembership, useMyBusiness } from '@/hooks/useMyBusiness';
 
@@ -25,12 +26,13 @@ const ENTRIES = [
 
 export default function MerchantDrawerLayout(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const { role, businessName } = useMembership();
   const { data: business } = useMyBusiness();
   return (
     <RoleDrawer
-      title={business?.name ?? t('common.appName')}
+      title={business?.name ?? businessName}
       subtitle={t(`navigation.memberRoles.${role}`)}
+      menuFooter={<BusinessSwitcher />}
       entries={ENTRIES.map(({ name, icon, permission }) => ({
         name,
         icon,

@@ -1,0 +1,51 @@
+import { searchCities } from '@freguesia/core/cities';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchPill } from '@/components/ui/SearchPill';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { formatCity } from '@/lib/format';
+
+const MAX_RESULT_COUNT = 20;
+
+interface CitySearchSheetProps {
+  onSelect: (cityId: string) => void;
+  onClose: () => void;
+}
+
+export function CitySearchSheet({ onSelect, onClose }: CitySearchSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [query, setQuery] = useState('');
+  const cities = searchCities(query, MAX_RESULT_COUNT);
+  const hasQuery = query.trim() !== '';
+  return (
+    <Sheet
+      visible
+      fullHeight
+      title={t('city.search')}
+      onOpen={() => inputRef.current?.focus()}
+      onClose={onClose}
+    >
+      <SearchPill ref={inputRef} accessibilityLabel={t('city.name')} value={query} onChangeText={setQuery} />
+      {!hasQuery && (
+        <Text variant="small" className="text-center">
+          {t('city.searchHint')}
+        </Text>
+      )}
+      {hasQuery && cities.length === 0 && (
+        <EmptyState icon={SearchX} title={t('city.noResults')} message={t('city.noResultsHint')} />
+      )}
+      <View>
+        {cities.map((city) => (
+          <ListRow key={city.id} icon={MapPin} label={formatCity(city)} onPress={() => onSelect(city.id)} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

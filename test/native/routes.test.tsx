@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { createUser, type Actor } from '../support/factories';
+import { renderApp, server } from './support/render-app';
+
+interface RouteCase {
+  /** Null for a visitor who is signed out. */
+  actor: Actor | null;
+  /** Defaults to the row's route. */
+  path?: string;
+  expectedText: string | RegExp;
+}
+
+const ROUTES: Record<string, () => Promise<RouteCase>> = {
+  '/sign-in': async () => ({ actor: null, expectedText: 'Forgot your password?' }),
+  '/sign-up': async () => ({ actor: null, expectedText: 'Create your account' }),
+  '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
+  '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),
+  '/city': async () => ({
+    actor: await createUser(server, { cityId: null }),
+    expectedText: 'Use my location',
+  }),
+};
+
+test.each(Object.entries(ROUTES))('%s renders', async (route, createCase) => {
+  const { actor, path = route, expectedText } = await createCase();
+
+  await renderApp(actor, path);
+
+  expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
+});

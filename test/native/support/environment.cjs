@@ -1,0 +1,19 @@
+const ReactNativeEnvironment = require('react-native/jest/react-native-env');
+const { register } = require('tsx/esm/api');
+
+const typescriptLoader = register({ namespace: 'test-server' });
+
+/** Runs a real server outside Jest's module sandbox and exposes it to the test file as `testServer`. */
+module.exports = class ServerEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { startTestServer } = await typescriptLoader.import('../../support/test-server.ts', __filename);
+    this.server = await startTestServer();
+    this.global.testServer = this.server;
+  }
+
+  async teardown() {
+    await super.teardown();
+    await this.server?.stop();
+  }
+};

@@ -1,0 +1,34 @@
+import path from 'node:path';
+import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { Linking } from 'react-native';
+import { AppRoot } from '@/components/AppRoot';
+import { endSession, sessionStore, startSession } from '@/lib/session';
+import type { Actor } from '../../support/factories';
+import type { TestServer } from '../../support/test-server';
+
+declare const testServer: TestServer;
+
+/** This file's own server and database. */
+export const server = testServer;
+
+const routeContext = requireContext(path.join(__dirname, '../../../mobile/app'));
+const gateways = {};
+
+configure({ asyncUtilTimeout: 30_000 });
+
+afterEach(async () => {
+  await screen.unmountAsync();
+  sessionStore.get().queryClient.clear();
+  await endSession('signed_out');
+});
+
+/** Launches the whole app as a link to `routePath` would, signed in as `actor` unless it is null. */
+export async function renderApp(actor: Actor | null, routePath = '/') {
+  if (actor) await startSession({ token: actor.token, user: await actor.api.get('/me') });
+  const url = `freguesia:/${routePath}`;
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  await renderAsync(<AppRoot apiUrl={server.url} gateways={gateways} routeContext={routeContext} />);
+}
