@@ -22,6 +22,8 @@ module.exports = {
     colors: createScale(colors, (color) => color),
     screens: { wide: `${WIDE_BREAKPOINT}px` },
     extend: {
+      // Tailwind's base styles give placeholders this colour.
+      colors: { gray: { 400: colors.placeholder } },
       fontFamily: createScale(fontFamilies, (family) => [family, 'system-ui', 'sans-serif']),
       borderRadius: createScale(radii, (radius) => `${radius}px`),
       maxWidth: createScale(contentWidths, (width) => `${width}px`),

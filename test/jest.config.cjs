@@ -22,10 +22,11 @@ function createProject(platform) {
   };
   return {
     ...preset,
+    displayName: platform,
     rootDir: ROOT_DIRECTORY,
     roots: ['<rootDir>/test/native'],
     testMatch: ['**/*.test.ts?(x)'],
-    testEnvironment: '<rootDir>/test/native/support/environment.cjs',
+    testEnvironment: '<rootDir>/test/native/support/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/native/support/device-mocks.ts'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [

@@ -1,4 +1,4 @@
-import cityData from './cities.json';
+import cityData from './cities.json' with { type: 'json' };
 import { calculateDistanceKm, type Coordinates } from './distance';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from './search-text';
 

@@ -18,7 +18,7 @@ interface SheetProps {
   title: string;
   /** Called after the user dismisses the sheet; it must set `visible` to false. */
   onClose: () => void;
-  /** Called once the sheet is in place. Focus an input here: `autoFocus` would scroll the moving sheet. */
+  /** Called once the sheet is in place. Focus an input here, so that the keyboard rises after it. */
   onOpen?: () => void;
   /** Scrolls when taller than the screen. Unmounted while the sheet is closed. */
   children: ReactNode;
@@ -64,6 +64,9 @@ export function Sheet({
           <GestureHandlerRootView>
             <BottomSheet
               ref={sheetRef}
+              // Otherwise the container clips, and a browser scrolls it when focus enters the rising sheet.
+              detached
+              enableOverDrag={false}
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
