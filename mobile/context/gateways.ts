@@ -1,7 +1,10 @@
 import { createContext, use } from 'react';
+import type { PushGateway } from '@/lib/push/push-gateway';
 
 /** The device services that an entry point hands to the app. */
-export type Gateways = Record<string, never>;
+export interface Gateways {
+  push: PushGateway;
+}
 
 export const GatewaysContext = createContext<Gateways | null>(null);
 
