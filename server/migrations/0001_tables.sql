@@ -117,6 +117,7 @@ CREATE TABLE "items" (
 	"section_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"search_name" text NOT NULL,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(search_name, ' '))) STORED,
 	"description" text DEFAULT '' NOT NULL,
 	"price_cents" integer NOT NULL,
 	"code" text,
@@ -187,7 +188,7 @@ CREATE TABLE "listing_versions" (
 --> statement-breakpoint
 CREATE TABLE "search_words" (
 	"word" text NOT NULL,
-	"variants" text[] GENERATED ALWAYS AS (list_deletion_variants(word)) STORED NOT NULL
+	"variants" text[] GENERATED ALWAYS AS (case when word ~ '^[a-z]{3,30}$' then list_deletion_variants(word) end) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "favorites" (
@@ -393,7 +394,7 @@ CREATE INDEX "businesses_address" ON "businesses" USING btree ("address_id");-->
 CREATE INDEX "businesses_logo_photo" ON "businesses" USING btree ("logo_photo_id");--> statement-breakpoint
 CREATE INDEX "businesses_cover_photo" ON "businesses" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "items_business" ON "items" USING btree ("business_id","section_id");--> statement-breakpoint
-CREATE INDEX "items_search" ON "items" USING gin (array_to_tsvector(string_to_array("search_name", ' '))) WITH (gin_pending_list_limit=64);--> statement-breakpoint
+CREATE INDEX "items_search" ON "items" USING gin ("search_vector") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "items_photo" ON "items" USING btree ("photo_id") WHERE "items"."photo_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code" ON "items" USING btree ("business_id","code") WHERE "items"."code" is not null;--> statement-breakpoint
 CREATE INDEX "option_choices_group" ON "option_choices" USING btree ("group_id");--> statement-breakpoint

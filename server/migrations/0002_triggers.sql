@@ -49,7 +49,7 @@ BEGIN
   INSERT INTO search_words (word)
   SELECT word
   FROM (SELECT DISTINCT unnest(string_to_array(search_name, ' ')) AS word FROM written_items OFFSET 0) AS written
-  WHERE word ~ '^[a-z]{3,30}$'
+  WHERE word ~ '^[a-z]{3}'
     AND NOT EXISTS (SELECT FROM search_words WHERE search_words.word = written.word OFFSET 0);
   RETURN NULL;
 END

@@ -1,8 +1,8 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
-  type AnyPgColumn,
   boolean,
   check,
+  customType,
   foreignKey,
   index,
   integer,
@@ -30,10 +30,7 @@ export const sections = pgTable(
   (table) => [unique('sections_business').on(table.businessId, table.id)],
 );
 
-/** The indexed expression of the city-wide item search. */
-export function toSearchVector(searchName: AnyPgColumn | SQL): SQL {
-  return sql`array_to_tsvector(string_to_array(${searchName}, ' '))`;
-}
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const items = pgTable(
   'items',
@@ -44,6 +41,7 @@ export const items = pgTable(
     name: text().notNull(),
     /** `normalizeSearchText(name)`. */
     searchName: text().notNull(),
+    searchVector: tsvector().generatedAlwaysAs(sql`array_to_tsvector(string_to_array(search_name, ' '))`),
     description: text().notNull().default(''),
     priceCents: integer().notNull(),
     code: text(),
@@ -61,7 +59,7 @@ export const items = pgTable(
     }).onDelete('cascade'),
     index('items_business').on(table.businessId, table.sectionId),
     // Every search scans the whole pending list, so it is kept at its minimum size.
-    index('items_search').using('gin', toSearchVector(table.searchName)).with({ gin_pending_list_limit: 64 }),
+    index('items_search').using('gin', table.searchVector).with({ gin_pending_list_limit: 64 }),
     index('items_photo')
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),
@@ -72,7 +70,7 @@ export const items = pgTable(
     check('items_stock', sql`${table.stock} >= 0`),
   ],
 );
-export type ItemRow = typeof items.$inferSelect;
+export type ItemRow = Omit<typeof items.$inferSelect, 'searchVector'>;
 
 export const optionGroups = pgTable(
   'option_groups',

@@ -1,14 +1,15 @@
 import { sql } from 'drizzle-orm';
 import type { ItemMatch } from '@freguesia/core/api/discovery';
-import { items, toSearchVector } from '../catalog/tables';
+import { items } from '../catalog/tables';
 import type { Executor } from '../database/connection';
 import { prepareQuery } from '../database/queries';
 import { getPhotoUrl } from '../photos/photo-url';
+import type { TextQuery } from './build-text-query';
 
 const MAX_MATCHES_PER_BUSINESS = 10;
 
 // A parameter inside a subquery is hidden from the planner, which then plans each statement only once.
-const isMatch = sql`${toSearchVector(sql`search_name`)} @@ (select ${sql.placeholder('textQuery')}::tsquery)
+const isMatch = sql`search_vector @@ (select ${sql.placeholder('tsquery')}::tsquery)
   and available and stock is distinct from 0`;
 
 const sellersQuery = prepareQuery((executor) =>
@@ -19,12 +20,15 @@ const sellersQuery = prepareQuery((executor) =>
     .prepare('list_sellers'),
 );
 
+/** For "leite", "Leite integral" ranks above "Doce de leite". */
+const isFirstWordMatch = sql`split_part(search_name, ' ', 1) = any((select ${sql.placeholder('words')}::text[])::text[])`;
+
 /** OFFSET 0 keeps the planner from scanning the city-wide index once for each business. */
 const bestMatches = sql`
   select id, name, price_cents as "priceCents", photo_id as "photoId"
   from (select * from ${items} where business_id = candidate.id offset 0) as catalog
   where ${isMatch}
-  order by search_name <-> ${sql.placeholder('phrase')}, id
+  order by ${isFirstWordMatch} desc, length(search_vector), position, id
   limit ${sql.raw(String(MAX_MATCHES_PER_BUSINESS))}`;
 
 const matchesQuery = prepareQuery((executor) =>
@@ -43,28 +47,21 @@ const matchesQuery = prepareQuery((executor) =>
     .prepare('match_items'),
 );
 
-export interface ItemCriteria {
-  /** From `buildTextQuery`. */
-  textQuery: string;
-  /** The normalised words as typed. Within a business, the names most similar to it come first. */
-  phrase: string;
-}
-
 /** The ids of all businesses, in any city, that have a matching item on sale. */
-export async function listSellerIds(executor: Executor, { textQuery }: ItemCriteria): Promise<Set<string>> {
-  const rows = await sellersQuery(executor).execute({ textQuery });
+export async function listSellerIds(executor: Executor, { tsquery }: TextQuery): Promise<Set<string>> {
+  const rows = await sellersQuery(executor).execute({ tsquery });
   return new Set(rows.map((row) => row.businessId));
 }
 
 /** Reads the catalogs of `businessIds` in order, and stops once `businessCount` of them have matched. */
 export async function matchItems(
   executor: Executor,
-  criteria: ItemCriteria,
+  textQuery: TextQuery,
   businessIds: readonly string[],
   businessCount: number,
 ): Promise<Map<string, ItemMatch[]>> {
   if (businessIds.length === 0) return new Map();
-  const rows = await matchesQuery(executor).execute({ ...criteria, businessIds, businessCount });
+  const rows = await matchesQuery(executor).execute({ ...textQuery, businessIds, businessCount });
   return new Map(
     rows.map(({ businessId, matches }) => [
       businessId,

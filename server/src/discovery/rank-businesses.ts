@@ -61,11 +61,12 @@ export function rankBusinesses(
   const originVector = origin && toUnitVector(origin);
   const ranked: RankedBusiness[] = [];
   for (const entry of entries) {
-    const candidate = {
-      summary: entry.getSummary(nowMs),
-      squaredChord: originVector ? calculateSquaredChord(originVector, entry.position) : 0,
-    };
+    const squaredChord = originVector ? calculateSquaredChord(originVector, entry.position) : 0;
     const last = ranked[count - 1];
+    // Rejects most of a large city without reading its summaries.
+    if (sort === 'distance' && last?.summary.isOpen && squaredChord > last.squaredChord) continue;
+
+    const candidate = { summary: entry.getSummary(nowMs), squaredChord };
     if (last && !isRankedBefore(candidate, last, sort)) continue;
     if (cursorKey && !isRankedBefore(cursorKey, candidate, sort)) continue;
 
@@ -90,6 +91,6 @@ export function createBusinessPage(
     ranked,
     limit,
     (business) => sortKeySchema.parse(business),
-    ({ summary }) => ({ ...summary, distanceKm: origin && calculateDistanceKm(summary, origin) }),
+    ({ summary }) => ({ distanceKm: origin && calculateDistanceKm(summary, origin), ...summary }),
   );
 }

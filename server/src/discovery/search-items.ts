@@ -1,10 +1,10 @@
 import type { ItemMatch, ItemSearchPage, ItemSearchQuery } from '@freguesia/core/api/discovery';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
-import { buildTextQuery, listSignificantWords } from './build-text-query';
+import { buildTextQuery, listSignificantWords, type TextQuery } from './build-text-query';
 import { loadCityListing } from './city-listing';
 import type { ListingEntry } from './listing-entry';
-import { type ItemCriteria, listSellerIds, matchItems } from './match-items';
+import { listSellerIds, matchItems } from './match-items';
 import {
   createBusinessPage,
   createRanking,
@@ -28,12 +28,12 @@ interface SearchScope {
 
 async function selectSellers(
   executor: Executor,
-  criteria: ItemCriteria,
+  textQuery: TextQuery,
   candidates: RankedBusiness[],
   sellerCount: number,
 ): Promise<Seller[]> {
   const candidateIds = candidates.map(({ summary }) => summary.id);
-  const matchesByBusiness = await matchItems(executor, criteria, candidateIds, sellerCount);
+  const matchesByBusiness = await matchItems(executor, textQuery, candidateIds, sellerCount);
   return candidates.flatMap((candidate) => {
     const matches = matchesByBusiness.get(candidate.summary.id);
     return matches ? [{ ...candidate, matches }] : [];
@@ -46,34 +46,33 @@ async function selectSellers(
  */
 async function findSellers(
   executor: Executor,
-  criteria: ItemCriteria,
+  textQuery: TextQuery,
   { entries, ranking, sellerCount }: SearchScope,
 ): Promise<Seller[]> {
   const probeCount = sellerCount * PROBE_FACTOR;
   const probed = rankBusinesses(entries, ranking, probeCount);
-  const sellers = await selectSellers(executor, criteria, probed, sellerCount);
+  const sellers = await selectSellers(executor, textQuery, probed, sellerCount);
   const missingCount = sellerCount - sellers.length;
   const lastProbed = probed[probeCount - 1];
   if (missingCount === 0 || !lastProbed) return sellers;
 
-  const sellerIds = await listSellerIds(executor, criteria);
+  const sellerIds = await listSellerIds(executor, textQuery);
   const remaining = rankBusinesses(
     entries.filter((entry) => sellerIds.has(entry.id)),
     { ...ranking, cursorKey: lastProbed },
     missingCount,
   );
-  return [...sellers, ...(await selectSellers(executor, criteria, remaining, missingCount))];
+  return [...sellers, ...(await selectSellers(executor, textQuery, remaining, missingCount))];
 }
 
 async function searchSellers(executor: Executor, words: string[], scope: SearchScope): Promise<Seller[]> {
-  const phrase = words.join(' ');
   const textQuery = await buildTextQuery(executor, words, 'unknown_words');
-  const sellers = await findSellers(executor, { textQuery, phrase }, scope);
+  const sellers = await findSellers(executor, textQuery, scope);
   if (sellers.length > 0) return sellers;
 
   // A typo can be in the vocabulary, from another city's catalog or a name since corrected.
   const widerQuery = await buildTextQuery(executor, words, 'all_words');
-  return widerQuery === textQuery ? [] : findSellers(executor, { textQuery: widerQuery, phrase }, scope);
+  return widerQuery.tsquery === textQuery.tsquery ? [] : findSellers(executor, widerQuery, scope);
 }
 
 /** Finds items on sale across a city, grouped by business: open businesses first, then the nearest. */

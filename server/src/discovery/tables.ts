@@ -19,8 +19,8 @@ export const listingVersions = pgTable(
 );
 
 /**
- * The vocabulary for spelling correction: every word that an item's name has had, written by a
- * trigger on `items`. `word` is not unique, so that concurrent imports never wait for each other.
+ * The vocabulary for completion and spelling correction: every word starting with three letters that an
+ * item's name has had. A trigger on `items` writes it. `word` is not unique, so imports never block each other.
  */
 export const searchWords = pgTable(
   'search_words',
@@ -28,8 +28,7 @@ export const searchWords = pgTable(
     word: text().notNull(),
     variants: text()
       .array()
-      .notNull()
-      .generatedAlwaysAs(sql`list_deletion_variants(word)`),
+      .generatedAlwaysAs(sql`case when word ~ '^[a-z]{3,30}$' then list_deletion_variants(word) end`),
   },
   (table) => [
     index('search_words_prefix').on(table.word.op('text_pattern_ops')),
