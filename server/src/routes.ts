@@ -6,6 +6,7 @@ import { businessRoutes } from './businesses/routes';
 import { catalogRoutes } from './catalog/routes';
 import { discoveryRoutes } from './discovery/routes';
 import { favoriteRoutes } from './favorites/routes';
+import { catalogImportRoutes } from './catalog-import/routes';
 import type { Route } from './http/route';
 import { schedulingRoutes } from './scheduling/routes';
 import { metricsRoutes } from './system/metrics-routes';
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   // Of two routes that match one URL, the earlier wins.
   ...systemRoutes,
   ...metricsRoutes,
+  ...catalogImportRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...addressRoutes,

@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
 
   // Businesses and catalogs
   invalid_image: 400,
+  import_failed: 400,
   item_code_taken: 409,
 
   // Placement re-check

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { normalizePhone } from '../phone';
+import { isStorableText } from '../storable-text';
 
 /** Options for `refine`. The app translates a custom issue by its `rule`. */
 export function describeRule(rule: string, message: string, path?: string[]): z.core.$ZodCustomParams {
   return { message, path, params: { rule } };
-}
-
-/** PostgreSQL rejects NUL and unpaired surrogates. */
-function isStorableText(text: string): boolean {
-  return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 }
 
 export function createTextSchema(maxLength: number): z.ZodString {

@@ -22,6 +22,7 @@ export const errors: Record<ErrorCode, string> = {
   phone_verification_required: 'You sign in with this number, so a new one must be confirmed by SMS code.',
   sms_unavailable: 'SMS codes are not available. Use your e-mail instead.',
   invalid_image: 'We couldn’t read this picture. Use a JPEG, PNG or WebP photo.',
+  import_failed: 'The file has problems, so nothing was imported.',
   item_code_taken: 'Another item already has this code.',
   lines_changed: 'Some items changed. Review your cart.',
   total_changed: 'The total changed. Review your cart.',

@@ -22,6 +22,7 @@ export const errors: typeof en = {
   phone_verification_required: 'Você entra com este número, então o novo precisa ser confirmado por SMS.',
   sms_unavailable: 'O código por SMS não está disponível. Use seu e-mail.',
   invalid_image: 'Não conseguimos ler esta imagem. Use uma foto JPEG, PNG ou WebP.',
+  import_failed: 'O arquivo tem problemas, então nada foi importado.',
   item_code_taken: 'Outro item já usa este código.',
   lines_changed: 'Alguns itens mudaram. Revise seu carrinho.',
   total_changed: 'O total mudou. Revise seu carrinho.',

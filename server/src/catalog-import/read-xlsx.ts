@@ -1,0 +1,49 @@
+import { unzipSync, zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+import { IMPORT_LIMITS } from '@freguesia/core/catalog-import';
+import { FileProblemError } from './problems';
+import { type Cell, cleanText, countFilledCells, MAX_COLUMN_COUNT, type TableRow } from './table';
+
+export interface Sheet {
+  name: string;
+  rows: TableRow[];
+}
+
+/** The workbook reader has no size limit. fflate cuts each entry to its declared size, so its output is bounded. */
+function repackWithinSizeLimit(bytes: Buffer): Buffer {
+  let unpackedBytes = 0;
+  const entries = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      unpackedBytes += originalSize;
+      if (unpackedBytes > IMPORT_LIMITS.unpackedBytes) throw new FileProblemError('too_large');
+      return /\.(xml|rels)$/.test(name);
+    },
+  });
+  return Buffer.from(zipSync(entries, { level: 0 }).buffer);
+}
+
+function convertCell(value: unknown): Cell {
+  if (typeof value === 'number') return value;
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return cleanText(String(value ?? ''));
+}
+
+/** Returns the sheets that are not empty. */
+export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    const sheets = await readWorkbook(repackWithinSizeLimit(bytes));
+    return sheets
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data
+          .map((values, index) => ({
+            number: index + 1,
+            cells: values.slice(0, MAX_COLUMN_COUNT).map(convertCell),
+          }))
+          .filter((row) => countFilledCells(row) > 0),
+      }))
+      .filter((sheet) => sheet.rows.length > 0);
+  } catch (error) {
+    throw error instanceof FileProblemError ? error : new FileProblemError('unreadable_file');
+  }
+}
