@@ -59,6 +59,11 @@ CREATE TABLE "addresses" (
 	CONSTRAINT "addresses_coordinates" CHECK (abs("addresses"."lat") <= 90 and abs("addresses"."lng") <= 180)
 );
 --> statement-breakpoint
+CREATE TABLE "sweep_clocks" (
+	"worker_name" text PRIMARY KEY NOT NULL,
+	"clock_offset" interval NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "business_members" (
 	"business_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -260,6 +265,18 @@ CREATE TABLE "push_deliveries" (
 	CONSTRAINT "push_deliveries_device_id_notification_id_pk" PRIMARY KEY("device_id","notification_id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"line_index" integer NOT NULL,
+	"removed_qty" integer NOT NULL,
+	"removed_cents" integer NOT NULL,
+	"refund_cents" integer NOT NULL,
+	"actor_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_adjustments_amounts" CHECK ("order_adjustments"."removed_qty" > 0 and "order_adjustments"."refund_cents" between 0 and "order_adjustments"."removed_cents")
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"code" text NOT NULL,
@@ -269,6 +286,7 @@ CREATE TABLE "orders" (
 	"request_hash" text,
 	"mode" text NOT NULL,
 	"address_snapshot" jsonb,
+	"delivery_quote" jsonb,
 	"lines" jsonb NOT NULL,
 	"subtotal_cents" integer NOT NULL,
 	"delivery_fee_cents" integer NOT NULL,
@@ -284,6 +302,7 @@ CREATE TABLE "orders" (
 	"status_history" jsonb NOT NULL,
 	"reject_reason" text,
 	"payment_expires_at" timestamp (3) with time zone NOT NULL,
+	"accept_expires_at" timestamp (3) with time zone,
 	"scheduled_for" timestamp (3) with time zone,
 	"estimated_at" timestamp (3) with time zone,
 	"paid_at" timestamp (3) with time zone,
@@ -298,12 +317,93 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_delivery_fee" CHECK ("orders"."delivery_fee_cents" = 0 or ("orders"."delivery_fee_cents" > 0 and "orders"."mode" = 'delivery'))
 );
 --> statement-breakpoint
+CREATE TABLE "stock_reservations" (
+	"order_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"reserved_qty" integer NOT NULL,
+	"released_qty" integer,
+	CONSTRAINT "stock_reservations_order_id_item_id_pk" PRIMARY KEY("order_id","item_id"),
+	CONSTRAINT "stock_reservations_quantities" CHECK ("stock_reservations"."reserved_qty" > 0 and "stock_reservations"."released_qty" between 0 and "stock_reservations"."reserved_qty")
+);
+--> statement-breakpoint
+CREATE TABLE "captures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"outcome" text NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "captures_outcome" CHECK ("captures"."outcome" in ('applied', 'late_payment', 'duplicate_payment', 'wrong_amount')),
+	CONSTRAINT "captures_amount" CHECK ("captures"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"status" text DEFAULT 'not_created' NOT NULL,
+	"provider_status" text,
+	"instructions" text,
+	"decline_code" text,
+	"is_void_requested" boolean DEFAULT false NOT NULL,
+	"webhook_count" integer DEFAULT 0 NOT NULL,
+	"retry_count" integer DEFAULT 0 NOT NULL,
+	"reconcile_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	"flagged_at" timestamp (3) with time zone,
+	"flag_reason" text,
+	CONSTRAINT "payments_order" UNIQUE("order_id"),
+	CONSTRAINT "payments_method" CHECK ("payments"."method" in ('pix', 'card')),
+	CONSTRAINT "payments_status" CHECK ("payments"."status" in ('not_created', 'open', 'processing', 'paid', 'declined', 'closed', 'needs_review'))
+);
+--> statement-breakpoint
+CREATE TABLE "reversals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"capture_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reversals_amount" CHECK ("reversals"."amount_cents" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"full" "bytea" NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refund_attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"refund_id" uuid NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"failure_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refund_attempts_status" CHECK ("refund_attempts"."status" in ('requested', 'pending', 'refused', 'failed', 'succeeded'))
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"capture_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"idempotency_key" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"last_failure" text,
+	"due_at" timestamp (3) with time zone,
+	"flagged_at" timestamp (3) with time zone,
+	"flag_reason" text,
+	"manual_reference" text,
+	"completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_reason" CHECK ("refunds"."reason" in ('rejected', 'cancelled', 'late_payment', 'duplicate_payment', 'wrong_amount', 'missing_item', 'operator')),
+	CONSTRAINT "refunds_status" CHECK ("refunds"."status" in ('pending', 'done', 'superseded')),
+	CONSTRAINT "refunds_amount" CHECK ("refunds"."amount_cents" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "author_blocks" (
@@ -366,10 +466,18 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_adjustments" ADD CONSTRAINT "order_adjustments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_reservations" ADD CONSTRAINT "stock_reservations_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "captures" ADD CONSTRAINT "captures_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reversals" ADD CONSTRAINT "reversals_capture_id_captures_id_fk" FOREIGN KEY ("capture_id") REFERENCES "public"."captures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refund_attempts" ADD CONSTRAINT "refund_attempts_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_capture_id_captures_id_fk" FOREIGN KEY ("capture_id") REFERENCES "public"."captures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -415,10 +523,27 @@ CREATE INDEX "notifications_order" ON "notifications" USING btree ("order_id");-
 CREATE INDEX "notifications_backstop_due" ON "notifications" USING btree ("backstop_at") WHERE "notifications"."backstop_at" is not null;--> statement-breakpoint
 CREATE INDEX "push_deliveries_notification" ON "push_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "push_deliveries_age" ON "push_deliveries" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "order_adjustments_order" ON "order_adjustments" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("customer_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "orders_customer" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_business_active" ON "orders" USING btree ("business_id","created_at") WHERE "orders"."status" in ('paid', 'accepted', 'preparing', 'ready', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_unpaid" ON "orders" USING btree ("customer_id") WHERE "orders"."status" in ('pending_payment');--> statement-breakpoint
+CREATE INDEX "orders_accept_deadline" ON "orders" USING btree ("accept_expires_at") WHERE "orders"."status" in ('paid');--> statement-breakpoint
+CREATE INDEX "orders_coupon" ON "orders" USING btree ("coupon_id","customer_id") WHERE "orders"."coupon_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_slot" ON "orders" USING btree ("business_id","scheduled_for") WHERE "orders"."scheduled_for" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "captures_reference" ON "captures" USING btree ("order_id","reference");--> statement-breakpoint
+CREATE UNIQUE INDEX "captures_one_applied" ON "captures" USING btree ("order_id") WHERE "captures"."outcome" in ('applied');--> statement-breakpoint
+CREATE INDEX "payments_due" ON "payments" USING btree ("method","reconcile_at") WHERE "payments"."reconcile_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_flagged" ON "payments" USING btree ("flagged_at") WHERE "payments"."flagged_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "reversals_reference" ON "reversals" USING btree ("capture_id","reference");--> statement-breakpoint
 CREATE INDEX "photos_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "refund_attempts_refund" ON "refund_attempts" USING btree ("refund_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "refund_attempts_one_current" ON "refund_attempts" USING btree ("refund_id") WHERE "refund_attempts"."status" <> 'failed';--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_order" ON "refunds" USING btree ("order_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "refunds_capture" ON "refunds" USING btree ("capture_id");--> statement-breakpoint
+CREATE INDEX "refunds_due" ON "refunds" USING btree ("due_at") WHERE "refunds"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "refunds_flagged" ON "refunds" USING btree ("flagged_at") WHERE "refunds"."flagged_at" is not null;--> statement-breakpoint
 CREATE INDEX "author_blocks_author" ON "author_blocks" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "review_reports_reporter" ON "review_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "review_reports_open" ON "review_reports" USING btree ("created_at","id") WHERE "review_reports"."resolved_at" is null;--> statement-breakpoint

@@ -8,6 +8,8 @@ import { discoveryRoutes } from './discovery/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { catalogImportRoutes } from './catalog-import/routes';
 import type { Route } from './http/route';
+import { orderRoutes } from './orders/routes';
+import { paymentRoutes } from './payments/routes';
 import { schedulingRoutes } from './scheduling/routes';
 import { metricsRoutes } from './system/metrics-routes';
 import { photoRoutes } from './photos/routes';
@@ -23,6 +25,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...addressRoutes,
+  ...orderRoutes,
+  ...paymentRoutes,
   ...couponRoutes,
   ...schedulingRoutes,
   ...businessRoutes,

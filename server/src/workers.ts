@@ -5,7 +5,11 @@ import { messageWorker } from './messages/message-queue';
 import { backstopWorker } from './notifications/backstop';
 import { deviceListenerWorker } from './notifications/device-events';
 import { pushDeliveryCleanupWorker } from './notifications/push-deliveries';
+import { acceptTimeoutWorker } from './orders/accept-timeout-worker';
+import { reconcilerWorkers } from './payments/reconciler';
+import { webhookRegistrationWorker } from './payments/webhook-registration';
 import { photoCleanupWorker } from './photos/delete-unused-photos';
+import { refundWorker } from './refunds/refund-worker';
 
 export const workers: Worker[] = [
   // Each runs on its own timer, in every process.
@@ -13,6 +17,10 @@ export const workers: Worker[] = [
   accountCleanupWorker,
   deviceListenerWorker,
   pushDeliveryCleanupWorker,
+  webhookRegistrationWorker,
+  ...reconcilerWorkers,
+  acceptTimeoutWorker,
+  refundWorker,
   backstopWorker,
   messageWorker,
   photoCleanupWorker,

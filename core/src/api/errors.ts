@@ -46,6 +46,10 @@ export const ERROR_STATUSES = {
 
   // Orders and payments
   status_conflict: 409,
+  payment_processing: 409,
+  last_item_removal: 409,
+  refund_exceeds_balance: 409,
+  refund_in_flight: 409,
   provider_unavailable: 503,
 
   // Reviews

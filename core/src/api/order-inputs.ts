@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { FULFILMENT_MODES, ORDER_STATUSES, PAYMENT_METHODS } from '../order-states';
 import { centsSchema, createOptionalTextSchema, describeRule, idSchema, instantInputSchema } from './fields';
+import { pageQuerySchema } from './pages';
 
 const orderLineInputSchema = z.object({
   itemId: idSchema,
@@ -53,3 +54,16 @@ export const lineAdjustmentSchema = z.object({
   remainingQty: z.int().min(0).max(LIMITS.lineQuantity),
 });
 export type LineAdjustment = z.output<typeof lineAdjustmentSchema>;
+
+export const idempotencyHeadersSchema = z.object({ 'idempotency-key': z.string().min(1).max(255) });
+
+export const orderListQuerySchema = pageQuerySchema.extend({
+  filter: z.enum(['active', 'finished']).optional(),
+});
+export type OrderListQuery = z.output<typeof orderListQuerySchema>;
+
+export const cardSheetQuerySchema = z.object({
+  /** Where the card page sends the payer afterwards: the phone app's deep link or the web app. */
+  returnTo: z.enum(['app', 'web']).default('app'),
+});
+export type CardSheetQuery = z.output<typeof cardSheetQuerySchema>;

@@ -3,7 +3,8 @@ import { FULFILMENT_MODES, ORDER_ACTORS, ORDER_STATUSES, PAYMENT_METHODS } from 
 import { addressFieldsSchema } from './addresses';
 import { instantSchema } from './fields';
 
-export const PAYMENT_FAILURES = ['expired', 'declined', 'replaced'] as const;
+export const PAYMENT_FAILURES = ['expired', 'declined', 'replaced', 'wrong_amount'] as const;
+export type PaymentFailure = (typeof PAYMENT_FAILURES)[number];
 export const REFUND_REASONS = [
   'rejected',
   'cancelled',

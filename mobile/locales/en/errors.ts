@@ -37,6 +37,10 @@ export const errors: Record<ErrorCode, string> = {
   coupon_unavailable: 'This coupon can’t be used on this order.',
   coupon_code_taken: 'You already have a coupon with this code.',
   status_conflict: 'This order has just changed. Check its current status.',
+  payment_processing: 'Your earlier payment is still being processed. Wait a moment before trying again.',
+  last_item_removal: 'This is the only item left. Reject or cancel the order instead.',
+  refund_exceeds_balance: 'That is more than can still be refunded on this order.',
+  refund_in_flight: 'The payment service may still complete this refund. Wait for its answer.',
   provider_unavailable: 'The payment service is not answering. Try again in a moment.',
   already_reviewed: 'You have already reviewed this order.',
 };

@@ -37,6 +37,11 @@ export const errors: typeof en = {
   coupon_unavailable: 'Este cupom não vale para este pedido.',
   coupon_code_taken: 'Você já tem um cupom com este código.',
   status_conflict: 'Este pedido acabou de mudar. Confira a situação atual.',
+  payment_processing:
+    'Seu pagamento anterior ainda está em processamento. Aguarde um pouco para tentar de novo.',
+  last_item_removal: 'Este é o único item que resta. Recuse ou cancele o pedido.',
+  refund_exceeds_balance: 'Esse valor é maior do que ainda pode ser reembolsado neste pedido.',
+  refund_in_flight: 'O serviço de pagamento ainda pode concluir este reembolso. Aguarde a resposta.',
   provider_unavailable: 'O serviço de pagamento não está respondendo. Tente de novo em instantes.',
   already_reviewed: 'Você já avaliou este pedido.',
 };

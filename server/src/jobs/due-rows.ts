@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { SECOND_MS } from '@freguesia/core/durations';
@@ -10,6 +10,8 @@ export interface DueRowQueue {
   table: PgTable & { id: AnyPgColumn };
   /** A row is due when this column is at or before the clock's time. Null means no job. */
   dueAt: AnyPgColumn;
+  /** Restricts the queue to part of the table. */
+  condition?: SQL;
   /** How long a claim lasts: the delay before a failed or killed job is retried. */
   leaseMs: number;
   /** Must be idempotent, and must end by clearing or rescheduling `dueAt`, or deleting the row. */
@@ -17,12 +19,13 @@ export interface DueRowQueue {
 }
 
 /** Claims rows by moving `dueAt` past the lease, so no lock is held while a provider is called. */
-async function claimDueRows(context: AppContext, { table, dueAt, leaseMs }: DueRowQueue): Promise<string[]> {
+async function claimDueRows(context: AppContext, queue: DueRowQueue): Promise<string[]> {
+  const { table, dueAt, condition = sql`true`, leaseMs } = queue;
   const now = context.clock.now();
   const { rows } = await context.db.execute<{ id: string }>(sql`
     update ${table} set ${sql.identifier(toSnakeCase(dueAt.name))} = ${new Date(now.getTime() + leaseMs)}
     where ${table.id} = any(array(
-      select ${table.id} from ${table} where ${dueAt} <= ${now}
+      select ${table.id} from ${table} where ${dueAt} <= ${now} and ${condition}
       order by ${dueAt} limit ${BATCH_SIZE} for no key update skip locked
     ))
     returning ${table.id}`);

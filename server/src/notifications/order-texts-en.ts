@@ -4,6 +4,7 @@ const PAYMENT_FAILURE_CAUSES = {
   expired: 'was not paid in time',
   declined: 'had its payment declined',
   replaced: 'was replaced by a new one',
+  wrong_amount: 'The amount paid does not match the order total, so we are refunding it.',
 };
 
 const REFUND_CAUSES = {
