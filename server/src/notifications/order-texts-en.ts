@@ -4,7 +4,7 @@ const PAYMENT_FAILURE_CAUSES = {
   expired: 'was not paid in time',
   declined: 'had its payment declined',
   replaced: 'was replaced by a new one',
-  wrong_amount: 'The amount paid does not match the order total, so we are refunding it.',
+  wrong_amount: 'was paid in the wrong amount',
 };
 
 const REFUND_CAUSES = {

@@ -4,7 +4,7 @@ const PAYMENT_FAILURE_CAUSES = {
   expired: 'não foi pago a tempo',
   declined: 'teve o pagamento recusado',
   replaced: 'foi substituído por um novo',
-  wrong_amount: 'O valor pago é diferente do total do pedido, por isso vamos devolvê-lo.',
+  wrong_amount: 'foi pago com um valor diferente do total',
 };
 
 const REFUND_CAUSES = {
