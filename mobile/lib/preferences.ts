@@ -9,6 +9,7 @@ export type Role = User['roles'][number];
 interface Preferences {
   role?: Role;
   businessId?: string;
+  delivery?: { cityId: string | null; addressId: string };
 }
 
 export const preferencesStore = createStore<Preferences>({});

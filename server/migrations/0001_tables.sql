@@ -439,6 +439,25 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "street_numbers" (
+	"street_id" integer NOT NULL,
+	"number" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "street_numbers_street_id_number_pk" PRIMARY KEY("street_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "streets_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"city_id" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"name" text NOT NULL,
+	"district" text NOT NULL,
+	"search_text" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "access_records" ADD CONSTRAINT "access_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -485,6 +504,7 @@ ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_reporter_id_users_id
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "street_numbers" ADD CONSTRAINT "street_numbers_street_id_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."streets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_records_user" ON "access_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "access_records_time" ON "access_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "one_time_codes_user" ON "one_time_codes" USING btree ("user_id");--> statement-breakpoint
@@ -549,4 +569,7 @@ CREATE INDEX "review_reports_reporter" ON "review_reports" USING btree ("reporte
 CREATE INDEX "review_reports_open" ON "review_reports" USING btree ("created_at","id") WHERE "review_reports"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "reviews_business" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("business_id","created_at","id") WHERE "reviews"."reply" is null;--> statement-breakpoint
-CREATE INDEX "reviews_customer" ON "reviews" USING btree ("customer_id");
+CREATE INDEX "reviews_customer" ON "reviews" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "street_numbers_position" ON "street_numbers" USING btree ("lat","lng");--> statement-breakpoint
+CREATE UNIQUE INDEX "streets_identity" ON "streets" USING btree ("city_id","postal_code","name","district");--> statement-breakpoint
+CREATE INDEX "streets_search" ON "streets" USING gin ("city_id","search_text" gin_trgm_ops);

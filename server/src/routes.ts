@@ -11,6 +11,7 @@ import type { Route } from './http/route';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
 import { schedulingRoutes } from './scheduling/routes';
+import { streetRoutes } from './streets/routes';
 import { metricsRoutes } from './system/metrics-routes';
 import { photoRoutes } from './photos/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...addressRoutes,
   ...orderRoutes,
   ...paymentRoutes,
+  ...streetRoutes,
   ...couponRoutes,
   ...schedulingRoutes,
   ...businessRoutes,

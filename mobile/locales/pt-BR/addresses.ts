@@ -1,3 +1,52 @@
 import type { addresses as en } from '../en/addresses';
 
-export const addresses: typeof en = {};
+export const addresses: typeof en = {
+  title: 'Endereços',
+  pickerTitle: 'Entregar em',
+  chooseHint: 'Escolha onde você quer receber seus pedidos.',
+  emptyTitle: 'Nenhum endereço ainda',
+  emptyMessage: 'Cadastre um endereço para ver a taxa de entrega e receber em casa.',
+  add: 'Adicionar endereço',
+  newTitle: 'Novo endereço',
+  editTitle: 'Editar endereço',
+  save: 'Salvar endereço',
+  saved: 'Endereço salvo.',
+  edit: 'Editar {{name}}',
+  delete: 'Excluir {{name}}',
+  deleteTitle: 'Excluir este endereço?',
+  deleteMessage: '{{name}} sai da sua lista. Os pedidos já feitos não mudam.',
+  outsideArea: '{{name}} não entrega tão longe.',
+  labels: { home: 'Casa', work: 'Trabalho' },
+  fields: {
+    street: 'Rua',
+    number: 'Número',
+    noNumber: 'Sem número',
+    complement: 'Complemento (opcional)',
+    complementExample: 'Apartamento, bloco, fundos',
+    district: 'Bairro',
+    postalCode: 'CEP',
+    reference: 'Ponto de referência (opcional)',
+    referenceExample: 'Portão azul, ao lado da padaria',
+    label: 'Salvar como (opcional)',
+  },
+  search: {
+    label: 'Buscar rua ou CEP',
+    noResults: 'Não encontramos essa rua. Digite o endereço abaixo e marque o local.',
+    unavailable: 'A busca de ruas está indisponível agora. Você pode digitar o endereço abaixo.',
+  },
+  pin: {
+    placeHint: 'Busque acima ou toque no mapa para marcar o local.',
+    adjustHint: 'Toque no mapa ou arraste o marcador até a entrada.',
+    placed: 'Local marcado.',
+    required: 'Marque o local: busque a rua, toque no mapa ou use sua localização.',
+    requiredWithoutMap: 'Marque o local: busque a rua ou use sua localização.',
+    useMyLocation: 'Usar minha localização',
+    useCityCenter: 'Usar o centro da cidade como estimativa',
+  },
+  map: {
+    label: 'Mapa do endereço',
+    zoomIn: 'Aproximar',
+    zoomOut: 'Afastar',
+    unavailable: 'O mapa não carregou. Recarregue a página quando a conexão voltar.',
+  },
+};

@@ -2,12 +2,14 @@ import { connectDatabase } from '../database/connection';
 import { isDatabaseUnavailable } from '../database/queries';
 import { loadEnvFile } from '../env-file';
 import { createLogger } from '../logger';
+import { importStreetsCommand } from '../streets/import-streets';
 import { type Command, CommandError } from './command';
 
 const POOL_SIZE = 4;
 
 const commands: Command[] = [
   // In the order that the usage text lists them.
+  importStreetsCommand,
 ];
 
 function formatUsage(): string {

@@ -1,0 +1,76 @@
+import 'leaflet/dist/leaflet.css';
+import { Map } from 'leaflet';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { colors, shadows } from '@/constants/theme';
+import { getInitialArea, type MapProps } from '../map-props';
+import { AreaLayer, BaseLayer, PinLayer, ShopLayer, showArea } from './MapLayers';
+
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, background: colors.divider } as const;
+
+export function LeafletMap(props: MapProps): ReactNode {
+  const { accessibilityLabel, pin, onPinChange, deliveryArea, shop } = props;
+  const { t } = useTranslation();
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Map>();
+
+  const createMap = useEffectEvent((container: HTMLElement) => {
+    const createdMap = new Map(container, {
+      preferCanvas: true,
+      attributionControl: false,
+      zoomControl: false,
+      // The page scrolls past the map, so the wheel, and on a read-only map a swipe, belong to the page.
+      scrollWheelZoom: false,
+      dragging: onPinChange !== undefined,
+      // Leaflet throws if the map is removed during a zoom animation.
+      zoomAnimation: false,
+      zoomSnap: 0.25,
+      minZoom: 3,
+      maxZoom: 18,
+    });
+    showArea(createdMap, getInitialArea(props));
+    return createdMap;
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) return undefined;
+    const createdMap = createMap(containerRef.current);
+    const observer = new ResizeObserver(() => createdMap.invalidateSize());
+    observer.observe(containerRef.current);
+    setMap(createdMap);
+    return () => {
+      observer.disconnect();
+      createdMap.remove();
+    };
+  }, []);
+
+  return (
+    <>
+      <div ref={containerRef} role="group" aria-label={accessibilityLabel} style={CONTAINER_STYLE} />
+      {map && (
+        <>
+          <BaseLayer map={map} />
+          {deliveryArea && <AreaLayer map={map} {...deliveryArea} />}
+          {shop && <ShopLayer map={map} shop={shop} />}
+          <PinLayer map={map} pin={pin} onPinChange={onPinChange} />
+          <View className="absolute bottom-2 right-2 rounded-full bg-white" style={shadows.card}>
+            <IconButton
+              icon={Plus}
+              accessibilityLabel={t('addresses.map.zoomIn')}
+              onPress={() => map.zoomIn()}
+            />
+            <IconButton
+              icon={Minus}
+              accessibilityLabel={t('addresses.map.zoomOut')}
+              onPress={() => map.zoomOut()}
+            />
+          </View>
+        </>
+      )}
+    </>
+  );
+}
