@@ -48,3 +48,14 @@ export function isItemOrderable(item: Pick<Item, 'available' | 'stock' | 'option
     item.optionGroups.every((group) => group.choices.filter((choice) => choice.available).length >= group.min)
   );
 }
+
+/** The price of one unit with the cheapest available choices that each required group needs. */
+export function calculateStartingCents(item: Pick<Item, 'priceCents' | 'optionGroups'>): number {
+  const cheapestGroups = item.optionGroups.map(({ pricing, choices, min }) => ({
+    pricing,
+    choices: [...choices]
+      .sort((a, b) => Number(b.available) - Number(a.available) || a.extraCents - b.extraCents)
+      .slice(0, min),
+  }));
+  return calculateLineCents(item.priceCents, cheapestGroups, 1);
+}

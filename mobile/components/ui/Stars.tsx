@@ -1,11 +1,10 @@
+import { STAR_VALUES } from '@freguesia/core/reviews';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { Touchable } from './Touchable';
-
-const STAR_VALUES = [1, 2, 3, 4, 5];
 
 function StarIcon({ filled, size }: { filled: boolean; size: number }): ReactNode {
   return (

@@ -1,1 +1,72 @@
-export const reviews = {};
+export const reviews = {
+  count_zero: 'No reviews',
+  count_one: '{{count}} review',
+  count_other: '{{count, number}} reviews',
+  formerCustomer: 'Customer',
+  you: 'You',
+  businessReply: 'Reply from the business',
+  empty: {
+    title: 'No reviews yet',
+    message: 'Customers can leave a review after receiving an order.',
+  },
+  form: {
+    title: 'Rate your order',
+    stars: 'Your rating',
+    comment: 'Comment (optional)',
+    commentPlaceholder: 'What did you like? What could be better?',
+    privacy: 'Your review is public and shows only your first name.',
+    submit: 'Send review',
+    sent: 'Review sent. Thank you!',
+    verdicts: {
+      none: 'Tap a star',
+      awful: 'Awful',
+      poor: 'Poor',
+      fair: 'Fair',
+      good: 'Good',
+      excellent: 'Excellent',
+    },
+  },
+  actions: {
+    open: 'Options for the review by {{name}}',
+    title: 'Review by {{name}}',
+  },
+  report: {
+    action: 'Report review',
+    hint: 'Our team will look at it.',
+    title: 'What is wrong with it?',
+    submit: 'Send report',
+    sent: 'Report sent. Our team will look at it.',
+    reasons: {
+      offensive: 'Offensive or hateful',
+      spam: 'Spam or advertising',
+      personal_data: 'Exposes personal data',
+      misleading: 'False or misleading',
+    },
+  },
+  block: {
+    action: 'Block {{name}}',
+    hint: 'You will stop seeing this person’s reviews. They are not told.',
+    done: 'You blocked {{name}}',
+    manage: 'Blocked people',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    none: 'You have not blocked anyone.',
+  },
+  merchant: {
+    filters: {
+      all: 'All',
+      unanswered: 'Unanswered',
+    },
+    replied: 'Replied',
+    reply: 'Reply',
+    editReply: 'Edit reply',
+    replyField: 'Your reply',
+    replyHint: 'Everyone can read your reply.',
+    publish: 'Publish',
+    published: 'Reply published',
+    allAnswered: {
+      title: 'You are all caught up',
+      message: 'No review is waiting for a reply.',
+    },
+  },
+};
