@@ -110,6 +110,28 @@ export function calculateRemovalRefundCents(
   return Math.floor((removedCents * (order.subtotalCents - order.itemDiscountCents)) / order.subtotalCents);
 }
 
+interface AdjustableLine {
+  qty: number;
+  removedQty: number;
+  totalCents: number;
+}
+
+/** The refund for removing `missingQty` more units of `line`, after the removals already made to `order`. */
+export function calculateMissingUnitsRefundCents(
+  order: Pick<OrderTotals, 'subtotalCents' | 'itemDiscountCents'> & { lines: readonly AdjustableLine[] },
+  line: AdjustableLine,
+  missingQty: number,
+): number {
+  const earlierCents = sumCents(
+    order.lines.map(({ totalCents, qty, removedQty }) => (totalCents / qty) * removedQty),
+  );
+  const missingCents = (line.totalCents / line.qty) * missingQty;
+  return (
+    calculateRemovalRefundCents(order, earlierCents + missingCents) -
+    calculateRemovalRefundCents(order, earlierCents)
+  );
+}
+
 /** The operator's commission on the part of an order that was not refunded, rounded down. */
 export function calculateCommissionCents(retainedCents: number, commissionBasisPoints: number): number {
   return Math.floor((retainedCents * commissionBasisPoints) / 10_000);

@@ -7,6 +7,7 @@ import { catalogRoutes } from './catalog/routes';
 import { discoveryRoutes } from './discovery/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { catalogImportRoutes } from './catalog-import/routes';
+import { counterRoutes } from './counter/routes';
 import type { Route } from './http/route';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
@@ -35,6 +36,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...photoRoutes,
   ...notificationRoutes,
+  ...counterRoutes,
   ...discoveryRoutes,
   ...favoriteRoutes,
   ...reviewRoutes,

@@ -1,4 +1,5 @@
 import { accountCleanupWorker } from './accounts/cleanup-worker';
+import { preparationWorker } from './counter/preparation-worker';
 import { rateLimitCleanupWorker } from './http/rate-limit';
 import type { Worker } from './jobs/scheduler';
 import { messageWorker } from './messages/message-queue';
@@ -21,6 +22,7 @@ export const workers: Worker[] = [
   ...reconcilerWorkers,
   acceptTimeoutWorker,
   refundWorker,
+  preparationWorker,
   backstopWorker,
   messageWorker,
   photoCleanupWorker,

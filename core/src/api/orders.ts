@@ -62,6 +62,8 @@ export const orderSchema = z.object({
   subtotalCents: z.number(),
   deliveryFeeCents: z.number(),
   discountCents: z.number(),
+  /** The part of the discount that applies to the items and not to the delivery fee. */
+  itemDiscountCents: z.number(),
   couponCode: z.string().nullable(),
   totalCents: z.number(),
   paymentMethod: z.enum(PAYMENT_METHODS),
@@ -87,6 +89,8 @@ export const orderSchema = z.object({
   acceptExpiresAt: instantSchema.nullable(),
   estimatedAt: instantSchema.nullable(),
   scheduledFor: instantSchema.nullable(),
+  /** When a scheduled order leaves the merchant's agenda; null before it is accepted and once it has left. */
+  prepareAt: instantSchema.nullable(),
   refunds: z.array(refundSchema),
   isReviewed: z.boolean(),
   createdAt: instantSchema,

@@ -5,7 +5,7 @@ import { idSchema, instantInputSchema } from '@freguesia/core/api/fields';
 import type { Page } from '@freguesia/core/api/pages';
 import { createFieldError } from './errors';
 
-const timeCursorSchema = z.tuple([instantInputSchema, idSchema]);
+export const timeCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
 export function encodeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');

@@ -121,6 +121,7 @@ export function presentOrder(order: LoadedOrder, audience: OrderAudience): Order
     pixExpiresAt: order.paymentMethod === 'pix' ? paymentExpiresAt : null,
     acceptExpiresAt: order.acceptExpiresAt?.toISOString() ?? null,
     estimatedAt: order.estimatedAt?.toISOString() ?? null,
+    prepareAt: order.prepareAt?.toISOString() ?? null,
     scheduledFor: order.scheduledFor?.toISOString() ?? null,
     refunds: order.refunds
       .filter((refund) => audience !== 'merchant' || !SURPLUS_REFUND_REASONS.includes(refund.reason))

@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { LineAdjustment } from '@freguesia/core/api/order-inputs';
 import type { Order, OrderLine } from '@freguesia/core/api/orders';
-import { sumCents } from '@freguesia/core/money';
 import { ADJUSTABLE_STATUSES } from '@freguesia/core/order-states';
-import { calculateRemovalRefundCents } from '@freguesia/core/pricing';
+import { calculateMissingUnitsRefundCents } from '@freguesia/core/pricing';
 import type { AppContext } from '../context';
 import { runTransaction, type Transaction } from '../database/connection';
 import { ApiError, createFieldError } from '../http/errors';
@@ -21,6 +19,7 @@ interface Removal {
   line: OrderLine;
   lineIndex: number;
   removedQty: number;
+  maxAmountCents: number;
 }
 
 /** `removedQty` is 0 for a repeated request. */
@@ -29,7 +28,7 @@ function checkRemoval(order: Order, { lineIndex, remainingQty }: LineAdjustment)
   if (!line) throw createFieldError('lineIndex', `Expected less than ${order.lines.length}`);
   if (remainingQty > line.qty) throw createFieldError('remainingQty', `Expected at most ${line.qty}`);
   const removedQty = line.qty - line.removedQty - remainingQty;
-  if (removedQty === 0) return { line, lineIndex, removedQty };
+  if (removedQty === 0) return { line, lineIndex, removedQty, maxAmountCents: 0 };
 
   if (removedQty < 0) throw createOrderConflict(order, 'Removed units cannot be restored');
   if (!ADJUSTABLE_STATUSES.includes(order.status))
@@ -37,7 +36,12 @@ function checkRemoval(order: Order, { lineIndex, remainingQty }: LineAdjustment)
   const hasOtherUnits = order.lines.some((other) => other !== line && other.qty > other.removedQty);
   if (remainingQty === 0 && !hasOtherUnits)
     throw createOrderConflict(order, 'To remove every item, reject or cancel the order', 'last_item_removal');
-  return { line, lineIndex, removedQty };
+  return {
+    line,
+    lineIndex,
+    removedQty,
+    maxAmountCents: calculateMissingUnitsRefundCents(order, line, removedQty),
+  };
 }
 
 async function recordRemoval(
@@ -47,28 +51,21 @@ async function recordRemoval(
   removal: Removal,
   actorUserId: string,
 ): Promise<void> {
-  const { line, lineIndex, removedQty } = removal;
+  const { line, lineIndex, removedQty, maxAmountCents } = removal;
   const now = context.clock.now();
-  const adjustments = await tx.select().from(orderAdjustments).where(eq(orderAdjustments.orderId, order.id));
-  const earlierRemovedCents = sumCents(adjustments.map((adjustment) => adjustment.removedCents));
   const removedCents = (line.totalCents / line.qty) * removedQty;
-  const maxAmountCents =
-    calculateRemovalRefundCents(order, earlierRemovedCents + removedCents) -
-    calculateRemovalRefundCents(order, earlierRemovedCents);
 
   const refund = await refundAppliedCapture(tx, order, { reason: 'missing_item', maxAmountCents }, now);
   const refundCents = refund?.amountCents ?? 0;
-  await tx
-    .insert(orderAdjustments)
-    .values({
-      orderId: order.id,
-      lineIndex,
-      removedQty,
-      removedCents,
-      refundCents,
-      actorUserId,
-      createdAt: now,
-    });
+  await tx.insert(orderAdjustments).values({
+    orderId: order.id,
+    lineIndex,
+    removedQty,
+    removedCents,
+    refundCents,
+    actorUserId,
+    createdAt: now,
+  });
   await postOrderEntries(tx, order, now);
   await createOrderNotifications(context, tx, order, {
     type: 'item_removed',

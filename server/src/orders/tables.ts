@@ -72,6 +72,8 @@ export const orders = pgTable(
     paymentExpiresAt: instant().notNull(),
     acceptExpiresAt: instant(),
     scheduledFor: instant(),
+    /** Set only while an accepted, scheduled order waits in the agenda. */
+    prepareAt: instant(),
     estimatedAt: instant(),
     /** When `paid` was recorded. Null means that merchants never see the order. */
     paidAt: instant(),
@@ -92,6 +94,9 @@ export const orders = pgTable(
     index('orders_accept_deadline')
       .on(table.acceptExpiresAt)
       .where(isOneOf(table.status, ['paid'])),
+    index('orders_preparation_due')
+      .on(table.prepareAt)
+      .where(sql`${table.prepareAt} is not null`),
     index('orders_coupon')
       .on(table.couponId, table.customerId)
       .where(sql`${table.couponId} is not null`),

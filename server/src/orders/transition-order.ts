@@ -46,7 +46,7 @@ const updateOrderQuery = prepareQuery((executor) =>
     .update(orders)
     .set({
       ...createPlaceholders(['status', 'statusHistory', 'rejectReason', 'paymentFailure']),
-      ...createPlaceholders(['paidAt', 'acceptExpiresAt', 'estimatedAt', 'completedAt']),
+      ...createPlaceholders(['paidAt', 'acceptExpiresAt', 'estimatedAt', 'prepareAt', 'completedAt']),
     })
     .where(eq(orders.id, sql.placeholder('id')))
     .prepare('update_order_status'),
@@ -76,7 +76,9 @@ async function buildStatusFields(
   if (step.status === 'payment_failed') return { paymentFailure: step.paymentFailure ?? null };
   if (step.status === 'accepted') {
     const estimateMinutes = step.estimateMinutes ?? (await readPrepMinutes(tx, order.businessId));
-    return { estimatedAt: order.scheduledFor ?? addMinutes(now, estimateMinutes) };
+    return order.scheduledFor
+      ? { estimatedAt: order.scheduledFor, prepareAt: addMinutes(order.scheduledFor, -estimateMinutes) }
+      : { estimatedAt: addMinutes(now, estimateMinutes) };
   }
   return COMPLETED_STATUSES.includes(step.status) ? { completedAt: now } : {};
 }
@@ -125,6 +127,7 @@ export async function transitionOrder(
 
   const updatedOrder: OrderRow = {
     ...order,
+    prepareAt: null,
     ...(await buildStatusFields(tx, order, step, now)),
     status,
     statusHistory: [...order.statusHistory, { status, at: now.toISOString(), actor, actorUserId }],

@@ -1,0 +1,54 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { AlarmState } from '@freguesia/core/api/counter';
+import { isBusinessOpen } from '@freguesia/core/hours';
+import { businesses, businessMembers } from '../businesses/tables';
+import type { AppContext } from '../context';
+import { isOneOf } from '../database/columns';
+import { prepareQuery } from '../database/queries';
+import { orders } from '../orders/tables';
+
+const isOwnMembership = eq(businessMembers.userId, sql.placeholder('userId'));
+
+const businessesQuery = prepareQuery((executor) => {
+  const { id, name, hours, timeZone, isOpenManual, reopenAt, isAutoPaused } = businesses;
+  return executor
+    .select({ id, name, hours, timeZone, isOpenManual, reopenAt, isAutoPaused, role: businessMembers.role })
+    .from(businessMembers)
+    .innerJoin(businesses, eq(id, businessMembers.businessId))
+    .where(isOwnMembership)
+    .orderBy(businessMembers.createdAt)
+    .prepare('list_alarm_businesses');
+});
+
+const ordersQuery = prepareQuery((executor) => {
+  const { id, code, businessId, status } = orders;
+  const deadline = sql`case when ${status} = 'paid' then ${orders.acceptExpiresAt} else ${orders.scheduledFor} end`;
+  return executor
+    .select({ id, code, businessId, status, deadline: deadline.mapWith(orders.createdAt) })
+    .from(businessMembers)
+    .innerJoin(orders, eq(businessId, businessMembers.businessId))
+    .where(
+      and(
+        isOwnMembership,
+        isOneOf(status, ['paid', 'accepted']),
+        isNull(orders.prepareAt),
+        sql`${deadline} is not null`,
+      ),
+    )
+    .orderBy(deadline, id)
+    .prepare('list_alarm_orders');
+});
+
+export async function readAlarmState({ db, clock }: AppContext, userId: string): Promise<AlarmState> {
+  const businessRows = await businessesQuery(db).execute({ userId });
+  const orderRows = await ordersQuery(db).execute({ userId });
+  const alerts = orderRows.map((order) => ({ ...order, deadline: order.deadline.toISOString() }));
+  return {
+    waitingOrders: alerts.filter((order) => order.status === 'paid'),
+    dueOrders: alerts.filter((order) => order.status === 'accepted'),
+    businesses: businessRows.map((business) => ({
+      ...business,
+      isOpen: isBusinessOpen(business, clock.now()),
+    })),
+  };
+}
