@@ -5,3 +5,9 @@ declare module '*.woff2' {
   const assetUrl: string;
   export default assetUrl;
 }
+
+declare module '*.wav' {
+  /** An asset id on phones, a URL on the web. */
+  const asset: number | string;
+  export default asset;
+}

@@ -304,6 +304,7 @@ CREATE TABLE "orders" (
 	"payment_expires_at" timestamp (3) with time zone NOT NULL,
 	"accept_expires_at" timestamp (3) with time zone,
 	"scheduled_for" timestamp (3) with time zone,
+	"prepare_at" timestamp (3) with time zone,
 	"estimated_at" timestamp (3) with time zone,
 	"paid_at" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,
@@ -550,6 +551,7 @@ CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_a
 CREATE INDEX "orders_business_active" ON "orders" USING btree ("business_id","created_at") WHERE "orders"."status" in ('paid', 'accepted', 'preparing', 'ready', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("customer_id") WHERE "orders"."status" in ('pending_payment');--> statement-breakpoint
 CREATE INDEX "orders_accept_deadline" ON "orders" USING btree ("accept_expires_at") WHERE "orders"."status" in ('paid');--> statement-breakpoint
+CREATE INDEX "orders_preparation_due" ON "orders" USING btree ("prepare_at") WHERE "orders"."prepare_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_coupon" ON "orders" USING btree ("coupon_id","customer_id") WHERE "orders"."coupon_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_slot" ON "orders" USING btree ("business_id","scheduled_for") WHERE "orders"."scheduled_for" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "captures_reference" ON "captures" USING btree ("order_id","reference");--> statement-breakpoint

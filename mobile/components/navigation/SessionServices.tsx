@@ -1,10 +1,18 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { usePush } from '@/hooks/usePush';
-import { useUserSync } from '@/hooks/useUser';
+import { useOptionalUser, useUserSync } from '@/hooks/useUser';
+
+// Customers never load the alarm's code or sounds.
+const OrderAlarm = lazy(() => import('@/components/alarm/OrderAlarm'));
 
 /** What runs for as long as someone is signed in, on every screen and in every role. */
 export function SessionServices(): ReactNode {
   useUserSync();
   usePush();
-  return null;
+  if (!useOptionalUser()?.memberships.length) return null;
+  return (
+    <Suspense>
+      <OrderAlarm />
+    </Suspense>
+  );
 }

@@ -7,7 +7,19 @@ import { Text } from '@/components/ui/Text';
 
 type DisplayedLine = Pick<OrderLine, 'name' | 'qty' | 'options' | 'note' | 'totalCents' | 'removedQty'>;
 
-function OrderLineRow({ line }: { line: DisplayedLine }): ReactNode {
+interface OrderLinesProps {
+  lines: readonly DisplayedLine[];
+  /** For whoever prepares the order, who must not overlook a note. */
+  highlightsNotes?: boolean;
+}
+
+const HIGHLIGHTED_NOTE_PROPS = {
+  tone: 'ink',
+  weight: 'medium',
+  className: 'mt-1 self-start rounded-md bg-warning-soft px-1.5 py-0.5',
+} as const;
+
+function OrderLineRow({ line, highlightsNote }: { line: DisplayedLine; highlightsNote: boolean }): ReactNode {
   const { t } = useTranslation();
   const decoration = line.removedQty === line.qty ? 'line-through' : '';
   return (
@@ -20,7 +32,11 @@ function OrderLineRow({ line }: { line: DisplayedLine }): ReactNode {
           {line.name}
         </Text>
         {line.options.length > 0 && <Text variant="small">{line.options.join(', ')}</Text>}
-        {line.note ? <Text variant="small">{t('orders.lineNote', { note: line.note })}</Text> : null}
+        {line.note ? (
+          <Text variant="small" {...(highlightsNote && HIGHLIGHTED_NOTE_PROPS)}>
+            {t('orders.lineNote', { note: line.note })}
+          </Text>
+        ) : null}
         {line.removedQty > 0 && (
           <Text variant="label" tone="danger">
             {t('orders.removedUnits', { count: line.removedQty })}
@@ -34,11 +50,11 @@ function OrderLineRow({ line }: { line: DisplayedLine }): ReactNode {
   );
 }
 
-export function OrderLines({ lines }: { lines: readonly DisplayedLine[] }): ReactNode {
+export function OrderLines({ lines, highlightsNotes = false }: OrderLinesProps): ReactNode {
   return (
     <View className="gap-3">
       {lines.map((line, index) => (
-        <OrderLineRow key={index} line={line} />
+        <OrderLineRow key={index} line={line} highlightsNote={highlightsNotes} />
       ))}
     </View>
   );

@@ -12,7 +12,7 @@ interface OrderTotalsProps {
   >;
 }
 
-function AmountRow({
+export function AmountRow({
   label,
   amount,
   tone = 'body',

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
 import { confirmDiscard } from '@/lib/confirm';
 import { OverlayHost } from './OverlayHost';
@@ -59,47 +59,48 @@ export function Sheet({
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <SheetContext value={{ title, footer, requestClose }}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <GestureHandlerRootView>
-            <BottomSheet
-              ref={sheetRef}
-              // Otherwise the container clips, and a browser scrolls it when focus enters the rising sheet.
-              detached
-              enableOverDrag={false}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animationConfigs={ANIMATION}
-              topInset={insets.top + TOP_MARGIN}
-              snapPoints={fullHeight ? FULL_HEIGHT : undefined}
-              enableDynamicSizing={!fullHeight}
-              enablePanDownToClose={!hasUnsavedChanges}
-              // In a browser the gesture would take over text selection and touch scrolling.
-              enableContentPanningGesture={Platform.OS !== 'web'}
-              backdropComponent={SheetBackdrop}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHeader}
-              footerComponent={footer ? SheetFooter : undefined}
-              onChange={(index) => index === 0 && onOpen?.()}
-              onClose={onClose}
-              style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-            >
-              <BottomSheetScrollView
-                enableFooterMarginAdjustment={Boolean(footer)}
-                keyboardShouldPersistTaps="handled"
+      {/* The modal covers the whole window, so its insets may differ from the screen's. */}
+      <SafeAreaProvider>
+        <SheetContext value={{ title, footer, requestClose }}>
+          <KeyboardAvoidingView behavior="padding" className="flex-1">
+            <GestureHandlerRootView>
+              <BottomSheet
+                ref={sheetRef}
+                // Otherwise the container clips, and a browser scrolls it when focus enters the rising sheet.
+                detached
+                enableOverDrag={false}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={ANIMATION}
+                topInset={insets.top + TOP_MARGIN}
+                snapPoints={fullHeight ? FULL_HEIGHT : undefined}
+                enableDynamicSizing={!fullHeight}
+                enablePanDownToClose={!hasUnsavedChanges}
+                // In a browser the gesture would take over text selection and touch scrolling.
+                enableContentPanningGesture={Platform.OS !== 'web'}
+                backdropComponent={SheetBackdrop}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHeader}
+                footerComponent={footer ? SheetFooter : undefined}
+                onChange={(index) => index === 0 && onOpen?.()}
+                onClose={onClose}
+                style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
               >
-                <View
-                  className="gap-4 px-4 pt-1"
-                  style={{ paddingBottom: GUTTER + (footer ? 0 : insets.bottom) }}
+                <BottomSheetScrollView
+                  enableFooterMarginAdjustment={Boolean(footer)}
+                  keyboardShouldPersistTaps="handled"
                 >
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </GestureHandlerRootView>
-        </KeyboardAvoidingView>
-      </SheetContext>
+                  <View className="gap-4 px-4 pt-1" style={{ paddingBottom: GUTTER }}>
+                    {children}
+                  </View>
+                  {!footer && <SafeAreaView edges={['bottom']} />}
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </GestureHandlerRootView>
+          </KeyboardAvoidingView>
+        </SheetContext>
+      </SafeAreaProvider>
       <OverlayHost />
     </Modal>
   );

@@ -18,6 +18,9 @@ function registerDevice(): Promise<string> {
   return sessionStore.get().queryClient.ensureQueryData({
     queryKey: ['push-device'],
     queryFn: async () => (await api.post<Device>('/devices')).data.id,
+    // The polling loop retries; react-query would wait for focus to do so.
+    retry: false,
+    networkMode: 'always',
   });
 }
 

@@ -1,0 +1,1 @@
+export { IncomingOrdersScreen as default } from '@/components/counter/IncomingOrdersScreen';

@@ -1,0 +1,1 @@
+export { MerchantOrderScreen as default } from '@/components/counter/MerchantOrderScreen';

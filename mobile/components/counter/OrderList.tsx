@@ -1,0 +1,39 @@
+import type { Business } from '@freguesia/core/api/businesses';
+import type { Order } from '@freguesia/core/api/orders';
+import type { ReactElement, ReactNode } from 'react';
+import { PagedList } from '@/components/ui/PagedList';
+import { Text } from '@/components/ui/Text';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import type { BoardRow } from '@/lib/counter/board-rows';
+import { IncomingOrderCard } from './IncomingOrderCard';
+
+/** The business whose orders are listed. Only its id is known until it has loaded. */
+export type BoardBusiness = Pick<Business, 'id'> & Partial<Business>;
+
+interface OrderListProps {
+  business: BoardBusiness;
+  query: PagedQuery<Order>;
+  selectRows: (orders: Order[]) => BoardRow[];
+  empty: ReactNode;
+}
+
+export function OrderList({ business, query, selectRows, empty }: OrderListProps): ReactNode {
+  function renderRow(row: BoardRow): ReactElement {
+    return typeof row === 'string' ? (
+      <Text role="heading" aria-level={2} variant="label" weight="semibold" className="px-1">
+        {row}
+      </Text>
+    ) : (
+      <IncomingOrderCard order={row} timeZone={business.timeZone} prepMinutes={business.prepMinutes} />
+    );
+  }
+
+  return (
+    <PagedList
+      query={{ ...query, items: query.items && selectRows(query.items) }}
+      renderItem={renderRow}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      empty={empty}
+    />
+  );
+}
