@@ -22,6 +22,8 @@ export const LIMITS = {
   choicesPerBusiness: 50_000,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 40_000_000,
+  /** The longer side of a stored photo. */
+  photoSidePixels: 1280,
   pauseMinutes: 1440,
   optionGroupsPerItem: 20,
   choicesPerGroup: 100,

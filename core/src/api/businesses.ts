@@ -6,7 +6,7 @@ import { addressFieldsSchema } from './addresses';
 import { instantSchema } from './fields';
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time from 00:00 to 23:59');
-const daySlotsSchema = z
+export const daySlotsSchema = z
   .array(z.tuple([timeSchema, timeSchema]))
   .max(LIMITS.slotsPerDay)
   .default([]);

@@ -36,7 +36,7 @@ const choiceInputSchema = z.object({
 });
 export type ChoiceInput = z.output<typeof choiceInputSchema>;
 
-const optionGroupInputSchema = z
+export const optionGroupInputSchema = z
   .object({
     id: idSchema.optional(),
     name: nameSchema,

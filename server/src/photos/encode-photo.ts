@@ -6,7 +6,7 @@ import type { PhotoSize } from './photo-url';
 export const PHOTO_MEDIA_TYPE = 'image/webp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
-const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: 1280, thumbnail: 400 };
+const MAX_SIDE_PIXELS: Record<PhotoSize, number> = { full: LIMITS.photoSidePixels, thumbnail: 400 };
 
 // No upload is decoded twice, so libvips's operation cache would only hold memory.
 sharp.cache(false);
