@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     root: import.meta.dirname,
-    include: ['{core,server,app}/**/*.test.ts'],
+    include: ['{core,server,app,release}/**/*.test.ts'],
     setupFiles: ['support/property-settings.ts'],
     // Each file has its own server and database, so files can share loaded modules.
     isolate: false,
