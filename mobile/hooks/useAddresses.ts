@@ -84,6 +84,6 @@ export function useDeleteAddress(): UseMutationResult<unknown, Error, string> {
     mutationFn: (addressId) => api.delete(`/me/addresses/${addressId}`),
     onSuccess: (_reply, addressId) =>
       updateCache((addresses) => addresses.filter(({ id }) => id !== addressId)),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }

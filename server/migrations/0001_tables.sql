@@ -440,6 +440,15 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "staff_invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"phone" text,
+	"email" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "staff_invitations_one_contact" CHECK (num_nonnulls("staff_invitations"."phone", "staff_invitations"."email") = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "street_numbers" (
 	"street_id" integer NOT NULL,
 	"number" integer NOT NULL,
@@ -505,13 +514,14 @@ ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_reporter_id_users_id
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_invitations" ADD CONSTRAINT "staff_invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "street_numbers" ADD CONSTRAINT "street_numbers_street_id_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."streets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_records_user" ON "access_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "access_records_time" ON "access_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "one_time_codes_user" ON "one_time_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."email" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_verified_phone" ON "users" USING btree ("phone") WHERE "users"."is_phone_verified";--> statement-breakpoint
 CREATE INDEX "users_phone" ON "users" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "users_erasure_due" ON "users" USING btree ("erasure_due_at") WHERE "users"."erasure_due_at" is not null;--> statement-breakpoint
@@ -572,6 +582,9 @@ CREATE INDEX "review_reports_open" ON "review_reports" USING btree ("created_at"
 CREATE INDEX "reviews_business" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("business_id","created_at","id") WHERE "reviews"."reply" is null;--> statement-breakpoint
 CREATE INDEX "reviews_customer" ON "reviews" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "staff_invitations_business" ON "staff_invitations" USING btree ("business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "staff_invitations_phone" ON "staff_invitations" USING btree ("phone","business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "staff_invitations_email" ON "staff_invitations" USING btree ("email","business_id");--> statement-breakpoint
 CREATE INDEX "street_numbers_position" ON "street_numbers" USING btree ("lat","lng");--> statement-breakpoint
 CREATE UNIQUE INDEX "streets_identity" ON "streets" USING btree ("city_id","postal_code","name","district");--> statement-breakpoint
 CREATE INDEX "streets_search" ON "streets" USING gin ("city_id","search_text" gin_trgm_ops);

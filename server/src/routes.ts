@@ -12,6 +12,8 @@ import type { Route } from './http/route';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
 import { schedulingRoutes } from './scheduling/routes';
+import { privacyRoutes } from './privacy/routes';
+import { staffRoutes } from './staff/routes';
 import { streetRoutes } from './streets/routes';
 import { metricsRoutes } from './system/metrics-routes';
 import { photoRoutes } from './photos/routes';
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...orderRoutes,
   ...paymentRoutes,
   ...streetRoutes,
+  ...privacyRoutes,
+  ...staffRoutes,
   ...couponRoutes,
   ...schedulingRoutes,
   ...businessRoutes,

@@ -11,11 +11,15 @@ import { reconcilerWorkers } from './payments/reconciler';
 import { webhookRegistrationWorker } from './payments/webhook-registration';
 import { photoCleanupWorker } from './photos/delete-unused-photos';
 import { refundWorker } from './refunds/refund-worker';
+import { erasureWorker } from './privacy/erasure-worker';
+import { invitationCleanupWorker } from './staff/send-invitation';
 
 export const workers: Worker[] = [
   // Each runs on its own timer, in every process.
   rateLimitCleanupWorker,
   accountCleanupWorker,
+  invitationCleanupWorker,
+  erasureWorker,
   deviceListenerWorker,
   pushDeliveryCleanupWorker,
   webhookRegistrationWorker,

@@ -24,7 +24,10 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex('users_email').on(table.email),
+    // Partial, so that changing an e-mail is not a key update and does not block foreign key checks.
+    uniqueIndex('users_email')
+      .on(table.email)
+      .where(sql`${table.email} is not null`),
     uniqueIndex('users_verified_phone')
       .on(table.phone)
       .where(sql`${table.isPhoneVerified}`),
