@@ -44,4 +44,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: 2, testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  silent: true,
+  testTimeout: 180_000,
+};

@@ -12,7 +12,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required'],
+    },
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/Sao_Paulo',

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +44,8 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // The library's own footer adjustment has no effect in a browser.
+  const [footerHeight, setFooterHeight] = useState(0);
   if (!visible) return null;
 
   async function requestClose(): Promise<void> {
@@ -61,7 +63,7 @@ export function Sheet({
     >
       {/* The modal covers the whole window, so its insets may differ from the screen's. */}
       <SafeAreaProvider>
-        <SheetContext value={{ title, footer, requestClose }}>
+        <SheetContext value={{ title, footer, requestClose, setFooterHeight }}>
           <KeyboardAvoidingView behavior="padding" className="flex-1">
             <GestureHandlerRootView>
               <BottomSheet
@@ -87,11 +89,11 @@ export function Sheet({
                 onClose={onClose}
                 style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
               >
-                <BottomSheetScrollView
-                  enableFooterMarginAdjustment={Boolean(footer)}
-                  keyboardShouldPersistTaps="handled"
-                >
-                  <View className="gap-4 px-4 pt-1" style={{ paddingBottom: GUTTER }}>
+                <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                  <View
+                    className="gap-4 px-4 pt-1"
+                    style={{ paddingBottom: GUTTER + (footer ? footerHeight : 0) }}
+                  >
                     {children}
                   </View>
                   {!footer && <SafeAreaView edges={['bottom']} />}

@@ -18,6 +18,7 @@ interface SheetContent {
   title?: string;
   footer?: ReactNode;
   requestClose?: () => void;
+  setFooterHeight?: (height: number) => void;
 }
 
 /** The library takes these parts as component types; a context updates them without remounting. */
@@ -68,11 +69,12 @@ export function SheetHeader(): ReactNode {
 }
 
 export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
-  const { footer } = use(SheetContext);
+  const { footer, setFooterHeight } = use(SheetContext);
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetFooter {...props}>
       <View
+        onLayout={(event) => setFooterHeight?.(event.nativeEvent.layout.height)}
         className="gap-2 border-t border-divider bg-white px-4 pt-3"
         style={{ paddingBottom: insets.bottom + 12 }}
       >

@@ -7,7 +7,10 @@ const typescriptLoader = register({ namespace: 'test-server' });
 export default class ServerEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    const { startTestServer } = await typescriptLoader.import('../../support/test-server.ts', import.meta.url);
+    const { startTestServer } = await typescriptLoader.import(
+      '../../support/test-server.ts',
+      import.meta.url,
+    );
     this.server = await startTestServer();
     this.global.testServer = this.server;
   }

@@ -1,10 +1,10 @@
 import path from 'node:path';
-import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { Linking } from 'react-native';
 import { AppRoot } from '@/components/AppRoot';
-import { endSession, sessionStore, startSession } from '@/lib/session';
+import { endSession, startSession } from '@/lib/session';
 import type { Actor } from '../../support/factories';
 import type { TestServer } from '../../support/test-server';
 
@@ -19,8 +19,7 @@ const gateways = {};
 configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(async () => {
-  await screen.unmountAsync();
-  sessionStore.get().queryClient.clear();
+  await cleanupAsync();
   await endSession('signed_out');
 });
 
