@@ -30,6 +30,13 @@ export function findCouponMismatch(
   return null;
 }
 
+export function isValidCouponPeriod(period: {
+  startsAt?: Date | string | null;
+  endsAt?: Date | string | null;
+}): boolean {
+  return !period.startsAt || !period.endsAt || new Date(period.startsAt) < new Date(period.endsAt);
+}
+
 /** Checks the validity period; `endsAt` is exclusive. */
 export function findCouponPeriodProblem(
   coupon: { startsAt: Date | null; endsAt: Date | null },

@@ -1,6 +1,12 @@
 import type { Catalog } from '@freguesia/core/api/catalog';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchJson } from '@/lib/api';
 import { loadSavedCatalog, saveCatalog } from '@/lib/catalog-storage';
@@ -13,6 +19,15 @@ export function getCatalogQueryOptions(businessId: string): UseQueryOptions<Cata
     // A catalog can take megabytes of memory.
     gcTime: 15 * MINUTE_MS,
   };
+}
+
+/** Asks the server, whatever is cached. Offline it fails at once instead of waiting for the connection. */
+export function fetchCurrentCatalog(queryClient: QueryClient, businessId: string): Promise<Catalog> {
+  return queryClient.fetchQuery({
+    ...getCatalogQueryOptions(businessId),
+    networkMode: 'always',
+    retry: false,
+  });
 }
 
 /** A business's catalog. The copy saved on the device is shown until the server answers. */

@@ -22,6 +22,7 @@ function describeIssue(issue: Issue, value: unknown): string {
   if (isBlankText || value === undefined || value === null) return i18n.t('validation.rules.required');
   if (issue.code === 'too_small' || issue.code === 'too_big') return describeRange(issue);
   if (issue.code === 'invalid_format' && issue.format === 'email') return i18n.t('validation.email');
+  if (issue.code === 'invalid_format' && issue.format === 'datetime') return i18n.t('validation.date');
   if (issue.code === 'invalid_type' && typeof value === 'number') {
     return i18n.t(Number.isNaN(value) ? 'validation.number' : 'validation.integer');
   }

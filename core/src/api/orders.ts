@@ -55,7 +55,12 @@ export const orderSchema = z.object({
   customerId: z.string().nullable(),
   customer: z.object({ name: z.string(), phone: z.string() }).nullable(),
   businessId: z.string(),
-  business: z.object({ name: z.string(), phone: z.string(), logoUrl: z.string().nullable() }),
+  business: z.object({
+    name: z.string(),
+    phone: z.string(),
+    logoUrl: z.string().nullable(),
+    timeZone: z.string(),
+  }),
   mode: z.enum(FULFILMENT_MODES),
   addressSnapshot: addressFieldsSchema.nullable(),
   lines: z.array(orderLineSchema),

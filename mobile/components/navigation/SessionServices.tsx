@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { usePush } from '@/hooks/usePush';
+import { usePaymentResumption, usePaymentWatcher } from '@/hooks/useUnpaidOrder';
 import { useOptionalUser, useUserSync } from '@/hooks/useUser';
 
 // Customers never load the alarm's code or sounds.
@@ -9,6 +10,8 @@ const OrderAlarm = lazy(() => import('@/components/alarm/OrderAlarm'));
 export function SessionServices(): ReactNode {
   useUserSync();
   usePush();
+  usePaymentWatcher();
+  usePaymentResumption();
   if (!useOptionalUser()?.memberships.length) return null;
   return (
     <Suspense>

@@ -59,6 +59,10 @@ export function saveCart(cart: Cart | null): void {
   saveCartState({ cart: discardIfEmpty(cart) }).catch(showErrorToast);
 }
 
+export function patchCart(changes: Partial<Cart>): void {
+  updateCart((cart) => ({ ...cart, ...changes }));
+}
+
 export function updateCart(update: (cart: Cart) => Cart): void {
   const { cart } = cartStore.get();
   if (cart) saveCart(update(cart));

@@ -14,6 +14,8 @@ export interface Cart {
   coupon: CouponTerms | null;
   /** Null for as soon as possible. */
   scheduledFor: string | null;
+  /** Explains a refused order or an incomplete reorder, until the customer goes to Checkout. */
+  notice?: { title: string; message: string };
 }
 
 export function createCart(business: { id: string; name: string }): Cart {

@@ -13,6 +13,7 @@ import { isLineBlocked } from './line-changes';
 
 /** Why a cart cannot go to Checkout. */
 export type CartBlocker =
+  | 'offline'
   | 'business_closed'
   | 'lines_blocked'
   | 'below_minimum'
@@ -27,10 +28,11 @@ interface QuoteInput {
   business: Business;
   address: Address | undefined;
   now: Date;
+  isOnline: boolean;
 }
 
 /** Everything that Cart and Checkout display, and all that the order request is built from. */
-export interface CartQuote extends OrderTotals, Omit<QuoteInput, 'now'> {
+export interface CartQuote extends OrderTotals, Pick<QuoteInput, 'cart' | 'business' | 'address'> {
   mode: FulfilmentMode;
   distanceKm: number | undefined;
   scheduledFor: string | null;
@@ -50,15 +52,16 @@ function resolveMode({ cart, business, address }: QuoteInput): FulfilmentMode {
   return business.modes.includes(preferredMode) ? preferredMode : (business.modes[0] ?? preferredMode);
 }
 
-function listBlockers(quote: Omit<CartQuote, 'blockers'>, now: Date): CartBlocker[] {
+function listBlockers(quote: Omit<CartQuote, 'blockers'>, { now, isOnline }: QuoteInput): CartBlocker[] {
   const { cart, business, distanceKm, scheduledFor } = quote;
   const isDelivery = quote.mode === 'delivery';
   const checks: [CartBlocker, boolean][] = [
+    ['offline', !isOnline],
     ['business_closed', !business.isOpen],
     ['lines_blocked', cart.lines.some((line) => isLineBlocked(cart, line))],
+    ['outside_delivery_area', isDelivery && !isWithinDeliveryRadius(business, distanceKm ?? 0)],
     ['below_minimum', quote.minimumShortfallCents > 0],
     ['address_missing', isDelivery && distanceKm === undefined],
-    ['outside_delivery_area', isDelivery && !isWithinDeliveryRadius(business, distanceKm ?? 0)],
     ['slot_unavailable', scheduledFor !== null && !isSchedulableSlot(business, new Date(scheduledFor), now)],
     ['total_zero', quote.subtotalCents === 0],
     ['total_too_high', Math.max(quote.subtotalCents, quote.totalCents) > LIMITS.amountCents],
@@ -67,7 +70,7 @@ function listBlockers(quote: Omit<CartQuote, 'blockers'>, now: Date): CartBlocke
 }
 
 export function quoteCart(input: QuoteInput): CartQuote {
-  const { cart, business, address, now } = input;
+  const { cart, business, address } = input;
   const mode = resolveMode(input);
   const distanceKm = address && calculateDistanceKm(business, address);
   const subtotalCents = calculateSubtotalCents(cart);
@@ -94,7 +97,7 @@ export function quoteCart(input: QuoteInput): CartQuote {
     freeDeliveryShortfallCents:
       totals.deliveryFeeCents > 0 ? (business.freeDeliveryAboveCents ?? subtotalCents) - subtotalCents : 0,
   };
-  return { ...quote, blockers: listBlockers(quote, now) };
+  return { ...quote, blockers: listBlockers(quote, input) };
 }
 
 /** The request carries the displayed amounts, which the server compares with its own. */

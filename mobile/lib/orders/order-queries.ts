@@ -4,6 +4,9 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 /** The prefix of every list of the customer's orders. */
 export const ORDERS_QUERY_KEY = ['orders'];
 
+/** Shared by everything that sends POST /orders, so that only one request is in flight. */
+export const PLACEMENT_MUTATION_KEY = ['place-order'];
+
 export function getOrderQueryKey(orderId: string | undefined): QueryKey {
   return ['order', orderId];
 }

@@ -59,7 +59,6 @@ export const orders = {
     pickUpAt: 'Pick up at',
     call: 'Call {{business}}',
     callFailed: 'This device can’t make calls. The number is {{phone}}.',
-    openBusiness: 'Open {{business}}',
   },
   cancel: {
     action: 'Cancel order',

@@ -13,7 +13,9 @@ export const validation = {
   maxInclusive: 'The maximum is {{limit}}.',
   minExclusive: 'Must be more than {{limit}}.',
   maxExclusive: 'Must be less than {{limit}}.',
+  date: 'Enter a date such as 31/12/2030.',
   rules: {
+    dateOrder: 'Can’t be before the first day.',
     required: 'Fill in this field.',
     phone: 'Enter a valid phone number with its area code.',
     mobilePhone: 'Enter a mobile number. Landlines can’t receive SMS.',

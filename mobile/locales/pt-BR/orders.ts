@@ -8,7 +8,7 @@ export const orders: typeof en = {
   removedUnits_other: '{{count}} unidades em falta foram removidas',
   reorder: 'Pedir de novo',
   reorderFrom: 'Pedir de novo em {{business}}',
-  track: 'Acompanhar pedido',
+  track: 'Acompanhar',
   pay: 'Pagar agora',
   moreActive_one: 'Ver mais {{count}} pedido em andamento',
   moreActive_other: 'Ver mais {{count}} pedidos em andamento',
@@ -61,7 +61,6 @@ export const orders: typeof en = {
     pickUpAt: 'Retirar em',
     call: 'Ligar para {{business}}',
     callFailed: 'Este aparelho não faz ligações. O número é {{phone}}.',
-    openBusiness: 'Abrir {{business}}',
   },
   cancel: {
     action: 'Cancelar pedido',

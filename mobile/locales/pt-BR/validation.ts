@@ -15,7 +15,9 @@ export const validation: typeof en = {
   maxInclusive: 'O máximo é {{limit}}.',
   minExclusive: 'Precisa ser maior que {{limit}}.',
   maxExclusive: 'Precisa ser menor que {{limit}}.',
+  date: 'Use uma data como 31/12/2030.',
   rules: {
+    dateOrder: 'Não pode ser antes do primeiro dia.',
     required: 'Preencha este campo.',
     phone: 'Digite um telefone válido, com DDD.',
     mobilePhone: 'Informe um celular. Telefone fixo não recebe SMS.',

@@ -5,6 +5,7 @@ import {
   type CouponPatch,
   hasBenefitField,
 } from '@freguesia/core/api/coupons';
+import { isValidCouponPeriod } from '@freguesia/core/coupons';
 import { LIMITS } from '@freguesia/core/limits';
 import { requirePermission } from '../businesses/access';
 import type { AppContext } from '../context';
@@ -19,10 +20,11 @@ type Period = Pick<CouponRow, 'startsAt' | 'endsAt'>;
 const NO_BENEFIT = { amountOffCents: null, percentOff: null, freeDelivery: false };
 
 function parsePeriod(fields: Partial<Record<keyof Period, Date | string | null>>): Period {
-  const startsAt = fields.startsAt ? new Date(fields.startsAt) : null;
-  const endsAt = fields.endsAt ? new Date(fields.endsAt) : null;
-  if (startsAt && endsAt && endsAt <= startsAt) throw createFieldError('endsAt', 'Must be after startsAt');
-  return { startsAt, endsAt };
+  if (!isValidCouponPeriod(fields)) throw createFieldError('endsAt', 'Must be after startsAt');
+  return {
+    startsAt: fields.startsAt ? new Date(fields.startsAt) : null,
+    endsAt: fields.endsAt ? new Date(fields.endsAt) : null,
+  };
 }
 
 function rethrowCodeConflict(error: unknown): never {

@@ -16,7 +16,7 @@ export type OrderAudience = 'customer' | 'merchant' | 'operator';
 /** An order with everything that `presentOrder` needs. */
 export interface LoadedOrder extends OrderRow {
   customer: { name: string; phone: string } | null;
-  business: { name: string; phone: string; logoPhotoId: string | null };
+  business: { name: string; phone: string; logoPhotoId: string | null; timeZone: string };
   paymentId: string;
   declineReason: string | null;
   refunds: Refund[];
@@ -44,7 +44,7 @@ const loadedOrderColumns = {
     select json_build_object('name', name, 'phone', phone) from ${users} where id = ${orders}.customer_id
   )`,
   business: sql<LoadedOrder['business']>`(
-    select json_build_object('name', name, 'phone', phone, 'logoPhotoId', logo_photo_id)
+    select json_build_object('name', name, 'phone', phone, 'logoPhotoId', logo_photo_id, 'timeZone', time_zone)
     from ${businesses} where id = ${orders}.business_id
   )`,
   paymentId: sql<string>`(select id from ${payments} where order_id = ${orders}.id)`,
