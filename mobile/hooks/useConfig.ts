@@ -11,3 +11,8 @@ export function useConfig(): UseQueryResult<Config> {
     meta: { persist: true },
   });
 }
+
+/** E-mail is always on offer; phone codes need an SMS gateway. */
+export function useCanSendSms(): boolean {
+  return useConfig().data?.signInMethods.includes('phone') ?? false;
+}

@@ -1,13 +1,7 @@
+import type { ServedCity } from '@freguesia/core/api/discovery';
 import type { Page } from '@freguesia/core/api/pages';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchJson } from '@/lib/api';
-
-interface ServedCity {
-  id: string;
-  name: string;
-  state: string;
-  businessCount: number;
-}
 
 export function useServedCities(): UseQueryResult<Page<ServedCity>> {
   return useQuery({

@@ -1,3 +1,4 @@
+import type { PasswordReset, PhoneSignIn } from '@freguesia/core/api/accounts';
 import type { Credentials, Registration, Session } from '@freguesia/core/api/users';
 import { api, getAuthorizationHeader } from './api';
 import { getLanguage } from './i18n';
@@ -14,6 +15,22 @@ export function signUp(registration: Registration): Promise<void> {
 
 export function signInWithPassword(credentials: Credentials): Promise<void> {
   return requestSession('/auth/login', credentials);
+}
+
+export async function requestSignInCode(phone: string): Promise<void> {
+  await api.post('/auth/phone/request', { phone, language: getLanguage() });
+}
+
+export function signInWithCode(signIn: PhoneSignIn): Promise<void> {
+  return requestSession('/auth/phone/verify', { ...signIn, language: getLanguage() });
+}
+
+export async function requestPasswordReset(email: string): Promise<void> {
+  await api.post('/auth/password/request', { email });
+}
+
+export function resetPassword(reset: PasswordReset): Promise<void> {
+  return requestSession('/auth/password/reset', reset);
 }
 
 /** Signs out at once, offline too. If the request fails, the session expires on the server by itself. */

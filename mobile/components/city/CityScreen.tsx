@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { VerificationOffer } from '@/components/auth/VerificationOffer';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { HeaderBar } from '@/components/ui/HeaderBar';
@@ -89,6 +90,7 @@ export function CityScreen(): ReactNode {
         />
       </View>
       <ServedCities onSelect={selectCity} />
+      {isFirstRun && <VerificationOffer />}
       {isSearching && <CitySearchSheet onSelect={selectCity} onClose={() => setIsSearching(false)} />}
       {!isSearching && detection.data?.status === 'found' && (
         <NearbyCitiesSheet

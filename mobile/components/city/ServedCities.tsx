@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useServedCities } from '@/hooks/useServedCities';
 import { formatCity } from '@/lib/format';
 
-const MAX_SUGGESTION_COUNT = 8;
+const MAX_SUGGESTION_COUNT = 4;
 
 /** Suggestions only: while they load, or if they fail, the search still works. */
 export function ServedCities({ onSelect }: { onSelect: (cityId: string) => void }): ReactNode {

@@ -10,7 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { refreshUser, useUser } from '@/hooks/useUser';
 import { signOut } from '@/lib/auth';
 import { confirm } from '@/lib/confirm';
+import { AccountSection } from './AccountSection';
 import { PreferencesSection } from './PreferencesSection';
+import { PrivacySection } from './PrivacySection';
 import { RoleSwitch } from './RoleSwitch';
 
 function getInitials(name: string): string {
@@ -44,7 +46,9 @@ function ProfileContent(): ReactNode {
         </Text>
       </View>
       <RoleSwitch />
+      <AccountSection />
       <PreferencesSection />
+      <PrivacySection />
       <Button variant="soft" icon={LogOut} label={t('profile.signOut')} onPress={confirmSignOut} />
       <LegalLinks />
     </>

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { Badge } from './Badge';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,16 +15,27 @@ export interface RowContentProps {
   description?: string;
   icon?: LucideIcon;
   destructive?: boolean;
+  /** A badge beside the label. */
+  warning?: string;
 }
 
-export function RowContent({ label, description, icon, destructive = false }: RowContentProps): ReactNode {
+export function RowContent({
+  label,
+  description,
+  icon,
+  warning,
+  destructive = false,
+}: RowContentProps): ReactNode {
   return (
     <>
       {icon && <IconDisc icon={icon} tone={destructive ? 'danger' : 'neutral'} />}
       <View className="flex-1">
-        <Text weight="medium" tone={destructive ? 'danger' : 'ink'}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="medium" tone={destructive ? 'danger' : 'ink'} className="max-w-full">
+            {label}
+          </Text>
+          {warning ? <Badge tone="warning" label={warning} /> : null}
+        </View>
         {description ? <Text variant="small">{description}</Text> : null}
       </View>
     </>
@@ -35,6 +47,7 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => unknown;
   /** Must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
+  loading?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -42,6 +55,7 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({
   onPress,
   trailing,
+  loading = false,
   accessibilityLabel,
   className = '',
   ...content
@@ -57,14 +71,20 @@ export function ListRow({
   return (
     <Touchable
       accessibilityLabel={
-        accessibilityLabel ?? [content.label, content.description].filter(Boolean).join(', ')
+        accessibilityLabel ?? [content.label, content.description, content.warning].filter(Boolean).join(', ')
       }
+      aria-busy={loading}
+      disabled={loading}
       onPress={() => onPress()}
       className={`${ROW_CLASSES} ${className}`}
     >
       <RowContent {...content} />
       {trailing}
-      <ChevronRight size={20} color={colors.outline} />
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors.brand} />
+      ) : (
+        <ChevronRight size={20} color={colors.outline} />
+      )}
     </Touchable>
   );
 }

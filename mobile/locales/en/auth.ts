@@ -26,7 +26,7 @@ export const auth = {
     resend: 'Resend code',
     resendIn: 'Resend in {{time}}',
     resent: 'We sent a new code',
-    incomplete: 'Enter all 6 digits.',
+    title: 'Check your messages',
     changeNumber: 'Change number',
   },
   reset: {
@@ -34,18 +34,27 @@ export const auth = {
     hint: 'Enter your account’s e-mail and we’ll send you a code.',
     sent: 'If {{email}} has an account, we sent it a code. Check your spam folder too.',
     submit: 'Save new password',
-    changeEmail: 'Change e-mail',
+  },
+  identity: {
+    passwordHint: 'To confirm that it’s you.',
+    codeHint: 'To confirm that it’s you, we need a code sent to {{phone}}.',
+    requestCode: 'Text me a code',
   },
   verification: {
     offerTitle: 'Protect your account',
     offerMessage: 'Confirm your details to always get back in. You can also do it later, in Profile.',
     submit: 'Confirm',
-    willSend: 'We’ll send a 6-digit code to {{destination}}.',
+    willSend: 'We’ll send a 6-digit code to confirm it.',
+    restart: 'Didn’t get it? Start again',
     phone: {
+      change: 'Change phone',
+      newValue: 'New mobile number',
       action: 'Verify phone',
       done: 'Phone verified',
     },
     email: {
+      change: 'Change e-mail',
+      newValue: 'New e-mail',
       action: 'Verify e-mail',
       done: 'E-mail verified',
     },

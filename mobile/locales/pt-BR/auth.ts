@@ -28,7 +28,7 @@ export const auth: typeof en = {
     resend: 'Reenviar código',
     resendIn: 'Reenviar em {{time}}',
     resent: 'Enviamos um novo código',
-    incomplete: 'Digite os 6 dígitos.',
+    title: 'Confira seu SMS',
     changeNumber: 'Trocar número',
   },
   reset: {
@@ -36,18 +36,27 @@ export const auth: typeof en = {
     hint: 'Informe o e-mail da sua conta para receber um código.',
     sent: 'Se {{email}} tiver uma conta, enviamos um código para lá. Confira também o spam.',
     submit: 'Salvar nova senha',
-    changeEmail: 'Trocar e-mail',
+  },
+  identity: {
+    passwordHint: 'Para confirmar que é você.',
+    codeHint: 'Para confirmar que é você, precisamos de um código enviado para {{phone}}.',
+    requestCode: 'Receber código por SMS',
   },
   verification: {
     offerTitle: 'Proteja sua conta',
     offerMessage: 'Confirme seus dados para nunca perder o acesso. Dá para fazer depois, no Perfil.',
     submit: 'Confirmar',
-    willSend: 'Vamos enviar um código de 6 dígitos para {{destination}}.',
+    willSend: 'Vamos enviar um código de 6 dígitos para confirmar.',
+    restart: 'Não chegou? Começar de novo',
     phone: {
+      change: 'Trocar celular',
+      newValue: 'Novo celular',
       action: 'Confirmar celular',
       done: 'Celular confirmado',
     },
     email: {
+      change: 'Trocar e-mail',
+      newValue: 'Novo e-mail',
       action: 'Confirmar e-mail',
       done: 'E-mail confirmado',
     },
