@@ -1,0 +1,42 @@
+import { HOUR_MS } from '@freguesia/core/durations';
+import { SLOT_DURATION_MS } from '@freguesia/core/scheduling';
+import type { Json } from './api-client';
+import { createShop, createUser, type Actor, type Shop } from './factories';
+import { createPaidOrder } from './order-factories';
+import type { TestServer } from './test-server';
+
+/** A shop, a customer, and shortcuts for the orders between them. */
+export async function createCounter(
+  server: TestServer,
+  businessOverrides: Json = {},
+  itemOverrides: Json = {},
+) {
+  const [shop, customer] = await Promise.all([
+    createShop(server, businessOverrides, itemOverrides),
+    createUser(server),
+  ]);
+  const payOrder = (overrides: Json = {}) => createPaidOrder(server, customer, shop, overrides);
+  return {
+    shop,
+    owner: shop.owner,
+    customer,
+    payOrder,
+    /** Pays an order for the first slot that is at least `hoursAhead` away. */
+    payScheduledOrder(hoursAhead: number) {
+      const earliestMs = server.getContext().clock.now().getTime() + hoursAhead * HOUR_MS;
+      const slot = new Date(Math.ceil(earliestMs / SLOT_DURATION_MS) * SLOT_DURATION_MS);
+      return payOrder({ scheduledFor: slot.toISOString() });
+    },
+    setStatus: (order: Json, status: string, reason?: string) =>
+      shop.owner.api.patch(`/orders/${order.id}/status`, { status, reason }),
+  };
+}
+
+/** Makes `actor` a staff member without the invitation flow. */
+export async function insertStaffMember(server: TestServer, shop: Shop, actor: Actor) {
+  await server.query(
+    `insert into business_members (business_id, user_id, role, created_at) values ($1, $2, 'staff', $3)`,
+    [shop.business.id, actor.user.id, server.getContext().clock.now()],
+  );
+  return actor;
+}
