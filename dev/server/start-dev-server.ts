@@ -46,8 +46,14 @@ export async function startDevServer({
   if (needsSeed) await markSeedCompleted(pool);
 
   const defaults = createDevSettings(databaseUrl, port);
-  const settings = { ...defaults, host: HOST, corsOrigins: ['*'], appUrl: appUrl ?? defaults.appUrl };
-  standIns.setApiUrl(settings.publicUrl);
+  const settings = {
+    ...defaults,
+    host: HOST,
+    publicUrl: `http://${publicHost}:${port}`,
+    corsOrigins: ['*'],
+    appUrl: appUrl ?? defaults.appUrl,
+  };
+  standIns.setApiUrl(defaults.publicUrl);
   const server = await startServer(settings, standIns.gateways, logger);
   console.log(`API        http://localhost:${port}\nStand-ins  http://localhost:${standInsPort}`);
 

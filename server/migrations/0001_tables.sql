@@ -59,6 +59,12 @@ CREATE TABLE "addresses" (
 	CONSTRAINT "addresses_coordinates" CHECK (abs("addresses"."lat") <= 90 and abs("addresses"."lng") <= 180)
 );
 --> statement-breakpoint
+CREATE TABLE "former_members" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "former_members_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sweep_clocks" (
 	"worker_name" text PRIMARY KEY NOT NULL,
 	"clock_offset" interval NOT NULL
@@ -295,6 +301,7 @@ CREATE TABLE "orders" (
 	"total_cents" integer NOT NULL,
 	"coupon_id" uuid,
 	"coupon_code" text,
+	"coupon_snapshot" jsonb,
 	"commission_basis_points" integer NOT NULL,
 	"payment_method" text NOT NULL,
 	"payment_failure" text,
@@ -305,6 +312,7 @@ CREATE TABLE "orders" (
 	"accept_expires_at" timestamp (3) with time zone,
 	"scheduled_for" timestamp (3) with time zone,
 	"prepare_at" timestamp (3) with time zone,
+	"slot_capacity" integer,
 	"estimated_at" timestamp (3) with time zone,
 	"paid_at" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,

@@ -58,3 +58,12 @@ CREATE TRIGGER items_search_words_insert AFTER INSERT ON items REFERENCING NEW T
   FOR EACH STATEMENT EXECUTE FUNCTION record_search_words();--> statement-breakpoint
 CREATE TRIGGER items_search_words_update AFTER UPDATE ON items REFERENCING NEW TABLE AS written_items
   FOR EACH STATEMENT EXECUTE FUNCTION record_search_words();
+--> statement-breakpoint
+CREATE FUNCTION record_former_member() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO former_members (business_id, user_id) VALUES (OLD.business_id, OLD.user_id) ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END
+$$;--> statement-breakpoint
+CREATE TRIGGER business_members_removal AFTER DELETE ON business_members
+  FOR EACH ROW EXECUTE FUNCTION record_former_member();

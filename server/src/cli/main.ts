@@ -1,3 +1,4 @@
+import { auditCommand } from '../audit/audit-command';
 import { connectDatabase } from '../database/connection';
 import { isDatabaseUnavailable } from '../database/queries';
 import { loadEnvFile } from '../env-file';
@@ -9,6 +10,7 @@ const POOL_SIZE = 4;
 
 const commands: Command[] = [
   // In the order that the usage text lists them.
+  auditCommand,
   importStreetsCommand,
 ];
 

@@ -19,7 +19,7 @@ export interface OrderFacts {
     | 'itemDiscountCents'
     | 'commissionBasisPoints'
   >;
-  captures: readonly Omit<CaptureTotals, 'id'>[];
+  captures: readonly Omit<CaptureTotals, 'id' | 'outcome'>[];
   /** Missing items, at list price. */
   removedCents: number;
 }

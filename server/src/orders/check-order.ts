@@ -11,13 +11,14 @@ import { addresses } from '../addresses/tables';
 import { isBusinessListed } from '../businesses/access';
 import { businesses, type BusinessRow } from '../businesses/tables';
 import { reserveCoupon } from '../coupons/reserve-coupon';
+import type { CouponRow } from '../coupons/tables';
 import type { Transaction } from '../database/connection';
 import { prepareQuery } from '../database/queries';
 import { ApiError, requireFound } from '../http/errors';
 import { reserveSlot } from '../scheduling/reserve-slot';
 import { checkLines } from './check-lines';
 import { loadItemsForReservation } from './stock';
-import type { DeliveryQuote } from './tables';
+import type { CouponSnapshot, DeliveryQuote } from './tables';
 
 /** An order that passed the re-check, priced by the server. */
 export interface CheckedOrder extends OrderTotals {
@@ -27,7 +28,9 @@ export interface CheckedOrder extends OrderTotals {
   deliveryQuote: DeliveryQuote | null;
   couponId: string | null;
   couponCode: string | null;
+  couponSnapshot: CouponSnapshot | null;
   scheduledFor: Date | null;
+  slotCapacity: number | null;
 }
 
 const businessQuery = prepareQuery((executor) =>
@@ -80,6 +83,11 @@ function quoteDelivery(business: BusinessRow, distanceKm: number): DeliveryQuote
   const limitsKm = [deliveryRadiusKm, ...deliveryBands.map((band) => band.upToKm)];
   const distanceLimitKm = Math.min(...limitsKm.filter((limitKm) => distanceKm <= limitKm));
   return { deliveryFeeCents, deliveryRadiusKm, deliveryBands, freeDeliveryAboveCents, distanceLimitKm };
+}
+
+function createCouponSnapshot(coupon: CouponRow): CouponSnapshot {
+  const { amountOffCents, percentOff, freeDelivery, maxUses, maxUsesPerCustomer } = coupon;
+  return { amountOffCents, percentOff, freeDelivery, maxUses, maxUsesPerCustomer };
 }
 
 function checkMinimum(business: BusinessRow, subtotalCents: number): void {
@@ -143,6 +151,8 @@ export async function checkOrder(
     deliveryQuote,
     couponId: coupon?.id ?? null,
     couponCode: coupon?.code ?? null,
+    couponSnapshot: coupon && createCouponSnapshot(coupon),
     scheduledFor,
+    slotCapacity: scheduledFor && business.slotCapacity,
   };
 }

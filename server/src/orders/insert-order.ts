@@ -26,10 +26,16 @@ const insertOrderQuery = prepareQuery((executor) =>
     .insert(orders)
     .values({
       status: 'pending_payment',
-      ...createPlaceholders(['code', 'customerId', 'businessId', 'idempotencyKey', 'requestHash']),
-      ...createPlaceholders(['mode', 'addressSnapshot', 'deliveryQuote', 'scheduledFor', 'lines']),
+      ...createPlaceholders(['code', 'customerId', 'businessId', 'idempotencyKey', 'requestHash', 'lines']),
+      ...createPlaceholders(['mode', 'addressSnapshot', 'deliveryQuote', 'scheduledFor', 'slotCapacity']),
       ...createPlaceholders(['subtotalCents', 'deliveryFeeCents', 'totalCents', 'commissionBasisPoints']),
-      ...createPlaceholders(['couponId', 'couponCode', 'discountCents', 'itemDiscountCents']),
+      ...createPlaceholders([
+        'couponId',
+        'couponCode',
+        'couponSnapshot',
+        'discountCents',
+        'itemDiscountCents',
+      ]),
       ...createPlaceholders(['paymentMethod', 'paymentExpiresAt', 'statusHistory', 'createdAt']),
     })
     .onConflictDoNothing({ target: orders.code })

@@ -20,10 +20,10 @@ import {
   type OrderStatus,
   PAYMENT_METHODS,
 } from '@freguesia/core/order-states';
-import type { DeliveryPolicy } from '@freguesia/core/pricing';
+import type { CouponBenefit, DeliveryPolicy } from '@freguesia/core/pricing';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
-import { coupons } from '../coupons/tables';
+import { type CouponRow, coupons } from '../coupons/tables';
 import { instant, isOneOf } from '../database/columns';
 
 export interface StatusHistoryEntry {
@@ -39,6 +39,9 @@ export interface DeliveryQuote extends DeliveryPolicy {
   /** The distance rounded up to the next band limit or the radius: the exact one would locate the customer. */
   distanceLimitKm: number;
 }
+
+/** The coupon as it was at placement, for the audit. The merchant may edit it afterwards. */
+export type CouponSnapshot = CouponBenefit & Pick<CouponRow, 'maxUses' | 'maxUsesPerCustomer'>;
 
 export const orders = pgTable(
   'orders',
@@ -63,6 +66,7 @@ export const orders = pgTable(
     totalCents: integer().notNull(),
     couponId: uuid().references(() => coupons.id),
     couponCode: text(),
+    couponSnapshot: jsonb().$type<CouponSnapshot>(),
     commissionBasisPoints: integer().notNull(),
     paymentMethod: text({ enum: PAYMENT_METHODS }).notNull(),
     paymentFailure: text({ enum: PAYMENT_FAILURES }),
@@ -74,6 +78,8 @@ export const orders = pgTable(
     scheduledFor: instant(),
     /** Set only while an accepted, scheduled order waits in the agenda. */
     prepareAt: instant(),
+    /** The limit on that slot at placement, for the audit. */
+    slotCapacity: integer(),
     estimatedAt: instant(),
     /** When `paid` was recorded. Null means that merchants never see the order. */
     paidAt: instant(),

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@freguesia/core/durations';
 import type { Transaction } from '../database/connection';
 import { calculateBackoffMs } from '../jobs/due-rows';
+import { payments } from '../payments/tables';
 import { closeRefund, lockRefund } from './lock-refund';
 import {
   type RefundAttemptRow,
@@ -72,6 +73,9 @@ export async function recordAttemptResult(
   if (status && !isStaleRefusal)
     await tx.update(refundAttempts).set({ status, failureReason }).where(eq(refundAttempts.id, attempt.id));
   if (status === 'succeeded') return closeRefund(tx, locked, { status: 'done' }, now);
+  // The cause may be a reversal whose webhook was lost, so read the charge again.
+  if (status === 'refused')
+    await tx.update(payments).set({ reconcileAt: now }).where(eq(payments.orderId, refund.orderId));
   await tx
     .update(refunds)
     .set(
