@@ -1,12 +1,18 @@
 import pg from 'pg';
+import type { Logger } from 'pino';
 import { PinoPretty } from 'pino-pretty';
 import { createLogger } from '@freguesia/server/logger';
 import { startServer } from '@freguesia/server/server';
+import { findFreePort } from '../../test/support/free-port';
 import { claimDevDatabase, markSeedCompleted } from './dev-database';
 import { createDevSettings } from './dev-settings';
 import { createDatabaseIfMissing, findDatabaseUrl, SetupError } from './local-postgres';
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample-town/logins';
+import { seedSampleTown } from './sample-town/seed-sample-town';
+import { SAMPLE_CITY, SECOND_CITY } from './sample-town/streets';
+import { Outbox } from './stand-ins/outbox';
 import { createPostgresStore } from './stand-ins/postgres-store';
-import { startStandIns } from './stand-ins/start-stand-ins';
+import { type StandIns, startStandIns } from './stand-ins/start-stand-ins';
 
 /** Every interface, so that a phone on the same network can connect. */
 const HOST = '0.0.0.0';
@@ -20,6 +26,27 @@ export interface DevServerOptions {
 
 export interface DevServer {
   stop(): Promise<void>;
+}
+
+/** Seeds through a server on another port, so that the API answers only once the town is complete. */
+async function seedDatabase(databaseUrl: string, standIns: StandIns, logger: Logger): Promise<void> {
+  const settings = createDevSettings(databaseUrl, await findFreePort());
+  const { mail, sms } = new Outbox();
+  standIns.setApiUrl(settings.publicUrl);
+  const server = await startServer(settings, { ...standIns.gateways, mail, sms }, logger);
+  await seedSampleTown(server.context, standIns);
+  await server.stop();
+}
+
+function printSummary(port: number, standInsPort: number): void {
+  console.log(`API        http://localhost:${port}`);
+  console.log(
+    `Stand-ins  http://localhost:${standInsPort} (pay a PIX code, read SMS and mail, move the clock)`,
+  );
+  console.log(`Cities     ${SAMPLE_CITY.name} and ${SECOND_CITY.name}`);
+  console.log(`Logins     password ${SAMPLE_PASSWORD}`);
+  for (const { email, description } of Object.values(SAMPLE_LOGINS))
+    console.log(`  ${email.padEnd(26)}${description}`);
 }
 
 /** Starts the API with the stand-ins handed in, and prints the addresses. */
@@ -43,7 +70,10 @@ export async function startDevServer({
     publicUrl: `http://${publicHost}:${standInsPort}`,
     store: createPostgresStore(pool),
   });
-  if (needsSeed) await markSeedCompleted(pool);
+  if (needsSeed) {
+    await seedDatabase(databaseUrl, standIns, logger);
+    await markSeedCompleted(pool);
+  }
 
   const defaults = createDevSettings(databaseUrl, port);
   const settings = {
@@ -55,7 +85,7 @@ export async function startDevServer({
   };
   standIns.setApiUrl(defaults.publicUrl);
   const server = await startServer(settings, standIns.gateways, logger);
-  console.log(`API        http://localhost:${port}\nStand-ins  http://localhost:${standInsPort}`);
+  printSummary(port, standInsPort);
 
   return {
     async stop() {
