@@ -35,6 +35,9 @@ export const LIMITS = {
   /** R$ 100.000,00: the ceiling on any price and on an order's total. */
   amountCents: 10_000_000,
   unpaidOrdersPerCustomer: 3,
+  problemReportsPerOrder: 10,
+  salesPeriodDays: 366,
+  salesExportOrders: 100_000,
   addressesPerUser: 50,
   staffPerBusiness: 100,
   scheduleDaysAhead: 7,

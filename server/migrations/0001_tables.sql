@@ -271,6 +271,19 @@ CREATE TABLE "push_deliveries" (
 	CONSTRAINT "push_deliveries_device_id_notification_id_pk" PRIMARY KEY("device_id","notification_id")
 );
 --> statement-breakpoint
+CREATE TABLE "operator_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"operator_id" uuid,
+	"type" text NOT NULL,
+	"reason" text NOT NULL,
+	"amount_cents" bigint,
+	"order_id" uuid,
+	"business_id" uuid,
+	"account_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "operator_actions_type" CHECK ("operator_actions"."type" in ('grant_operator', 'revoke_operator', 'cancel_order', 'refund_order', 'retry_refund', 'settle_refund', 'dismiss_payment_flag', 'answer_problem_report', 'hide_review', 'keep_review', 'suspend_business', 'restore_business', 'suspend_account', 'restore_account', 'create_payout_batch', 'mark_payout_paid', 'cancel_payout'))
+);
+--> statement-breakpoint
 CREATE TABLE "order_adjustments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -362,6 +375,7 @@ CREATE TABLE "payments" (
 	"settled_at" timestamp (3) with time zone,
 	"flagged_at" timestamp (3) with time zone,
 	"flag_reason" text,
+	"flag_dismissed_at" timestamp (3) with time zone,
 	CONSTRAINT "payments_order" UNIQUE("order_id"),
 	CONSTRAINT "payments_method" CHECK ("payments"."method" in ('pix', 'card')),
 	CONSTRAINT "payments_status" CHECK ("payments"."status" in ('not_created', 'open', 'processing', 'paid', 'declined', 'closed', 'needs_review'))
@@ -377,12 +391,61 @@ CREATE TABLE "reversals" (
 	CONSTRAINT "reversals_amount" CHECK ("reversals"."amount_cents" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "merchant_balances" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"owed_cents" bigint NOT NULL,
+	"paid_out_cents" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "payout_batches_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_keys" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"value" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_keys_type" CHECK ("payout_keys"."type" in ('cnpj', 'cpf', 'phone', 'email', 'evp'))
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"payee" jsonb,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"bank_reference" text,
+	"ledger_entry_id" bigint,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payouts_ledger_entry" UNIQUE("ledger_entry_id"),
+	CONSTRAINT "payouts_status" CHECK ("payouts"."status" in ('pending', 'paid', 'cancelled')),
+	CONSTRAINT "payouts_amount" CHECK ("payouts"."amount_cents" > 0),
+	CONSTRAINT "payouts_paid" CHECK (("payouts"."status" = 'paid') = ("payouts"."bank_reference" is not null and "payouts"."ledger_entry_id" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"full" "bytea" NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "problem_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"message" text NOT NULL,
+	"answer" text,
+	"answered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "problem_reports_category" CHECK ("problem_reports"."category" in ('not_received', 'wrong_items', 'poor_quality', 'wrong_charge', 'other')),
+	CONSTRAINT "problem_reports_answer" CHECK (("problem_reports"."answer" is null) = ("problem_reports"."answered_at" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "refund_attempts" (
@@ -503,6 +566,10 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_adjustments" ADD CONSTRAINT "order_adjustments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -511,7 +578,12 @@ ALTER TABLE "stock_reservations" ADD CONSTRAINT "stock_reservations_order_id_ord
 ALTER TABLE "captures" ADD CONSTRAINT "captures_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reversals" ADD CONSTRAINT "reversals_capture_id_captures_id_fk" FOREIGN KEY ("capture_id") REFERENCES "public"."captures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merchant_balances" ADD CONSTRAINT "merchant_balances_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_keys" ADD CONSTRAINT "payout_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refund_attempts" ADD CONSTRAINT "refund_attempts_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_capture_id_captures_id_fk" FOREIGN KEY ("capture_id") REFERENCES "public"."captures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -532,6 +604,8 @@ CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> stat
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."email" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_verified_phone" ON "users" USING btree ("phone") WHERE "users"."is_phone_verified";--> statement-breakpoint
 CREATE INDEX "users_phone" ON "users" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "users_time" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_erasure_due" ON "users" USING btree ("erasure_due_at") WHERE "users"."erasure_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "business_members_user" ON "business_members" USING btree ("user_id");--> statement-breakpoint
@@ -554,6 +628,7 @@ CREATE INDEX "search_words_trigrams" ON "search_words" USING gin ("word" gin_trg
 CREATE INDEX "rate_limits_reset" ON "rate_limits" USING btree ("reset_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business" ON "ledger_entries" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_order" ON "ledger_entries" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_merchant_owed" ON "ledger_entries" USING btree ("created_at","business_id","order_id","to_account","amount_cents") WHERE "ledger_entries"."from_account" = 'merchant_owed' or "ledger_entries"."to_account" = 'merchant_owed';--> statement-breakpoint
 CREATE INDEX "outgoing_messages_due" ON "outgoing_messages" USING btree ("send_at");--> statement-breakpoint
 CREATE INDEX "devices_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
@@ -562,8 +637,13 @@ CREATE INDEX "notifications_order" ON "notifications" USING btree ("order_id");-
 CREATE INDEX "notifications_backstop_due" ON "notifications" USING btree ("backstop_at") WHERE "notifications"."backstop_at" is not null;--> statement-breakpoint
 CREATE INDEX "push_deliveries_notification" ON "push_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "push_deliveries_age" ON "push_deliveries" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "operator_actions_time" ON "operator_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "operator_actions_order" ON "operator_actions" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "operator_actions_business" ON "operator_actions" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "operator_actions_account" ON "operator_actions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "order_adjustments_order" ON "order_adjustments" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("customer_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "orders_time" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_customer" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_business_active" ON "orders" USING btree ("business_id","created_at") WHERE "orders"."status" in ('paid', 'accepted', 'preparing', 'ready', 'out_for_delivery');--> statement-breakpoint
@@ -577,7 +657,13 @@ CREATE UNIQUE INDEX "captures_one_applied" ON "captures" USING btree ("order_id"
 CREATE INDEX "payments_due" ON "payments" USING btree ("method","reconcile_at") WHERE "payments"."reconcile_at" is not null;--> statement-breakpoint
 CREATE INDEX "payments_flagged" ON "payments" USING btree ("flagged_at") WHERE "payments"."flagged_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reversals_reference" ON "reversals" USING btree ("capture_id","reference");--> statement-breakpoint
+CREATE INDEX "payout_batches_time" ON "payout_batches" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_batch" ON "payouts" USING btree ("batch_id");--> statement-breakpoint
+CREATE INDEX "payouts_business" ON "payouts" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_one_pending" ON "payouts" USING btree ("business_id") WHERE "payouts"."status" in ('pending');--> statement-breakpoint
 CREATE INDEX "photos_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "problem_reports_order" ON "problem_reports" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "problem_reports_one_open" ON "problem_reports" USING btree ("order_id") WHERE "problem_reports"."answered_at" is null;--> statement-breakpoint
 CREATE INDEX "refund_attempts_refund" ON "refund_attempts" USING btree ("refund_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "refund_attempts_one_current" ON "refund_attempts" USING btree ("refund_id") WHERE "refund_attempts"."status" <> 'failed';--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_order" ON "refunds" USING btree ("order_id","idempotency_key");--> statement-breakpoint

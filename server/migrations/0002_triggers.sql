@@ -6,6 +6,25 @@ $$;--> statement-breakpoint
 CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger_entries
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 --> statement-breakpoint
+-- Keeps each business's balance, so that listing what is owed never sums the whole ledger.
+CREATE FUNCTION update_merchant_balances() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO merchant_balances AS stored (business_id, owed_cents, paid_out_cents)
+  SELECT business_id,
+    sum(CASE WHEN to_account = 'merchant_owed' THEN amount_cents ELSE -amount_cents END),
+    sum(CASE WHEN to_account = 'paid_out' THEN amount_cents ELSE 0 END)
+  FROM posted_entries
+  WHERE 'merchant_owed' IN (from_account, to_account)
+  GROUP BY business_id
+  ON CONFLICT (business_id) DO UPDATE
+  SET owed_cents = stored.owed_cents + excluded.owed_cents,
+    paid_out_cents = stored.paid_out_cents + excluded.paid_out_cents;
+  RETURN NULL;
+END
+$$;--> statement-breakpoint
+CREATE TRIGGER ledger_entries_merchant_balances AFTER INSERT ON ledger_entries REFERENCING NEW TABLE AS posted_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION update_merchant_balances();
+--> statement-breakpoint
 CREATE FUNCTION notify_device() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF TG_OP = 'INSERT' THEN

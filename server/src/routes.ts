@@ -9,6 +9,12 @@ import { favoriteRoutes } from './favorites/routes';
 import { catalogImportRoutes } from './catalog-import/routes';
 import { counterRoutes } from './counter/routes';
 import type { Route } from './http/route';
+import { operatorActionRoutes } from './operator/action-routes';
+import { consoleRoutes } from './operator/console-routes';
+import { merchantPayoutRoutes } from './payouts/merchant-routes';
+import { operatorPayoutRoutes } from './payouts/operator-routes';
+import { problemReportRoutes } from './problem-reports/routes';
+import { salesRoutes } from './sales/routes';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
 import { schedulingRoutes } from './scheduling/routes';
@@ -31,6 +37,12 @@ export const routes: Route[] = [
   ...addressRoutes,
   ...orderRoutes,
   ...paymentRoutes,
+  ...problemReportRoutes,
+  ...salesRoutes,
+  ...merchantPayoutRoutes,
+  ...operatorPayoutRoutes,
+  ...consoleRoutes,
+  ...operatorActionRoutes,
   ...streetRoutes,
   ...privacyRoutes,
   ...staffRoutes,

@@ -52,6 +52,12 @@ export const ERROR_STATUSES = {
   refund_in_flight: 409,
   provider_unavailable: 503,
 
+  // Console and payouts
+  problem_report_open: 409,
+  already_resolved: 409,
+  nothing_payable: 409,
+  export_too_large: 409,
+
   // Reviews
   already_reviewed: 409,
   order_not_completed: 409,

@@ -42,5 +42,9 @@ export const errors: Record<ErrorCode, string> = {
   refund_exceeds_balance: 'That is more than can still be refunded on this order.',
   refund_in_flight: 'The payment service may still complete this refund. Wait for its answer.',
   provider_unavailable: 'The payment service is not answering. Try again in a moment.',
+  problem_report_open: 'You already reported a problem with this order. We will answer soon.',
+  already_resolved: 'Someone has already resolved this. Check its current state.',
+  nothing_payable: 'There is nothing to pay right now.',
+  export_too_large: 'This period has too many orders for one file. Choose a shorter one.',
   already_reviewed: 'You have already reviewed this order.',
 };

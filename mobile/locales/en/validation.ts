@@ -15,6 +15,8 @@ export const validation = {
   maxExclusive: 'Must be less than {{limit}}.',
   date: 'Enter a date such as 31/12/2030.',
   rules: {
+    pixKey: 'This is not a valid key of the chosen type.',
+    period: 'Choose a period of up to one year.',
     dateOrder: 'Can’t be before the first day.',
     required: 'Fill in this field.',
     phone: 'Enter a valid phone number with its area code.',

@@ -43,5 +43,9 @@ export const errors: typeof en = {
   refund_exceeds_balance: 'Esse valor é maior do que ainda pode ser reembolsado neste pedido.',
   refund_in_flight: 'O serviço de pagamento ainda pode concluir este reembolso. Aguarde a resposta.',
   provider_unavailable: 'O serviço de pagamento não está respondendo. Tente de novo em instantes.',
+  problem_report_open: 'Você já relatou um problema neste pedido. Vamos responder em breve.',
+  already_resolved: 'Alguém já resolveu isso. Confira a situação atual.',
+  nothing_payable: 'Não há nada a pagar agora.',
+  export_too_large: 'Este período tem pedidos demais para um arquivo. Escolha um período menor.',
   already_reviewed: 'Você já avaliou este pedido.',
 };

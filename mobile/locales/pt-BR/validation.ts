@@ -17,6 +17,8 @@ export const validation: typeof en = {
   maxExclusive: 'Precisa ser menor que {{limit}}.',
   date: 'Use uma data como 31/12/2030.',
   rules: {
+    pixKey: 'Esta chave não é válida para o tipo escolhido.',
+    period: 'Escolha um período de até um ano.',
     dateOrder: 'Não pode ser antes do primeiro dia.',
     required: 'Preencha este campo.',
     phone: 'Digite um telefone válido, com DDD.',

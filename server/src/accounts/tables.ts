@@ -32,6 +32,10 @@ export const users = pgTable(
       .on(table.phone)
       .where(sql`${table.isPhoneVerified}`),
     index('users_phone').on(table.phone),
+    index('users_time').on(table.createdAt, table.id),
+    index('users_suspended')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.suspendedAt} is not null`),
     index('users_erasure_due')
       .on(table.erasureDueAt)
       .where(sql`${table.erasureDueAt} is not null`),

@@ -3,6 +3,7 @@ import { connectDatabase } from '../database/connection';
 import { isDatabaseUnavailable } from '../database/queries';
 import { loadEnvFile } from '../env-file';
 import { createLogger } from '../logger';
+import { grantCommand, revokeCommand } from '../operator/role-commands';
 import { importStreetsCommand } from '../streets/import-streets';
 import { type Command, CommandError } from './command';
 
@@ -12,6 +13,8 @@ const commands: Command[] = [
   // In the order that the usage text lists them.
   auditCommand,
   importStreetsCommand,
+  grantCommand,
+  revokeCommand,
 ];
 
 function formatUsage(): string {

@@ -40,6 +40,10 @@ export const ledgerEntries = pgTable(
   (table) => [
     index('ledger_entries_business').on(table.businessId, table.createdAt),
     index('ledger_entries_order').on(table.orderId),
+    // Covers the sum of what is on hold, which would otherwise read a week of the table.
+    index('ledger_entries_merchant_owed')
+      .on(table.createdAt, table.businessId, table.orderId, table.toAccount, table.amountCents)
+      .where(sql`${table.fromAccount} = 'merchant_owed' or ${table.toAccount} = 'merchant_owed'`),
     check('ledger_entries_from_account', isOneOf(table.fromAccount, LEDGER_ACCOUNTS)),
     check('ledger_entries_to_account', isOneOf(table.toAccount, LEDGER_ACCOUNTS)),
     check(

@@ -89,6 +89,7 @@ export const orders = pgTable(
   },
   (table) => [
     uniqueIndex('orders_idempotency_key').on(table.customerId, table.idempotencyKey),
+    index('orders_time').on(table.createdAt, table.id),
     index('orders_customer').on(table.customerId, table.createdAt, table.id),
     index('orders_business').on(table.businessId, table.createdAt, table.id),
     index('orders_business_active')

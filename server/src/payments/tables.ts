@@ -49,6 +49,8 @@ export const payments = pgTable(
     /** Set while the payment needs the operator. */
     flaggedAt: instant(),
     flagReason: text({ enum: PAYMENT_FLAG_REASONS }),
+    /** Keeps a flag raised before this instant out of the operator's queue. */
+    flagDismissedAt: instant(),
   },
   (table) => [
     index('payments_due')

@@ -1,0 +1,83 @@
+import { and, desc, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { taxIdSchema } from '@freguesia/core/api/business-inputs';
+import type { BusinessDetails, BusinessRecord, DirectorySearch } from '@freguesia/core/api/operator';
+import type { Page } from '@freguesia/core/api/pages';
+import { normalizePhone } from '@freguesia/core/phone';
+import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
+import { users } from '../accounts/tables';
+import { businesses } from '../businesses/tables';
+import type { AppContext } from '../context';
+import type { Executor } from '../database/connection';
+import { requireFound } from '../http/errors';
+import { createPage, getTimeCursorKey, isBeforeTimeCursor } from '../http/pagination';
+import { loadBalance } from '../payouts/load-balances';
+import { readPayoutKey } from '../payouts/payout-key';
+import { getPhotoUrl } from '../photos/photo-url';
+
+type LoadedBusiness = Omit<BusinessDetails, 'balance' | 'key'> & { createdAt: Date };
+
+async function loadBusinesses(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<LoadedBusiness[]> {
+  const rows = await executor
+    .select({ ...getTableColumns(businesses), ownerName: users.name, ownerPhone: users.phone })
+    .from(businesses)
+    .innerJoin(users, eq(users.id, businesses.ownerId))
+    .where(condition)
+    .orderBy(desc(businesses.createdAt), desc(businesses.id))
+    .limit(limit);
+  return rows.map((row) => ({
+    ...row,
+    logoUrl: getPhotoUrl(row.logoPhotoId, 'thumbnail'),
+    isSuspended: row.suspendedAt !== null,
+    isClosed: row.closedAt !== null,
+  }));
+}
+
+/** Names are matched in memory, by the same rules as in customers' search. */
+async function buildSearchCondition(executor: Executor, text: string): Promise<SQL> {
+  const { id, name, legalName, phone, taxId } = businesses;
+  const candidates = await executor.select({ id, name, legalName, phone, taxId }).from(businesses);
+  const typed = {
+    words: splitSearchWords(text),
+    phone: normalizePhone(text),
+    taxId: taxIdSchema.safeParse(text).data,
+  };
+  const matches = candidates.filter(
+    (business) =>
+      business.phone === typed.phone ||
+      business.taxId === typed.taxId ||
+      (typed.words.length > 0 &&
+        containsAllWords(normalizeSearchText(`${business.name} ${business.legalName ?? ''}`), typed.words)),
+  );
+  return sql`${id} = any(${sql.param(matches.map((business) => business.id))})`;
+}
+
+/** Finds businesses, unlisted ones too, by name, legal name, phone, CPF or CNPJ. Newest first. */
+export async function findBusinesses(
+  executor: Executor,
+  { q, suspendedOnly, cursor, limit }: DirectorySearch,
+): Promise<Page<BusinessRecord>> {
+  const condition = and(
+    q ? await buildSearchCondition(executor, q) : undefined,
+    suspendedOnly ? isNotNull(businesses.suspendedAt) : undefined,
+    isBeforeTimeCursor(businesses, cursor),
+  );
+  return createPage(
+    await loadBusinesses(executor, condition, limit + 1),
+    limit,
+    getTimeCursorKey,
+    (business) => business,
+  );
+}
+
+export async function readBusinessDetails(context: AppContext, businessId: string): Promise<BusinessDetails> {
+  const [business] = await loadBusinesses(context.db, eq(businesses.id, businessId), 1);
+  return {
+    ...requireFound(business, 'Business'),
+    ...(await readPayoutKey(context.db, businessId)),
+    balance: await loadBalance(context, businessId),
+  };
+}
