@@ -18,6 +18,7 @@ function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
     configFile: path.join(ROOT_DIRECTORY, 'mobile/babel.config.js'),
+    plugins: ['dynamic-import-node'],
     caller: { name: 'metro', bundler: 'metro', platform },
   };
   return {

@@ -51,3 +51,24 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(),
+    release: jest.fn(),
+  })),
+}));
+
+jest.mock('expo-location', () => {
+  const blockedPermission = { granted: false, canAskAgain: false };
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: jest.fn(async () => blockedPermission),
+    requestForegroundPermissionsAsync: jest.fn(async () => blockedPermission),
+  };
+});

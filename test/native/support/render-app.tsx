@@ -4,6 +4,8 @@ import { getLinkingURL } from 'expo-linking';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { Linking } from 'react-native';
 import { AppRoot } from '@/components/AppRoot';
+import { longPollSource } from '@/lib/push/long-poll-source';
+import { createPushGateway } from '@/lib/push/push-gateway';
 import { endSession, startSession } from '@/lib/session';
 import type { Actor } from '../../support/factories';
 import type { TestServer } from '../../support/test-server';
@@ -14,7 +16,13 @@ declare const testServer: TestServer;
 export const server = testServer;
 
 const routeContext = requireContext(path.join(__dirname, '../../../mobile/app'));
-const gateways = {};
+export const notifier = {
+  requestPermission: jest.fn(),
+  show: jest.fn(),
+  onTap: () => () => undefined,
+  dismissAll: jest.fn(),
+};
+const gateways = { push: createPushGateway(longPollSource, notifier) };
 
 configure({ asyncUtilTimeout: 30_000 });
 
