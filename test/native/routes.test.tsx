@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createUser, type Actor } from '../support/factories';
+import { createShop, createUser, type Actor } from '../support/factories';
 import { renderApp, server } from './support/render-app';
 
 interface RouteCase {
@@ -13,6 +13,9 @@ interface RouteCase {
 const ROUTES: Record<string, () => Promise<RouteCase>> = {
   '/sign-in': async () => ({ actor: null, expectedText: 'Forgot your password?' }),
   '/sign-up': async () => ({ actor: null, expectedText: 'Create your account' }),
+  '/reset-password': async () => ({ actor: null, expectedText: 'Send code' }),
+  '/profile': async () => ({ actor: await createUser(server), expectedText: 'Delete my data' }),
+  '/merchant/profile': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Sign out' }),
   '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
   '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),
   '/city': async () => ({
