@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { LIMITS } from '@freguesia/core/limits';
 import { buildAddress, buildBusiness, createShop, createUser } from '../support/factories';
-import { createStaffMember } from '../support/staff-factories';
+import { createStaffMember } from '../support/account-factories';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();

@@ -3,7 +3,7 @@ import { LIMITS } from '@freguesia/core/limits';
 import { ApiClient, type Json } from '../support/api-client';
 import { createItem, createShop, createUser, type Shop } from '../support/factories';
 import { placeOrder } from '../support/order-factories';
-import { createStaffMember } from '../support/staff-factories';
+import { createStaffMember } from '../support/account-factories';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();

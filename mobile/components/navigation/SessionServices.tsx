@@ -1,6 +1,7 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { usePush } from '@/hooks/usePush';
 import { usePaymentResumption, usePaymentWatcher } from '@/hooks/useUnpaidOrder';
+import { useMembershipSync } from '@/hooks/useMembershipSync';
 import { useOptionalUser, useUserSync } from '@/hooks/useUser';
 
 // Customers never load the alarm's code or sounds.
@@ -9,6 +10,7 @@ const OrderAlarm = lazy(() => import('@/components/alarm/OrderAlarm'));
 /** What runs for as long as someone is signed in, on every screen and in every role. */
 export function SessionServices(): ReactNode {
   useUserSync();
+  useMembershipSync();
   usePush();
   usePaymentWatcher();
   usePaymentResumption();

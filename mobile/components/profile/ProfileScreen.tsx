@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { Workplaces } from '@/components/staff/Workplaces';
 import { Button } from '@/components/ui/Button';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -46,6 +47,7 @@ function ProfileContent(): ReactNode {
         </Text>
       </View>
       <RoleSwitch />
+      <Workplaces />
       <AccountSection />
       <PreferencesSection />
       <PrivacySection />

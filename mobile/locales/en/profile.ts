@@ -25,7 +25,8 @@ export const profile = {
   deleteTitle: 'Delete your account and data?',
   deleteMessage:
     'You will be signed out now and your data will be erased within 30 days. Orders are kept, anonymised, for fiscal records. This cannot be undone.',
-  deleteOwnerMessage: 'Your business closes at once, and its open orders are cancelled and refunded.',
+  deleteOwnerMessage:
+    'Your business closes at once, and its open orders are cancelled and refunded. Any balance is still paid to your payout key, so check it first.',
   deleted: 'Your data will be erased within 30 days',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -1,1 +1,41 @@
-export const staff = {};
+export const staff = {
+  membersTitle: 'Who has access',
+  emptyMessage: 'It’s just you for now. Give each person their own login instead of sharing your password.',
+  memberSince: 'Since {{date}}',
+  remove: 'Remove',
+  removeNamed: 'Remove {{name}}',
+  removeTitle: 'Remove {{name}} from the staff?',
+  removeMessage: 'Their access ends at once. Their name stays in the history of the orders they handled.',
+  accessTitle: 'What staff can do',
+  access: {
+    orders: 'Hear the alarm and handle orders',
+    availability: 'Mark items sold out and pause the shop',
+    payouts: 'They never see payouts',
+    settings: 'They can’t change prices, legal details or staff',
+  },
+  invite: 'Invite someone',
+  inviteBy: 'Invite by',
+  contactKinds: { phone: 'Phone', email: 'E-mail' },
+  contactLabels: { phone: 'Their mobile number', email: 'Their e-mail' },
+  inviteHints: {
+    phone:
+      'Ask them to verify this number in Freguesia. The invitation then waits in their Profile for 7 days.',
+    email:
+      'Ask them to verify this e-mail in Freguesia. The invitation then waits in their Profile for 7 days.',
+  },
+  sendInvitation: 'Invite',
+  invited: 'Invitation created. Ask them to open their Profile.',
+  invitationsTitle: 'Awaiting an answer',
+  expires: 'Expires on {{date}}',
+  revoke: 'Cancel the invitation to {{contact}}',
+  invitedTitle: '{{name}} invited you',
+  invitedMessage: 'On the staff, you hear the alarm for new orders and handle them with your own account.',
+  accept: 'Join',
+  decline: 'Decline',
+  workplace: 'You are on the staff',
+  leave: 'Leave',
+  leaveNamed: 'Leave the staff of {{name}}',
+  leaveTitle: 'Leave the staff of {{name}}?',
+  leaveMessage: 'You stop receiving its orders. To come back, you need a new invitation.',
+  noLongerMember: 'You are no longer on the staff of {{name}}.',
+};

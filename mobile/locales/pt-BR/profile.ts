@@ -27,7 +27,8 @@ export const profile: typeof en = {
   deleteTitle: 'Excluir sua conta e seus dados?',
   deleteMessage:
     'Você sai da conta agora e seus dados são apagados em até 30 dias. Os pedidos ficam guardados, sem identificar você, para fins fiscais. Não dá para desfazer.',
-  deleteOwnerMessage: 'Sua loja fecha na hora, e os pedidos em aberto são cancelados e reembolsados.',
+  deleteOwnerMessage:
+    'Sua loja fecha na hora, e os pedidos em aberto são cancelados e reembolsados. O saldo a receber ainda é pago na sua chave de repasse; confira se ela está certa.',
   deleted: 'Seus dados serão apagados em até 30 dias',
   signOut: 'Sair',
   signOutTitle: 'Sair da conta?',

@@ -1,3 +1,41 @@
 import type { staff as en } from '../en/staff';
 
-export const staff: typeof en = {};
+export const staff: typeof en = {
+  membersTitle: 'Quem tem acesso',
+  emptyMessage: 'Por enquanto é só você. Dê a cada pessoa um acesso próprio, sem emprestar sua senha.',
+  memberSince: 'Desde {{date}}',
+  remove: 'Remover',
+  removeNamed: 'Remover {{name}}',
+  removeTitle: 'Remover {{name}} da equipe?',
+  removeMessage: 'O acesso termina na hora. O nome continua no histórico dos pedidos que a pessoa atendeu.',
+  accessTitle: 'O que a equipe faz',
+  access: {
+    orders: 'Ouve o alarme e cuida dos pedidos',
+    availability: 'Marca itens esgotados e pausa a loja',
+    payouts: 'Não vê os repasses',
+    settings: 'Não altera preços, dados legais nem a equipe',
+  },
+  invite: 'Convidar pessoa',
+  inviteBy: 'Convidar por',
+  contactKinds: { phone: 'Celular', email: 'E-mail' },
+  contactLabels: { phone: 'Celular da pessoa', email: 'E-mail da pessoa' },
+  inviteHints: {
+    phone: 'Peça para ela confirmar este número no Freguesia. O convite fica no Perfil dela por 7 dias.',
+    email: 'Peça para ela confirmar este e-mail no Freguesia. O convite fica no Perfil dela por 7 dias.',
+  },
+  sendInvitation: 'Convidar',
+  invited: 'Convite criado. Peça para a pessoa abrir o Perfil.',
+  invitationsTitle: 'Aguardando resposta',
+  expires: 'Vale até {{date}}',
+  revoke: 'Cancelar o convite para {{contact}}',
+  invitedTitle: '{{name}} convidou você',
+  invitedMessage: 'Na equipe, você ouve o alarme de novos pedidos e cuida deles com a sua própria conta.',
+  accept: 'Aceitar',
+  decline: 'Recusar',
+  workplace: 'Você está na equipe',
+  leave: 'Sair',
+  leaveNamed: 'Sair da equipe de {{name}}',
+  leaveTitle: 'Sair da equipe de {{name}}?',
+  leaveMessage: 'Você deixa de receber os pedidos da loja. Para voltar, precisa de um novo convite.',
+  noLongerMember: 'Você não faz mais parte da equipe de {{name}}.',
+};

@@ -9,7 +9,7 @@ import { streetNumbers, streets } from './tables';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 100;
-/** Low enough for two swapped letters in a short word. */
+/** Low enough for one wrong letter in a short word. */
 const MIN_SCORE = 0.4;
 /** Drops weak matches when a much better one exists. */
 const MAX_SCORE_GAP = 0.25;
