@@ -1,3 +1,4 @@
+import type { Order } from '@freguesia/core/api/orders';
 import { formatMoney, sumCents } from '@freguesia/core/money';
 import { isFinalStatus } from '@freguesia/core/order-states';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -16,13 +17,14 @@ import { printTicket } from '@/lib/counter/ticket';
 import { CustomerContact } from './CustomerContact';
 import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderBadges';
-import { OrderSummary, type OrderProps } from './OrderSummary';
+import { OrderSummary } from './OrderSummary';
 
-interface IncomingOrderCardProps extends OrderProps {
+interface IncomingOrderCardProps {
+  order: Order;
   prepMinutes: number | undefined;
 }
 
-function OrderContents({ order }: Pick<OrderProps, 'order'>): ReactNode {
+function OrderContents({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const refundedCents = sumCents(order.refunds.map((refund) => refund.amountCents));
   return (
@@ -51,7 +53,7 @@ function OrderContents({ order }: Pick<OrderProps, 'order'>): ReactNode {
   );
 }
 
-function OrderCard({ order, timeZone, prepMinutes }: IncomingOrderCardProps): ReactNode {
+function OrderCard({ order, prepMinutes }: IncomingOrderCardProps): ReactNode {
   const { t } = useTranslation();
   const isNew = order.status === 'paid';
   const title = t('orders.orderCode', { code: order.code });
@@ -69,11 +71,11 @@ function OrderCard({ order, timeZone, prepMinutes }: IncomingOrderCardProps): Re
         onPress={openDetails}
         className="p-3"
       >
-        <OrderSummary order={order} timeZone={timeZone} />
+        <OrderSummary order={order} />
       </Touchable>
       {!isFinalStatus(order.status) && (
         <View className="gap-3 px-3 pb-3">
-          <OrderBadges order={order} timeZone={timeZone} />
+          <OrderBadges order={order} />
           <OrderContents order={order} />
           {/* The list recycles cards; the key keeps one order's estimate and sheet from reaching another. */}
           <OrderActions key={order.id} order={order} prepMinutes={prepMinutes} size="small">
@@ -87,7 +89,7 @@ function OrderCard({ order, timeZone, prepMinutes }: IncomingOrderCardProps): Re
               <IconButton
                 icon={Printer}
                 accessibilityLabel={t('counter.ticket.print')}
-                onPress={() => printTicket(order, timeZone)}
+                onPress={() => printTicket(order)}
                 className="bg-white"
               />
             )}

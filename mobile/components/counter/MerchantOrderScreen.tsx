@@ -31,7 +31,7 @@ import { CustomerContact } from './CustomerContact';
 import { MissingItemSheet } from './MissingItemSheet';
 import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderBadges';
-import { OrderSummary, type OrderProps } from './OrderSummary';
+import { OrderSummary } from './OrderSummary';
 import { ReasonSheet } from './ReasonSheet';
 
 function RefundCauseNotice({ order }: { order: Order }): ReactNode {
@@ -48,7 +48,7 @@ function RefundCauseNotice({ order }: { order: Order }): ReactNode {
   );
 }
 
-function OrderDetails({ order, timeZone }: OrderProps): ReactNode {
+function OrderDetails({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'missing_item' | 'cancel' | null>(null);
   const isAdjustable = ADJUSTABLE_STATUSES.includes(order.status);
@@ -57,8 +57,8 @@ function OrderDetails({ order, timeZone }: OrderProps): ReactNode {
   return (
     <>
       <Card>
-        <OrderSummary order={order} timeZone={timeZone} />
-        <OrderBadges order={order} timeZone={timeZone} />
+        <OrderSummary order={order} />
+        <OrderBadges order={order} />
         {REFUNDED_STATUSES.includes(order.status) && <RefundCauseNotice order={order} />}
         <CustomerContact order={order} />
       </Card>
@@ -83,7 +83,7 @@ function OrderDetails({ order, timeZone }: OrderProps): ReactNode {
         </Card>
       )}
       <Card title={t('orders.timeline.title')}>
-        <OrderTimeline order={order} timeZone={timeZone} />
+        <OrderTimeline order={order} timeZone={order.business.timeZone} />
       </Card>
       {isCancellable && (
         <Button
@@ -109,7 +109,6 @@ export function MerchantOrderScreen(): ReactNode {
   const query = useBusinessOrder(id);
   const order = query.data;
   const { data: business } = useBusiness(order?.businessId);
-  const timeZone = business?.timeZone;
   return (
     <Screen
       key={id}
@@ -123,7 +122,7 @@ export function MerchantOrderScreen(): ReactNode {
               <IconButton
                 icon={Printer}
                 accessibilityLabel={t('counter.ticket.print')}
-                onPress={() => printTicket(order, timeZone)}
+                onPress={() => printTicket(order)}
               />
             )
           }
@@ -136,7 +135,7 @@ export function MerchantOrderScreen(): ReactNode {
         )
       }
     >
-      {order ? <OrderDetails order={order} timeZone={timeZone} /> : <QueryFallback query={query} />}
+      {order ? <OrderDetails order={order} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Order } from '@freguesia/core/api/orders';
 import { MINUTE_MS, SECOND_MS } from '@freguesia/core/durations';
 import { IN_PROGRESS_STATUSES } from '@freguesia/core/order-states';
 import Bike from 'lucide-react-native/icons/bike';
@@ -11,7 +12,6 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { useServerNow } from '@/hooks/useServerNow';
 import { formatCountdown, formatDateTime, formatTime } from '@/lib/format';
-import type { OrderProps } from './OrderSummary';
 
 const URGENT_THRESHOLD_MS = 3 * MINUTE_MS;
 const LATENESS_INTERVAL_MS = 30 * SECOND_MS;
@@ -30,17 +30,17 @@ function AcceptCountdownBadge({ deadline }: { deadline: string }): ReactNode {
   );
 }
 
-function EstimateBadge({ order, timeZone, estimatedAt }: OrderProps & { estimatedAt: string }): ReactNode {
+function EstimateBadge({ order, estimatedAt }: { order: Order; estimatedAt: string }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow(LATENESS_INTERVAL_MS);
   const isAwaitingCustomer = order.status === 'ready' && order.mode === 'pickup';
-  const time = formatTime(estimatedAt, timeZone);
+  const time = formatTime(estimatedAt, order.business.timeZone);
   if (new Date(estimatedAt) < now && !isAwaitingCustomer)
     return <Badge icon={Clock} tone="danger" label={t('counter.lateSince', { time })} />;
   return !order.scheduledFor && <Badge icon={Clock} label={t('counter.dueAt', { time })} />;
 }
 
-export function OrderBadges({ order, timeZone }: OrderProps): ReactNode {
+export function OrderBadges({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { status, mode, acceptExpiresAt, estimatedAt, scheduledFor } = order;
   return (
@@ -48,13 +48,13 @@ export function OrderBadges({ order, timeZone }: OrderProps): ReactNode {
       <Badge icon={MODE_ICONS[mode]} label={t(`common.modes.${mode}`)} />
       {status === 'paid' && acceptExpiresAt && <AcceptCountdownBadge deadline={acceptExpiresAt} />}
       {IN_PROGRESS_STATUSES.includes(status) && estimatedAt && (
-        <EstimateBadge order={order} timeZone={timeZone} estimatedAt={estimatedAt} />
+        <EstimateBadge order={order} estimatedAt={estimatedAt} />
       )}
       {scheduledFor && (
         <Badge
           icon={CalendarClock}
           tone="info"
-          label={t('counter.scheduledFor', { time: formatDateTime(scheduledFor, timeZone) })}
+          label={t('counter.scheduledFor', { time: formatDateTime(scheduledFor, order.business.timeZone) })}
           className="shrink"
         />
       )}

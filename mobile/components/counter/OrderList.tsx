@@ -24,7 +24,7 @@ export function OrderList({ business, query, selectRows, empty }: OrderListProps
         {row}
       </Text>
     ) : (
-      <IncomingOrderCard order={row} timeZone={business.timeZone} prepMinutes={business.prepMinutes} />
+      <IncomingOrderCard order={row} prepMinutes={business.prepMinutes} />
     );
   }
 

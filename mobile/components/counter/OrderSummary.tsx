@@ -9,13 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, statusColors } from '@/constants/theme';
 import { formatTime } from '@/lib/format';
 
-export interface OrderProps {
-  order: Order;
-  /** The business's; undefined until it has loaded. */
-  timeZone: string | undefined;
-}
-
-export function OrderSummary({ order, timeZone }: OrderProps): ReactNode {
+export function OrderSummary({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { icon: Icon, tone } = ORDER_STATUS_STYLES[order.status];
   return (
@@ -40,7 +34,7 @@ export function OrderSummary({ order, timeZone }: OrderProps): ReactNode {
             <Text variant="label" weight="bold" tone="ink">
               {order.code}
             </Text>
-            {` · ${formatTime(order.createdAt, timeZone)}`}
+            {` · ${formatTime(order.createdAt, order.business.timeZone)}`}
           </Text>
           <OrderStatusBadge status={order.status} />
         </View>

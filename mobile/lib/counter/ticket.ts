@@ -111,8 +111,9 @@ function renderAddress(address: AddressFields): SafeHtml {
     ${reference && html`<p>${i18n.t('counter.reference', { reference })}</p>`}`;
 }
 
-function renderTicket(order: Order, timeZone: string | undefined): SafeHtml {
+function renderTicket(order: Order): SafeHtml {
   const { customer, scheduledFor, estimatedAt } = order;
+  const { timeZone } = order.business;
   // Paper outlives "today", so dates are absolute.
   const formatTimestamp = (instant: string): string =>
     `${formatDate(instant, timeZone)} ${formatTime(instant, timeZone)}`;
@@ -156,9 +157,9 @@ function renderTicket(order: Order, timeZone: string | undefined): SafeHtml {
     </html>`;
 }
 
-export async function printTicket(order: Order, timeZone: string | undefined): Promise<void> {
+export async function printTicket(order: Order): Promise<void> {
   try {
-    await printDocument(renderTicket(order, timeZone), PAPER_WIDTH_POINTS);
+    await printDocument(renderTicket(order), PAPER_WIDTH_POINTS);
   } catch {
     showToast(i18n.t('counter.ticket.failed'), 'danger');
   }

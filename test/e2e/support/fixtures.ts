@@ -19,12 +19,15 @@ const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
 type SignedInActor = Pick<Actor, 'api' | 'token'>;
 
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Run in the page before the app's code. */
+  initScripts?: (() => void)[];
+  /** A glob for requests that fail as if the network dropped them. */
+  blockedUrl?: string;
+}
+
 /** Opens `path` (without /app) in a new browser context, signed in as `actor` unless it is null. */
-export type OpenApp = (
-  actor: SignedInActor | null,
-  path?: string,
-  options?: BrowserContextOptions,
-) => Promise<Page>;
+export type OpenApp = (actor: SignedInActor | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
 
 export async function createStorageState(origin: string, actor: SignedInActor) {
   const localStorage = [
@@ -57,15 +60,19 @@ export const test = base.extend<{ openApp: OpenApp }, { server: TestServer }>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await use(async (actor, path = '/', { baseURL = server.url, ...options } = {}) => {
-      const storageState = actor ? await createStorageState(baseURL, actor) : undefined;
-      const context = await browser.newContext({ baseURL, storageState, ...options });
-      contexts.push(context);
-      collectErrors(context, errors);
-      const page = await context.newPage();
-      await page.goto(`/app${path}`);
-      return page;
-    });
+    await use(
+      async (actor, path = '/', { baseURL = server.url, initScripts = [], blockedUrl, ...options } = {}) => {
+        const storageState = actor ? await createStorageState(baseURL, actor) : undefined;
+        const context = await browser.newContext({ baseURL, storageState, ...options });
+        contexts.push(context);
+        collectErrors(context, errors);
+        for (const script of initScripts) await context.addInitScript(script);
+        if (blockedUrl) await context.route(blockedUrl, (route) => route.abort());
+        const page = await context.newPage();
+        await page.goto(`/app${path}`);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(errors, `Console and page errors in "${testInfo.title}"`).toEqual([]);
