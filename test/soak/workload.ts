@@ -1,0 +1,84 @@
+import type pg from 'pg';
+import { MINUTE_MS } from '@freguesia/core/durations';
+import { waitUntil } from '../support/wait-until';
+import { runCustomerScenario } from './customer-scenario';
+import { runFulfilmentScenario } from './fulfilment-scenario';
+import { Random } from './random';
+import type { SoakRun } from './run-state';
+
+const CLOCK_TICK_MS = 100;
+const PROGRESS_TIMEOUT_MS = 5 * MINUTE_MS;
+
+export interface WorkloadOptions {
+  seed: number;
+  orderCount: number;
+  killCount: number;
+  /** The number of orders in flight. */
+  concurrency: number;
+  /** How much faster than real time the clock runs, so that deadlines pass during the run. */
+  clockRate: number;
+}
+
+async function cutConnections(pool: pg.Pool) {
+  const { rows } = await pool.query(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
+  return rows.length;
+}
+
+async function removeTemporaryStaff(run: SoakRun) {
+  for (const { owner, business, temporaryStaff } of run.fixtures.shops)
+    await run.cluster.sendRequest(owner.token, {
+      method: 'DELETE',
+      path: `/businesses/${business.id}/staff/${temporaryStaff.user.id}`,
+    });
+  run.isTemporaryStaffRemoved = true;
+}
+
+/** Spreads the kills evenly over the orders, and cuts every database connection between each two. */
+async function injectCrashes(run: SoakRun, pool: pg.Pool, { orderCount, killCount }: WorkloadOptions) {
+  const waitForProgress = (round: number) =>
+    waitUntil(
+      `round ${round} is reached`,
+      () => run.records.length >= (round * orderCount) / (killCount + 1),
+      PROGRESS_TIMEOUT_MS,
+    );
+
+  let cutConnectionCount = 0;
+  for (let round = 1; round <= killCount; round += 1) {
+    await waitForProgress(round - 0.5);
+    cutConnectionCount += await cutConnections(pool);
+    await waitForProgress(round);
+    if (round === Math.ceil(killCount / 2)) await removeTemporaryStaff(run);
+    await run.cluster.killAndRestartServer();
+  }
+  return cutConnectionCount;
+}
+
+/** Places orders until there are `orderCount` and the last kill has happened, so every kill is under load. */
+export async function runWorkload(run: SoakRun, pool: pg.Pool, options: WorkloadOptions) {
+  const { cluster, standIns } = run;
+  let scenarioCount = 0;
+  async function runScenarios() {
+    while (run.records.length < options.orderCount || cluster.killCount < options.killCount) {
+      scenarioCount += 1;
+      const random = new Random(options.seed, `order ${scenarioCount}`);
+      const paidRecord = await runCustomerScenario(run, random);
+      if (paidRecord) await runFulfilmentScenario(run, random, paidRecord);
+    }
+  }
+
+  const clockTimer = setInterval(() => {
+    cluster.advanceClock(CLOCK_TICK_MS * (options.clockRate - 1));
+    standIns.setApiUrl(cluster.getNextUrl());
+  }, CLOCK_TICK_MS);
+  try {
+    const [cutConnectionCount] = await Promise.all([
+      injectCrashes(run, pool, options),
+      ...Array.from({ length: options.concurrency }, runScenarios),
+    ]);
+    return { cutConnectionCount };
+  } finally {
+    clearInterval(clockTimer);
+  }
+}
