@@ -16,10 +16,12 @@ interface RoleDrawerProps {
   menuFooter?: ReactNode;
   /** Shown at the right of the bar on every screen. */
   headerTrailing?: ReactNode;
+  /** Shown below the bar on every screen. */
+  headerNotice?: ReactNode;
 }
 
 /** The merchant's and the operator's navigator: a left drawer that stays open on wide screens. */
-export function RoleDrawer({ headerTrailing, ...menu }: RoleDrawerProps): ReactNode {
+export function RoleDrawer({ headerTrailing, headerNotice, ...menu }: RoleDrawerProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
@@ -30,19 +32,22 @@ export function RoleDrawer({ headerTrailing, ...menu }: RoleDrawerProps): ReactN
         drawerStyle: DRAWER_STYLE,
         overlayAccessibilityLabel: t('navigation.closeMenu'),
         header: ({ navigation, options }) => (
-          <HeaderBar
-            title={options.title ?? menu.title}
-            leading={
-              !isWide && (
-                <IconButton
-                  icon={Menu}
-                  accessibilityLabel={t('navigation.openMenu')}
-                  onPress={() => navigation.openDrawer()}
-                />
-              )
-            }
-            trailing={headerTrailing}
-          />
+          <>
+            <HeaderBar
+              title={options.title ?? menu.title}
+              leading={
+                !isWide && (
+                  <IconButton
+                    icon={Menu}
+                    accessibilityLabel={t('navigation.openMenu')}
+                    onPress={() => navigation.openDrawer()}
+                  />
+                )
+              }
+              trailing={headerTrailing}
+            />
+            {headerNotice}
+          </>
         ),
       }}
     >

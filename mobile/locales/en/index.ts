@@ -19,6 +19,7 @@ import { notifications } from './notifications';
 import { operator } from './operator';
 import { orders } from './orders';
 import { payouts } from './payouts';
+import { photos } from './photos';
 import { profile } from './profile';
 import { reviews } from './reviews';
 import { staff } from './staff';
@@ -46,6 +47,7 @@ export const en = {
   operator,
   orders,
   payouts,
+  photos,
   profile,
   reviews,
   staff,

@@ -20,6 +20,7 @@ import { notifications } from './notifications';
 import { operator } from './operator';
 import { orders } from './orders';
 import { payouts } from './payouts';
+import { photos } from './photos';
 import { profile } from './profile';
 import { reviews } from './reviews';
 import { staff } from './staff';
@@ -47,6 +48,7 @@ export const ptBR: typeof en = {
   operator,
   orders,
   payouts,
+  photos,
   profile,
   reviews,
   staff,

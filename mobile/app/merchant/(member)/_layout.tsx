@@ -1,14 +1,20 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { STACK_OPTIONS } from '@/constants/navigation';
-import { useMembership } from '@/hooks/useMyBusiness';
+import { useMembership, usePermission } from '@/hooks/useMyBusiness';
 
 export default function MemberLayout(): ReactNode {
   const { businessId } = useMembership();
+  const canEditCatalog = usePermission('edit_catalog');
   return (
     // The key discards one business's forms and filters when another is selected.
     <Stack key={businessId} screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(drawer)" />
+      <Stack.Protected guard={canEditCatalog}>
+        <Stack.Screen name="item/new" />
+        <Stack.Screen name="item/[id]" />
+        <Stack.Screen name="sections" />
+      </Stack.Protected>
     </Stack>
   );
 }

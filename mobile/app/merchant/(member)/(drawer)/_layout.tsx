@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@freguesia/core/durations';
 import { hasPermission } from '@freguesia/core/permissions';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
@@ -9,6 +10,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenSwitch } from '@/components/business-editor/OpenSwitch';
+import { SuspensionNotice } from '@/components/business-editor/SuspensionNotice';
 import { BusinessSwitcher } from '@/components/navigation/BusinessSwitcher';
 import { RoleDrawer } from '@/components/navigation/RoleDrawer';
 import { useMembership, useMyBusiness } from '@/hooks/useMyBusiness';
@@ -27,12 +30,15 @@ const ENTRIES = [
 export default function MerchantDrawerLayout(): ReactNode {
   const { t } = useTranslation();
   const { role, businessName } = useMembership();
-  const { data: business } = useMyBusiness();
+  // Opening hours, pauses and other members change the status shown in the bar.
+  const { data: business } = useMyBusiness({ refetchInterval: 20 * SECOND_MS });
   return (
     <RoleDrawer
       title={business?.name ?? businessName}
       subtitle={t(`navigation.memberRoles.${role}`)}
       menuFooter={<BusinessSwitcher />}
+      headerTrailing={business && !business.isSuspended && <OpenSwitch business={business} />}
+      headerNotice={business?.isSuspended && <SuspensionNotice />}
       entries={ENTRIES.map(({ name, icon, permission }) => ({
         name,
         icon,

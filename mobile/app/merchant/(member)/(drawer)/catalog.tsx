@@ -1,0 +1,1 @@
+export { CatalogEditorScreen as default } from '@/components/catalog-editor/CatalogEditorScreen';

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+
+/** The owner's actions on the whole catalog. */
+export function CatalogToolbar(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="outline"
+        size="small"
+        icon={Plus}
+        label={t('catalogEditor.item.new')}
+        onPress={() => router.push('/merchant/item/new')}
+        className="grow"
+      />
+      <Button
+        variant="neutral"
+        size="small"
+        icon={ListOrdered}
+        label={t('catalogEditor.sections.title')}
+        onPress={() => router.push('/merchant/sections')}
+      />
+    </View>
+  );
+}
