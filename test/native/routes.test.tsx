@@ -16,6 +16,21 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
   '/reset-password': async () => ({ actor: null, expectedText: 'Send code' }),
   '/profile': async () => ({ actor: await createUser(server), expectedText: 'Delete my data' }),
   '/merchant/profile': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Sign out' }),
+  '/merchant/setup': async () => ({ actor: await createUser(server), expectedText: 'Step 1 of 3' }),
+  '/merchant/business': async () => ({
+    actor: (await createShop(server)).owner,
+    expectedText: 'Print poster',
+  }),
+  '/merchant/catalog': async () => ({
+    actor: (await createShop(server)).owner,
+    expectedText: 'Pizza Margherita',
+  }),
+  '/merchant/sections': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Pizzas' }),
+  '/merchant/item/new': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Save item' }),
+  '/merchant/item/[id]': async () => {
+    const { owner, item } = await createShop(server);
+    return { actor: owner, path: `/merchant/item/${item.id}`, expectedText: 'Duplicate' };
+  },
   '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
   '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),
   '/city': async () => ({

@@ -1,4 +1,5 @@
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
+import type { City } from '@freguesia/core/cities';
 import { LIMITS } from '@freguesia/core/limits';
 import { useFormikContext } from 'formik';
 import { useRef, type ReactNode } from 'react';
@@ -18,11 +19,13 @@ interface AddressFieldsProps {
   name: string;
   /** For a business's own address: draws this delivery radius around the pin. */
   radiusKm?: number | null;
+  /** Where the map starts. Defaults to the user's city. */
+  city?: City;
   /** For a customer's address: draws this business and its delivery area. */
   business?: BusinessSummary;
 }
 
-export function AddressFields({ name, radiusKm, business }: AddressFieldsProps): ReactNode {
+export function AddressFields({ name, radiusKm, city, business }: AddressFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { submitCount } = useFormikContext();
   const { address, update, selectResult, placePin, locateTypedAddress } = useAddressFields(name);
@@ -43,6 +46,7 @@ export function AddressFields({ name, radiusKm, business }: AddressFieldsProps):
       />
       <PinPicker
         pin={pin}
+        city={city}
         onPinChange={placePin}
         shop={business}
         deliveryArea={business ? { center: business, radiusKm: business.deliveryRadiusKm } : ownArea}

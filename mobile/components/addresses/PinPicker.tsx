@@ -1,3 +1,4 @@
+import type { City } from '@freguesia/core/cities';
 import type { Coordinates } from '@freguesia/core/distance';
 import { useMutation } from '@tanstack/react-query';
 import { Accuracy } from 'expo-location';
@@ -19,13 +20,16 @@ import { requestPosition } from '@/lib/location';
 interface PinPickerProps extends Pick<MapProps, 'pin' | 'deliveryArea' | 'shop'> {
   onPinChange: (position: Coordinates) => void;
   hasError: boolean;
+  /** Defaults to the user's city. */
+  city?: City;
 }
 
 /** Places an address by map or by the device's position. With no map, the city centre is the last resort. */
-export function PinPicker({ hasError, ...mapProps }: PinPickerProps): ReactNode {
+export function PinPicker({ hasError, city: addressCity, ...mapProps }: PinPickerProps): ReactNode {
   const { pin, onPinChange } = mapProps;
   const { t } = useTranslation();
-  const { city } = useUser();
+  const user = useUser();
+  const city = addressCity ?? user.city;
   const cityCenter = city && getCoordinates(city);
   const locate = useMutation({
     mutationFn: () => requestPosition(Accuracy.High),

@@ -1,16 +1,47 @@
+import { findCity } from '@freguesia/core/cities';
 import { useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressFields } from '@/components/addresses/AddressFields';
+import { CitySearchSheet } from '@/components/city/CitySearchSheet';
 import { Card } from '@/components/ui/Card';
+import { SelectButton } from '@/components/ui/SelectButton';
+import { useFormField } from '@/hooks/useFormField';
 import type { BusinessFormValues } from '@/lib/business-editor/business-form';
+import { formatCity } from '@/lib/format';
 
 export function LocationFields(): ReactNode {
   const { t } = useTranslation();
-  const { modes, deliveryRadiusKm } = useFormikContext<BusinessFormValues>().values;
+  const { values, setFieldValue } = useFormikContext<BusinessFormValues>();
+  const { value: cityId, error } = useFormField<string>('address.cityId');
+  const [isSearching, setIsSearching] = useState(false);
+  const city = findCity(cityId);
+
+  function selectCity(selectedId: string): void {
+    // The pin belongs to the previous city.
+    if (selectedId !== cityId)
+      void setFieldValue('address', { ...values.address, cityId: selectedId, lat: null, lng: null });
+    setIsSearching(false);
+  }
+
   return (
     <Card title={t('businessEditor.address')}>
-      <AddressFields name="address" radiusKm={modes.includes('delivery') ? deliveryRadiusKm : null} />
+      <SelectButton
+        label={t('businessEditor.city')}
+        value={city && formatCity(city)}
+        placeholder={t('city.search')}
+        error={error}
+        onPress={() => setIsSearching(true)}
+      />
+      {city && (
+        <AddressFields
+          key={city.id}
+          name="address"
+          city={city}
+          radiusKm={values.modes.includes('delivery') ? values.deliveryRadiusKm : null}
+        />
+      )}
+      {isSearching && <CitySearchSheet onSelect={selectCity} onClose={() => setIsSearching(false)} />}
     </Card>
   );
 }

@@ -60,7 +60,7 @@ export function OpenSwitch({ business }: { business: Business }): ReactNode {
             </Text>
           ) : null}
         </View>
-        <SwitchIndicator value={business.isOpenManual} />
+        <SwitchIndicator tone="success" value={business.isOpenManual} />
       </Touchable>
       {isSheetVisible && <PauseSheet business={business} onClose={() => setIsSheetVisible(false)} />}
     </>

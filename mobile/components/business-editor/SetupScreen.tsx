@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useCreateBusiness } from '@/hooks/useBusinessMutations';
 import { useForm } from '@/hooks/useForm';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsUploadingPhoto } from '@/hooks/usePhotoUpload';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useUser } from '@/hooks/useUser';
@@ -17,6 +18,7 @@ import {
   toBusinessInput,
   type BusinessFormValues,
 } from '@/lib/business-editor/business-form';
+import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { HoursFields } from './HoursFields';
 import { IdentityFields } from './IdentityFields';
@@ -46,6 +48,12 @@ export function SetupScreen(): ReactNode {
     onSubmit: isLastStep ? finishSetup : openNextStep,
   });
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
+  useHardwareBack(openPreviousStep);
+
+  function openPreviousStep(): void {
+    if (stepIndex > 0) setStepIndex(stepIndex - 1);
+    else goBack();
+  }
 
   function openNextStep(): void {
     // Fields show errors once `submitCount` is positive, and the next step has not been submitted yet.
@@ -62,12 +70,6 @@ export function SetupScreen(): ReactNode {
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    if (stepIndex === 0 || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
   }, [stepIndex]);
 
   return (
@@ -78,7 +80,7 @@ export function SetupScreen(): ReactNode {
           <BackHeader
             title={t('businessEditor.setup.title')}
             subtitle={t('businessEditor.setup.progress', { number: stepIndex + 1, total: STEP_NAMES.length })}
-            onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+            onBack={openPreviousStep}
           />
         }
         footer={

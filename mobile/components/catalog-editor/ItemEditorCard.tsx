@@ -112,7 +112,8 @@ export const ItemEditorCard = memo(function ItemEditorCard({
         >
           {t(item.available ? 'catalogEditor.available' : 'catalogEditor.soldOut')}
         </Text>
-        <SwitchIndicator key={item.id} value={item.available} />
+        {/* The key stops a recycled card from animating to the next item's state. */}
+        <SwitchIndicator key={item.id} tone="success" value={item.available} />
       </Touchable>
     </View>
   );

@@ -2,8 +2,9 @@ import type { Section } from '@freguesia/core/api/catalog';
 import { sectionInputSchema } from '@freguesia/core/api/catalog-inputs';
 import { FormikProvider } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Field } from '@/components/form/Field';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,7 @@ interface SectionSheetProps {
 
 export function SectionSheet({ section, onSaved, onClose }: SectionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const saveSection = useSaveSection(section?.id);
   const deleteSection = useDeleteSection();
   const form = useForm({
@@ -52,10 +54,12 @@ export function SectionSheet({ section, onSaved, onClose }: SectionSheetProps): 
         visible
         title={t(section ? 'catalogEditor.sections.edit' : 'catalogEditor.sections.new')}
         hasUnsavedChanges={form.dirty}
+        onOpen={() => inputRef.current?.focus()}
         onClose={onClose}
         footer={<SubmitButton label={t('catalogEditor.sections.save')} />}
       >
         <Field
+          ref={inputRef}
           name="name"
           label={t('catalogEditor.sections.name')}
           hint={t('catalogEditor.sections.nameHint')}

@@ -1,8 +1,9 @@
 import type { Item } from '@freguesia/core/api/catalog';
 import { itemPatchSchema } from '@freguesia/core/api/catalog-inputs';
 import { FormikProvider } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { NumberField } from '@/components/form/NumberField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,6 +12,7 @@ import { useSaveItem } from '@/hooks/useItemMutations';
 
 export function StockSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const saveItem = useSaveItem(item.id);
   const [initialStock] = useState(item.stock);
   const form = useForm({
@@ -28,10 +30,12 @@ export function StockSheet({ item, onClose }: { item: Item; onClose: () => void 
         visible
         title={item.name}
         hasUnsavedChanges={form.dirty}
+        onOpen={() => inputRef.current?.focus()}
         onClose={onClose}
         footer={<SubmitButton label={t('common.save')} />}
       >
         <NumberField
+          ref={inputRef}
           name="stock"
           label={t('catalogEditor.stock.label')}
           hint={t('catalogEditor.stock.hint')}

@@ -1,6 +1,7 @@
 export const businessEditor = {
   save: 'Save changes',
   address: 'Address',
+  city: 'City',
   setup: {
     title: 'Set up your business',
     progress: 'Step {{number}} of {{total}}',

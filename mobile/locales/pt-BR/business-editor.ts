@@ -3,6 +3,7 @@ import type { businessEditor as en } from '../en/business-editor';
 export const businessEditor: typeof en = {
   save: 'Salvar alterações',
   address: 'Endereço',
+  city: 'Cidade',
   setup: {
     title: 'Cadastre sua loja',
     progress: 'Etapa {{number}} de {{total}}',
