@@ -1,5 +1,6 @@
 import { ACCEPT_TIMEOUT_MS } from '@freguesia/core/durations';
-import { createCounter, insertStaffMember } from '../support/counter-factories';
+import { createStaffMember } from '../support/account-factories';
+import { createCounter } from '../support/counter-factories';
 import { createUser } from '../support/factories';
 import {
   blockAutoplayUntilClick,
@@ -30,7 +31,7 @@ test('Stuck alarm: it rings until the last waiting order is accepted', async ({ 
 
 test('it rings for staff on a customer screen and leads to the order', async ({ server, openApp }) => {
   const { shop, payOrder } = await createCounter(server);
-  const staff = await insertStaffMember(server, shop, await createUser(server));
+  const staff = await createStaffMember(server, shop);
   const page = await openApp(staff, '/notifications', { initScripts });
 
   const order = await payOrder();

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@freguesia/core/durations';
-import { createCounter, insertStaffMember } from '../support/counter-factories';
-import { createAddress, createItem, createUser } from '../support/factories';
+import { createStaffMember } from '../support/account-factories';
+import { createCounter } from '../support/counter-factories';
+import { createAddress, createItem } from '../support/factories';
 import type { TestServer } from '../support/test-server';
 import { clickCardButton, getOrderCard } from './support/counter-page';
 import { expect, test } from './support/fixtures';
@@ -115,7 +116,7 @@ test('cancelling after accepting requires a reason and records who did each step
   openApp,
 }) => {
   const { shop, payOrder, setStatus } = await createCounter(server);
-  const staff = await insertStaffMember(server, shop, await createUser(server, { name: 'Carla Dias' }));
+  const staff = await createStaffMember(server, shop, 'Carla Dias');
   const order = await setStatus(await payOrder(), 'accepted');
   const page = await openApp(staff, '/merchant/orders');
   await clickCardButton(page, order, 'Details and more actions');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createCounter } from '../support/counter-factories';
 import { createShop, createUser, type Actor } from '../support/factories';
 import { renderApp, server } from './support/render-app';
 
@@ -30,6 +31,19 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
   '/merchant/item/[id]': async () => {
     const { owner, item } = await createShop(server);
     return { actor: owner, path: `/merchant/item/${item.id}`, expectedText: 'Duplicate' };
+  },
+  '/notifications': async () => ({ actor: await createUser(server), expectedText: 'No notifications yet' }),
+  '/merchant/orders': async () => ({
+    actor: (await createShop(server)).owner,
+    expectedText: 'No new orders',
+  }),
+  '/merchant/order/[id]': async () => {
+    const { owner, payOrder } = await createCounter(server);
+    return {
+      actor: owner,
+      path: `/merchant/order/${(await payOrder()).id}`,
+      expectedText: 'An item is missing',
+    };
   },
   '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
   '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),

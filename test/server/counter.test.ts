@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import type { Json } from '../support/api-client';
-import { createCounter, insertStaffMember } from '../support/counter-factories';
+import { createCounter } from '../support/counter-factories';
 import type { Actor, Shop } from '../support/factories';
 import { advanceOrder, placeOrder } from '../support/order-factories';
 import { startSuiteServer } from '../support/suite-server';
@@ -111,7 +111,10 @@ describe('the alarm state', () => {
       createCounter(server),
       createCounter(server),
     ]);
-    await insertStaffMember(server, workplace.shop, owned.owner);
+    await server.query(
+      `insert into business_members (business_id, user_id, role, created_at) values ($1, $2, 'staff', now())`,
+      [workplace.shop.business.id, owned.owner.user.id],
+    );
     const expectedOrders = [await workplace.payOrder(), await owned.payOrder()];
     await unrelated.payOrder();
 

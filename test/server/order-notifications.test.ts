@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import type { Json } from '../support/api-client';
-import { createCounter, insertStaffMember } from '../support/counter-factories';
-import { type Actor, createAddress, createUser } from '../support/factories';
+import { createStaffMember, verifyContact } from '../support/account-factories';
+import { createCounter } from '../support/counter-factories';
+import { type Actor, createAddress } from '../support/factories';
 import { advanceOrder } from '../support/order-factories';
 import { registerDevice } from '../support/push-device';
 import { startSuiteServer } from '../support/suite-server';
@@ -41,7 +42,7 @@ describe('records', () => {
 
   test('staff are told of a new order and of its cancellation', async () => {
     const { shop, customer, payOrder } = await createCounter(server);
-    const staff = await insertStaffMember(server, shop, await createUser(server));
+    const staff = await createStaffMember(server, shop);
     const order = await payOrder();
 
     await customer.api.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
@@ -83,7 +84,7 @@ describe("the merchant's backstop", () => {
 
   test('a verified phone gets an SMS instead of mail', async () => {
     const { owner, payOrder } = await createCounter(server);
-    await server.query('update users set is_phone_verified = true where id = $1', [owner.user.id]);
+    await verifyContact(server, owner, 'phone');
     const order = await payOrder();
 
     await server.advanceClock(2 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@freguesia/core/durations';
 import { SLOT_DURATION_MS } from '@freguesia/core/scheduling';
 import type { Json } from './api-client';
-import { createShop, createUser, type Actor, type Shop } from './factories';
+import { createShop, createUser } from './factories';
 import { createPaidOrder } from './order-factories';
 import type { TestServer } from './test-server';
 
@@ -30,13 +30,4 @@ export async function createCounter(
     setStatus: (order: Json, status: string, reason?: string) =>
       shop.owner.api.patch(`/orders/${order.id}/status`, { status, reason }),
   };
-}
-
-/** Makes `actor` a staff member without the invitation flow. */
-export async function insertStaffMember(server: TestServer, shop: Shop, actor: Actor) {
-  await server.query(
-    `insert into business_members (business_id, user_id, role, created_at) values ($1, $2, 'staff', $3)`,
-    [shop.business.id, actor.user.id, server.getContext().clock.now()],
-  );
-  return actor;
 }

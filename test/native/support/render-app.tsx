@@ -22,7 +22,6 @@ export const notifier = {
   onTap: () => () => undefined,
   dismissAll: jest.fn(),
 };
-const gateways = { push: createPushGateway(longPollSource, notifier) };
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -32,10 +31,14 @@ afterEach(async () => {
 });
 
 /** Launches the whole app as a link to `routePath` would, signed in as `actor` unless it is null. */
-export async function renderApp(actor: Actor | null, routePath = '/') {
+export async function renderApp(
+  actor: Actor | null,
+  routePath = '/',
+  push = createPushGateway(longPollSource, notifier),
+) {
   if (actor) await startSession({ token: actor.token, user: await actor.api.get('/me') });
   const url = `freguesia:/${routePath}`;
   jest.mocked(getLinkingURL).mockReturnValue(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  await renderAsync(<AppRoot apiUrl={server.url} gateways={gateways} routeContext={routeContext} />);
+  await renderAsync(<AppRoot apiUrl={server.url} gateways={{ push }} routeContext={routeContext} />);
 }
