@@ -2,7 +2,12 @@ import { DAY_MS, SECOND_MS } from '@freguesia/core/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { getApiError } from './errors';
 
@@ -68,7 +73,7 @@ export async function persistQueries(
       setItem: (key, value) => isActive && AsyncStorage.setItem(key, value),
     },
   });
-  const [unsubscribe, restoration] = persistQueryClient({
+  const options: PersistQueryClientOptions = {
     queryClient,
     persister,
     buster: Constants.expoConfig?.version,
@@ -76,9 +81,14 @@ export async function persistQueries(
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
     },
-  });
+  };
   // The library discards an unreadable cache; the app then starts without one.
-  await restoration.catch(() => undefined);
+  await persistQueryClientRestore(options).catch(() => undefined);
+  // The library's own subscription would rewrite the whole cache after every poll of any query.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.meta?.persist && (type === 'updated' || type === 'removed'))
+      void persistQueryClientSave(options);
+  });
 
   return async () => {
     isActive = false;

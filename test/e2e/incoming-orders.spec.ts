@@ -78,6 +78,31 @@ test('an order moves across the columns of a wide screen, one button a step', as
   await expect(page.getByRole('region', { name: 'In progress' })).toContainText('Nothing in progress');
 });
 
+test('the map link opens the delivery pin in another tab', async ({ server, openApp }) => {
+  const { owner, order } = await createDetailedOrder(server);
+  const page = await openApp(owner, `/merchant/order/${order.id}`);
+  const openedUrls: string[] = [];
+  await page.exposeFunction('recordUrl', (url: string) => openedUrls.push(url));
+  await page.evaluate('void (window.open = window.recordUrl)');
+
+  await page.getByRole('link', { name: /^Map/ }).click();
+
+  const { lat, lng } = order.addressSnapshot;
+  await expect.poll(() => openedUrls).toEqual([expect.stringContaining(`mlat=${lat}&mlon=${lng}`)]);
+});
+
+test('a busy counter finds an order by its code', async ({ server, openApp }) => {
+  const { owner, payOrder, setStatus } = await createCounter(server);
+  const orders = [];
+  for (let index = 0; index < 4; index++) orders.push(await setStatus(await payOrder(), 'accepted'));
+  const page = await openApp(owner, '/merchant/orders');
+
+  await page.getByLabel('Find by code or name').fill(orders[3].code.toLowerCase());
+
+  await expect(getOrderCard(page, orders[3])).toBeInViewport();
+  await expect(getOrderCard(page, orders[0])).toBeHidden();
+});
+
 test('accepting sends the adjusted estimate', async ({ server, openApp }) => {
   const { owner, customer, payOrder } = await createCounter(server, { prepMinutes: 30 });
   const order = await payOrder();

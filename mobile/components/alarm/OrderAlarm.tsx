@@ -7,10 +7,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlarm, type Alarm } from '@/hooks/useAlarm';
-import { useReopenBusiness } from '@/hooks/useReopenBusiness';
+import { useUpdateBusiness } from '@/hooks/useBusinessMutations';
 import { useServerNow } from '@/hooks/useServerNow';
 import { openIncomingOrders, openMerchantOrder } from '@/lib/counter/counter-navigation';
 import { formatCountdown } from '@/lib/format';
+import { showErrorToast } from '@/lib/toast';
 import { AlarmBar, type AlarmBarContent } from './AlarmBar';
 
 const MAX_BAR_COUNT = 2;
@@ -75,7 +76,6 @@ function describeDueOrders({ dueOrders }: Alarm, t: TFunction): AlarmBarContent 
 
 function useAutoPauseContent({ businesses }: Alarm): AlarmBarContent | null {
   const { t } = useTranslation();
-  const reopen = useReopenBusiness();
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
   const pausedBusinesses = businesses.filter(({ isAutoPaused, role }) => isAutoPaused && role === 'owner');
   // A dismissal covers one pause, so the next is shown again.
@@ -83,7 +83,9 @@ function useAutoPauseContent({ businesses }: Alarm): AlarmBarContent | null {
   if (stillPausedIds.length < dismissedIds.length) setDismissedIds(stillPausedIds);
 
   const business = pausedBusinesses.find(({ id }) => !dismissedIds.includes(id));
+  const update = useUpdateBusiness(business?.id ?? '');
   if (!business) return null;
+  const dismissBar = (): void => setDismissedIds([...dismissedIds, business.id]);
   return {
     icon: CirclePause,
     background: 'warning',
@@ -93,10 +95,11 @@ function useAutoPauseContent({ businesses }: Alarm): AlarmBarContent | null {
       .join(' · '),
     action: {
       label: t('counter.alarm.reopen'),
-      loading: reopen.isPending,
-      onPress: () => reopen.mutate(business.id),
+      loading: update.isPending,
+      onPress: () =>
+        update.mutate({ isOpenManual: true }, { onSuccess: dismissBar, onError: showErrorToast }),
     },
-    onDismiss: () => setDismissedIds([...dismissedIds, business.id]),
+    onDismiss: dismissBar,
   };
 }
 

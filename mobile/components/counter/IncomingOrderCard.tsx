@@ -30,7 +30,7 @@ function OrderContents({ order }: { order: Order }): ReactNode {
   return (
     <View className="rounded-field bg-white px-3">
       <View className="gap-2 py-3">
-        <OrderLines lines={order.lines} highlightsNotes />
+        <OrderLines lines={order.lines} highlightsNotes isPackingList />
         {order.discountCents > 0 && (
           <AmountRow
             label={t('orders.totals.discount', { code: order.couponCode })}

@@ -13,11 +13,12 @@ export type BoardBusiness = Pick<Business, 'id'> & Partial<Business>;
 interface OrderListProps {
   business: BoardBusiness;
   query: PagedQuery<Order>;
-  selectRows: (orders: Order[]) => BoardRow[];
+  /** Shown in place of the query's items, once those have loaded. */
+  rows: BoardRow[];
   empty: ReactNode;
 }
 
-export function OrderList({ business, query, selectRows, empty }: OrderListProps): ReactNode {
+export function OrderList({ business, query, rows, empty }: OrderListProps): ReactNode {
   function renderRow(row: BoardRow): ReactElement {
     return typeof row === 'string' ? (
       <Text role="heading" aria-level={2} variant="label" weight="semibold" className="px-1">
@@ -30,7 +31,7 @@ export function OrderList({ business, query, selectRows, empty }: OrderListProps
 
   return (
     <PagedList
-      query={{ ...query, items: query.items && selectRows(query.items) }}
+      query={{ ...query, items: query.items && rows }}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       empty={empty}

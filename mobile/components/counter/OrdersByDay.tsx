@@ -33,7 +33,7 @@ export function OrdersByDay({
       key={filter}
       business={business}
       query={query}
-      selectRows={(orders) => insertHeadings(orders, getDay)}
+      rows={insertHeadings(query.items ?? [], getDay)}
       empty={
         <EmptyState
           icon={EMPTY_ICONS[filter]}

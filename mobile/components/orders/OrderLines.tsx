@@ -7,10 +7,11 @@ import { Text } from '@/components/ui/Text';
 
 type DisplayedLine = Pick<OrderLine, 'name' | 'qty' | 'options' | 'note' | 'totalCents' | 'removedQty'>;
 
-interface OrderLinesProps {
-  lines: readonly DisplayedLine[];
+interface LineOptions {
   /** For whoever prepares the order, who must not overlook a note. */
   highlightsNotes?: boolean;
+  /** Shows the units that remain after removals, and no prices. */
+  isPackingList?: boolean;
 }
 
 const HIGHLIGHTED_NOTE_PROPS = {
@@ -19,13 +20,21 @@ const HIGHLIGHTED_NOTE_PROPS = {
   className: 'mt-1 self-start rounded-md bg-warning-soft px-1.5 py-0.5',
 } as const;
 
-function OrderLineRow({ line, highlightsNote }: { line: DisplayedLine; highlightsNote: boolean }): ReactNode {
+function OrderLineRow({
+  line,
+  highlightsNotes,
+  isPackingList,
+}: LineOptions & { line: DisplayedLine }): ReactNode {
   const { t } = useTranslation();
   const decoration = line.removedQty === line.qty ? 'line-through' : '';
   return (
     <View className="flex-row items-start gap-3">
       <View className="min-w-8 items-center rounded-md bg-field px-1.5 py-0.5">
-        <Text variant="label" weight="semibold" tone="ink">{`${line.qty}×`}</Text>
+        <Text
+          variant="label"
+          weight="semibold"
+          tone="ink"
+        >{`${isPackingList ? line.qty - line.removedQty : line.qty}×`}</Text>
       </View>
       <View className="flex-1">
         <Text weight="medium" className={decoration}>
@@ -33,7 +42,7 @@ function OrderLineRow({ line, highlightsNote }: { line: DisplayedLine; highlight
         </Text>
         {line.options.length > 0 && <Text variant="small">{line.options.join(', ')}</Text>}
         {line.note ? (
-          <Text variant="small" {...(highlightsNote && HIGHLIGHTED_NOTE_PROPS)}>
+          <Text variant="small" {...(highlightsNotes && HIGHLIGHTED_NOTE_PROPS)}>
             {t('orders.lineNote', { note: line.note })}
           </Text>
         ) : null}
@@ -43,18 +52,23 @@ function OrderLineRow({ line, highlightsNote }: { line: DisplayedLine; highlight
           </Text>
         )}
       </View>
-      <Text tone="body" className={decoration}>
-        {formatMoney(line.totalCents)}
-      </Text>
+      {!isPackingList && (
+        <Text tone="body" className={decoration}>
+          {formatMoney(line.totalCents)}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function OrderLines({ lines, highlightsNotes = false }: OrderLinesProps): ReactNode {
+export function OrderLines({
+  lines,
+  ...options
+}: LineOptions & { lines: readonly DisplayedLine[] }): ReactNode {
   return (
     <View className="gap-3">
       {lines.map((line, index) => (
-        <OrderLineRow key={index} line={line} highlightsNote={highlightsNotes} />
+        <OrderLineRow key={index} line={line} {...options} />
       ))}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { Order } from '@freguesia/core/api/orders';
 import { IN_PROGRESS_STATUSES } from '@freguesia/core/order-states';
+import { normalizeSearchText } from '@freguesia/core/search-text';
 
 /** A string is the heading of the orders that follow it. */
 export type BoardRow = Order | string;
@@ -33,4 +34,9 @@ export function insertHeadings(orders: readonly Order[], getHeading: (order: Ord
     previousHeading = heading;
     return rows;
   });
+}
+
+/** Matches the code or the customer's name, ignoring case and accents. An empty `searchText` matches all. */
+export function matchesOrderSearch({ code, customer }: Order, searchText: string): boolean {
+  return normalizeSearchText(`${code} ${customer?.name ?? ''}`).includes(normalizeSearchText(searchText));
 }

@@ -26,6 +26,7 @@ export const counter = {
       message: 'Completed, rejected and cancelled orders are kept here.',
     },
   },
+  search: { label: 'Find by code or name', empty: 'No order in progress matches' },
   erasedCustomer: 'Deleted account',
   acceptWithin: 'Accept within {{time}}',
   dueAt: 'Due {{time}}',

@@ -25,6 +25,7 @@ export const counter: typeof en = {
       message: 'Pedidos concluídos, recusados e cancelados ficam aqui.',
     },
   },
+  search: { label: 'Buscar por código ou nome', empty: 'Nada encontrado em andamento' },
   erasedCustomer: 'Conta excluída',
   acceptWithin: 'Aceite em até {{time}}',
   dueAt: 'Previsão: {{time}}',
