@@ -48,6 +48,10 @@ export function getWeekMinute(instant: Date, timeZone: string): number {
   return local.getUTCDay() * DAY_MINUTES + local.getUTCHours() * 60 + local.getUTCMinutes();
 }
 
+export function getWeekday(instant: Date, timeZone: string): Weekday {
+  return Math.floor(getWeekMinute(instant, timeZone) / DAY_MINUTES) as Weekday;
+}
+
 /** A slot that runs from Saturday into Sunday gives two ranges. */
 export function listOpenRanges(hours: Hours): WeekMinuteRange[] {
   const ranges: WeekMinuteRange[] = [];

@@ -17,3 +17,10 @@ export function splitSearchWords(text: string): string[] {
 export function containsAllWords(normalizedText: string, words: readonly string[]): boolean {
   return words.every((word) => normalizedText.includes(word));
 }
+
+/** A `query` with no Latin letter or digit, such as "%" or "寿司", is matched literally against `text`. */
+export function createSearchMatcher(query: string): (text: string, normalizedText: string) => boolean {
+  const words = splitSearchWords(query);
+  return (text, normalizedText) =>
+    words.length > 0 ? containsAllWords(normalizedText, words) : text.includes(query.trim());
+}

@@ -11,3 +11,10 @@ export function useCart(): Cart | null {
 export function useCartUnitCount(): number {
   return useSyncExternalStore(cartStore.subscribe, () => countUnits(cartStore.get().cart?.lines ?? []));
 }
+
+/** The units of one item in the cart, over all its lines. */
+export function useItemUnitCount(itemId: string): number {
+  return useSyncExternalStore(cartStore.subscribe, () =>
+    countUnits(cartStore.get().cart?.lines.filter((line) => line.itemId === itemId) ?? []),
+  );
+}

@@ -37,20 +37,22 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** Reads a route that returns `{items, nextCursor}`. */
-export function usePagedQuery<Item>({
-  queryKey,
-  path,
-  params,
-  keepPrevious,
-  ...options
-}: PagedQueryOptions): PagedQuery<Item> {
+export function usePagedQuery<Item>(options: PagedQueryOptions): PagedQuery<Item> {
+  return usePagedSelection(options, flattenPages<Item>);
+}
+
+/** Like `usePagedQuery`, with `select` deriving the items from the pages. Keep its identity stable. */
+export function usePagedSelection<Reply extends Page<unknown>, Item>(
+  { queryKey, path, params, keepPrevious, ...options }: PagedQueryOptions,
+  select: (data: InfiniteData<Reply>) => Item[],
+): PagedQuery<Item> {
   const query = useInfiniteQuery({
     queryKey: [...queryKey, params ?? {}],
     queryFn: ({ pageParam, signal }) =>
-      fetchJson<Page<Item>>(path, { params: { ...params, cursor: pageParam }, signal }),
+      fetchJson<Reply>(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Item>,
+    select,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
   });

@@ -100,3 +100,28 @@ export function describeItemPrice(item: Item): string {
   );
   return dependsOnChoices ? i18n.t('business.fromPrice', { price }) : price;
 }
+
+export function describeMinimum({ minOrderCents }: BusinessSummary): string {
+  return minOrderCents > 0
+    ? i18n.t('business.minimumShort', { price: formatMoney(minOrderCents) })
+    : i18n.t('business.noMinimum');
+}
+
+export function describeModes({ modes }: BusinessSummary): string {
+  if (!modes.includes('delivery')) return i18n.t('business.pickupOnly');
+  return i18n.t(modes.includes('pickup') ? 'business.bothModes' : 'business.deliveryOnly');
+}
+
+/** Every fact on a business's card, for screen readers. */
+export function describeBusiness(business: BusinessSummary, origin: Origin | null): string {
+  return [
+    business.name,
+    describeOpenStatus(business),
+    describeRating(business),
+    describeDistance(business, origin),
+    i18n.t('business.deliveryLabel', { fee: describeDelivery(business, origin).text }),
+    describeMinimum(business),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -15,9 +15,14 @@ function createOptionalParameter<Value>(
   return z.preprocess((text) => text || undefined, schema.optional()).optional();
 }
 
-const locatedQuerySchema = z
+const businessSortSchema = z.enum(['distance', 'rating']);
+export type BusinessSort = z.output<typeof businessSortSchema>;
+
+const cityQuerySchema = z
   .object({
     cityId: cityIdSchema,
+    category: createOptionalParameter(z.enum(CATEGORIES)),
+    sort: createOptionalParameter(businessSortSchema),
     lat: createOptionalParameter(z.coerce.number().pipe(latitudeSchema)),
     lng: createOptionalParameter(z.coerce.number().pipe(longitudeSchema)),
   })
@@ -26,14 +31,9 @@ const locatedQuerySchema = z
     'Expected both lat and lng, or neither',
   );
 
-const businessSortSchema = z.enum(['distance', 'rating']);
-export type BusinessSort = z.output<typeof businessSortSchema>;
-
-export const businessListQuerySchema = locatedQuerySchema.safeExtend({
+export const businessListQuerySchema = cityQuerySchema.safeExtend({
   ...pageQuerySchema.shape,
-  category: createOptionalParameter(z.enum(CATEGORIES)),
   q: searchQuerySchema.default(''),
-  sort: createOptionalParameter(businessSortSchema),
 });
 export type BusinessListQuery = z.output<typeof businessListQuerySchema>;
 
@@ -50,7 +50,7 @@ export const servedCitySchema = citySchema.extend({
 });
 export type ServedCity = z.output<typeof servedCitySchema>;
 
-export const itemSearchQuerySchema = locatedQuerySchema.safeExtend({
+export const itemSearchQuerySchema = cityQuerySchema.safeExtend({
   q: searchQuerySchema,
   cursor: pageQuerySchema.shape.cursor,
   /** Counts businesses, so that no business is split between two pages. */

@@ -11,7 +11,7 @@ import { QueryFallback } from './QueryState';
 // Each cell has 6 points of padding, which makes gaps of 12 and gutters of 16.
 const CONTENT_STYLE = { padding: 10 };
 // Otherwise a new first row would be inserted above the visible area.
-const KEEP_SCROLL_OFFSET = { disabled: true };
+export const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -28,7 +28,7 @@ interface PagedListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} className="py-4" />;

@@ -29,7 +29,6 @@ export const home = {
     centre: 'Distances from the city centre',
   },
   moreBusinesses: 'More businesses',
-  matchingBusinesses: 'Businesses',
   emptyCity: {
     title: 'No businesses in this city yet.',
     message: 'Try a city nearby. If you run a business, you can open it here from Profile.',

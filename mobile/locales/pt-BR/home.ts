@@ -14,7 +14,7 @@ export const home: typeof en = {
     services: 'Serviços',
     other: 'Outros',
   },
-  businesses: 'Na cidade',
+  businesses: 'Lojas',
   products: 'Produtos',
   seeOptions: 'Ver opções',
   sorts: {
@@ -31,7 +31,6 @@ export const home: typeof en = {
     centre: 'Distâncias a partir do centro da cidade',
   },
   moreBusinesses: 'Ver mais lojas',
-  matchingBusinesses: 'Lojas',
   emptyCity: {
     title: 'Ainda não há lojas nesta cidade.',
     message: 'Tente uma cidade vizinha. Se você tem um negócio, cadastre-o pelo Perfil.',

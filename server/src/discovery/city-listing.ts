@@ -1,5 +1,6 @@
 import { and, eq, gt, max, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import type { Category } from '@freguesia/core/categories';
 import { isBusinessListed } from '../businesses/access';
 import { businesses } from '../businesses/tables';
 import { type AppContext, definePerServer } from '../context';
@@ -65,7 +66,11 @@ async function refreshListing(executor: Executor, listing: CityListing): Promise
  * The listed businesses of a city, with every change committed before this call. They are cached
  * per process: each call reads the city's version, and loads only the rows that changed since.
  */
-export async function loadCityListing(context: AppContext, cityId: string): Promise<ListingEntry[]> {
+export async function loadCityListing(
+  context: AppContext,
+  cityId: string,
+  category?: Category,
+): Promise<ListingEntry[]> {
   const { version } = getOnlyRow(await latestVersionQuery(context.db).execute({ cityId }));
   if (version === null) return [];
 
@@ -77,5 +82,6 @@ export async function loadCityListing(context: AppContext, cityId: string): Prom
     });
     await listing.pendingRefresh;
   }
-  return [...listing.entriesById.values()];
+  const entries = [...listing.entriesById.values()];
+  return category ? entries.filter((entry) => entry.category === category) : entries;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
 import type { BusinessListQuery, BusinessSort, ListedBusiness } from '@freguesia/core/api/discovery';
 import type { Page } from '@freguesia/core/api/pages';
+import { type BusinessSortKey, compareBusinesses } from '@freguesia/core/business-ranking';
 import { calculateDistanceKm, type Coordinates } from '@freguesia/core/distance';
 import { requireCity } from '../addresses/require-city';
 import { createPage, decodeCursor } from '../http/pagination';
@@ -10,11 +11,10 @@ import { calculateSquaredChord, toUnitVector } from './unit-vector';
 
 const sortKeySchema = z.object({
   summary: z.object({ id: z.string(), isOpen: z.boolean(), ratingAvg: z.number(), ratingCount: z.number() }),
-  squaredChord: z.number(),
+  distance: z.number(),
 });
-type SortKey = z.output<typeof sortKeySchema>;
 
-export interface RankedBusiness extends SortKey {
+export interface RankedBusiness extends BusinessSortKey {
   summary: BusinessSummary;
 }
 
@@ -22,7 +22,7 @@ export interface Ranking {
   sort: BusinessSort;
   origin: Coordinates | null;
   /** The last business of the previous page. */
-  cursorKey: SortKey | null;
+  cursorKey: BusinessSortKey | null;
   nowMs: number;
 }
 
@@ -42,16 +42,6 @@ export function createRanking(
   };
 }
 
-function isRankedBefore(first: SortKey, second: SortKey, sort: BusinessSort): boolean {
-  const { summary: a } = first;
-  const { summary: b } = second;
-  if (a.isOpen !== b.isOpen) return a.isOpen;
-  if (sort === 'rating' && a.ratingAvg !== b.ratingAvg) return a.ratingAvg > b.ratingAvg;
-  if (sort === 'rating' && a.ratingCount !== b.ratingCount) return a.ratingCount > b.ratingCount;
-  if (first.squaredChord !== second.squaredChord) return first.squaredChord < second.squaredChord;
-  return a.id < b.id;
-}
-
 /** The first `count` businesses after the cursor. A bounded insertion avoids sorting the whole city. */
 export function rankBusinesses(
   entries: readonly ListingEntry[],
@@ -61,14 +51,14 @@ export function rankBusinesses(
   const originVector = origin && toUnitVector(origin);
   const ranked: RankedBusiness[] = [];
   for (const entry of entries) {
-    const squaredChord = originVector ? calculateSquaredChord(originVector, entry.position) : 0;
+    const distance = originVector ? calculateSquaredChord(originVector, entry.position) : 0;
     const last = ranked[count - 1];
     // Rejects most of a large city without reading its summaries.
-    if (sort === 'distance' && last?.summary.isOpen && squaredChord > last.squaredChord) continue;
+    if (sort === 'distance' && last?.summary.isOpen && distance > last.distance) continue;
 
-    const candidate = { summary: entry.getSummary(nowMs), squaredChord };
-    if (last && !isRankedBefore(candidate, last, sort)) continue;
-    if (cursorKey && !isRankedBefore(cursorKey, candidate, sort)) continue;
+    const candidate = { summary: entry.getSummary(nowMs), distance };
+    if (last && compareBusinesses(candidate, last, sort) >= 0) continue;
+    if (cursorKey && compareBusinesses(candidate, cursorKey, sort) <= 0) continue;
 
     insertInOrder(ranked, candidate, sort);
     if (ranked.length > count) ranked.pop();
@@ -77,7 +67,7 @@ export function rankBusinesses(
 }
 
 function insertInOrder(ranked: RankedBusiness[], candidate: RankedBusiness, sort: BusinessSort): void {
-  const index = ranked.findIndex((other) => isRankedBefore(candidate, other, sort));
+  const index = ranked.findIndex((other) => compareBusinesses(candidate, other, sort) < 0);
   ranked.splice(index === -1 ? ranked.length : index, 0, candidate);
 }
 

@@ -75,13 +75,13 @@ async function searchSellers(executor: Executor, words: string[], scope: SearchS
   return widerQuery.tsquery === textQuery.tsquery ? [] : findSellers(executor, widerQuery, scope);
 }
 
-/** Finds items on sale across a city, grouped by business: open businesses first, then the nearest. */
+/** Finds items on sale across a city, grouped by business, in the order of the business list. */
 export async function searchItems(context: AppContext, query: ItemSearchQuery): Promise<ItemSearchPage> {
   const ranking = createRanking(query, context.clock.now());
   const words = listSignificantWords(query.q);
   if (words.length === 0) return { items: [], businesses: [], nextCursor: null };
 
-  const entries = await loadCityListing(context, query.cityId);
+  const entries = await loadCityListing(context, query.cityId, query.category);
   const sellers = await searchSellers(context.db, words, { entries, ranking, sellerCount: query.limit + 1 });
   const { items: businesses, nextCursor } = createBusinessPage(sellers, ranking, query.limit);
   return { items: sellers.slice(0, query.limit).flatMap(({ matches }) => matches), businesses, nextCursor };

@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
-import type { Favorite, LastOrder } from '@freguesia/core/api/favorites';
+import type { Favorite } from '@freguesia/core/api/favorites';
+import type { Order } from '@freguesia/core/api/orders';
 import type { Page, PageQuery } from '@freguesia/core/api/pages';
 import { isBusinessListed } from '../businesses/access';
 import { presentBusinessSummary } from '../businesses/present-business';
@@ -7,6 +8,8 @@ import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { createPage, getTimeCursorKey, isBeforeTimeCursor } from '../http/pagination';
+import { loadOrders } from '../orders/load-orders';
+import { presentOrder } from '../orders/present-order';
 import { orders } from '../orders/tables';
 import { favorites } from './tables';
 
@@ -14,9 +17,9 @@ async function loadLastOrders(
   executor: Executor,
   customerId: string,
   businessIds: string[],
-): Promise<Map<string, LastOrder>> {
-  const rows = await executor
-    .selectDistinctOn([orders.businessId])
+): Promise<Map<string, Order>> {
+  const lastOrderIds = executor
+    .selectDistinctOn([orders.businessId], { id: orders.id })
     .from(orders)
     .where(
       and(
@@ -26,9 +29,12 @@ async function loadLastOrders(
       ),
     )
     .orderBy(orders.businessId, desc(orders.createdAt));
-  return new Map(
-    rows.map((order) => [order.businessId, { ...order, createdAt: order.createdAt.toISOString() }]),
-  );
+  const rows = await loadOrders(executor, {
+    where: inArray(orders.id, lastOrderIds),
+    orderBy: [],
+    limit: businessIds.length,
+  });
+  return new Map(rows.map((row) => presentOrder(row, 'customer')).map((order) => [order.businessId, order]));
 }
 
 /** Most recently saved first. A suspended business is left out until it is listed again. */

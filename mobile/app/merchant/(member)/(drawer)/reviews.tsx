@@ -1,0 +1,1 @@
+export { MerchantReviewsScreen as default } from '@/components/reviews/MerchantReviewsScreen';

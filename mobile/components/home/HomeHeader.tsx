@@ -1,0 +1,128 @@
+import { CATEGORIES, type Category } from '@freguesia/core/categories';
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddressPickerSheet } from '@/components/addresses/AddressPickerSheet';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { GradientHeader } from '@/components/ui/GradientHeader';
+import { SearchPill } from '@/components/ui/SearchPill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { CATEGORY_ICONS } from '@/constants/category-icons';
+import { colors } from '@/constants/theme';
+import { useDeliveryAddress } from '@/hooks/useAddresses';
+import { useUser } from '@/hooks/useUser';
+import { formatStreetLine } from '@/lib/address-format';
+
+interface LocationButtonProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+  className: string;
+}
+
+interface HomeHeaderProps {
+  searchText: string;
+  category: Category | undefined;
+  onChangeSearchText: (searchText: string) => void;
+  onChangeCategory: (category: Category | undefined) => void;
+}
+
+function LocationButton({ label, value, onPress, className }: LocationButtonProps): ReactNode {
+  return (
+    <Touchable
+      accessibilityLabel={`${label}: ${value}`}
+      onPress={onPress}
+      className={`min-h-11 justify-center ${className}`}
+    >
+      <Text
+        variant="caption"
+        tone="white"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="opacity-90"
+      >
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text
+          variant="label"
+          weight="bold"
+          tone="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="shrink"
+        >
+          {value}
+        </Text>
+        <View>
+          <ChevronDown size={16} color={colors.white} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function LocationBar(): ReactNode {
+  const { t } = useTranslation();
+  const { city } = useUser();
+  const { address, addresses, isPending } = useDeliveryAddress();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const missingAddressText = isPending ? '…' : t('home.addAddress');
+  return (
+    <View className="flex-row items-center gap-3">
+      <LocationButton
+        label={t('home.city')}
+        value={city?.name ?? ''}
+        onPress={() => router.navigate('/city')}
+        className="max-w-[38%]"
+      />
+      <View className="h-8 w-px bg-white/25" />
+      <LocationButton
+        label={t('home.deliverTo')}
+        value={address ? formatStreetLine(address) : missingAddressText}
+        onPress={() =>
+          isPending || addresses.length > 0 ? setIsPickerOpen(true) : router.navigate('/addresses/new')
+        }
+        className="flex-1"
+      />
+      <NotificationBell />
+      <AddressPickerSheet visible={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
+    </View>
+  );
+}
+
+export function HomeHeader({
+  searchText,
+  category,
+  onChangeSearchText,
+  onChangeCategory,
+}: HomeHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <GradientHeader>
+      <LocationBar />
+      <SearchPill
+        variant="onBrand"
+        accessibilityLabel={t('home.search')}
+        value={searchText}
+        onChangeText={onChangeSearchText}
+      />
+      <ChipRow>
+        {[undefined, ...CATEGORIES].map((option) => (
+          <Chip
+            key={option ?? 'all'}
+            variant="onBrand"
+            icon={option && CATEGORY_ICONS[option]}
+            label={t(`home.categories.${option ?? 'all'}`)}
+            selected={option === category}
+            onPress={() => onChangeCategory(option === category ? undefined : option)}
+          />
+        ))}
+      </ChipRow>
+    </GradientHeader>
+  );
+}
