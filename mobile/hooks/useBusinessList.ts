@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@freguesia/core/durations';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { filterBusinesses, type BusinessFilters } from '@/lib/business-filters';
+import { deduplicateById, filterBusinesses, type BusinessFilters } from '@/lib/business-filters';
 import { BUSINESS_LIST_QUERY_KEY } from '@/lib/storefront-queries';
 import { useAddresses } from './useAddresses';
 import { useIsOnline } from './useIsOnline';

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
+import { formatWeekday } from '@/lib/format';
 import { formatTaxId } from '@/lib/tax-id';
 import { showErrorToast } from '@/lib/toast';
 

@@ -8,8 +8,7 @@ import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { createPage, getTimeCursorKey, isBeforeTimeCursor } from '../http/pagination';
-import { loadOrders } from '../orders/load-orders';
-import { presentOrder } from '../orders/present-order';
+import { loadOrders, presentOrder } from '../orders/load-orders';
 import { orders } from '../orders/tables';
 import { favorites } from './tables';
 
