@@ -1,7 +1,7 @@
 import { formatCnpj } from '@brazilian-utils/brazilian-utils/format-cnpj';
 import { formatCpf } from '@brazilian-utils/brazilian-utils/format-cpf';
 
-const CPF_LENGTH = 11;
+export const CPF_LENGTH = 11;
 
 /** Punctuates a stored CPF, or a numeric or alphanumeric CNPJ. */
 export function formatTaxId(taxId: string): string {

@@ -2,6 +2,7 @@ import type { Business } from '@freguesia/core/api/businesses';
 import { WEEKDAYS, type Weekday } from '@freguesia/core/hours';
 import { formatMoney } from '@freguesia/core/money';
 import { formatPhone } from '@freguesia/core/phone';
+import { CPF_LENGTH, formatTaxId } from '@freguesia/core/tax-id';
 import { openURL } from 'expo-linking';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -15,10 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
 import { formatWeekday } from '@/lib/format';
-import { formatTaxId } from '@/lib/tax-id';
 import { showErrorToast } from '@/lib/toast';
-
-const CPF_LENGTH = 11;
 
 interface AboutSheetProps {
   business: Business;
