@@ -5,7 +5,7 @@ import { WEEKDAYS } from '@freguesia/core/hours';
 import type { AppContext } from '@freguesia/server/context';
 import { getOnlyRow } from '@freguesia/server/database/queries';
 import { photos } from '@freguesia/server/photos/tables';
-import { SAMPLE_LOGINS } from './logins';
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './logins';
 import type { PictureRenderer } from './pictures';
 import type { SampleBusiness } from './sample-business';
 import { type SampleAccount, seedAccount } from './seed-accounts';
@@ -67,6 +67,11 @@ export async function seedBusiness(
       items.push(await owner.api.post(`/businesses/${business.id}/items`, item));
     }
   }
+  await owner.api.put(`/businesses/${business.id}/payout-key`, {
+    type: 'email',
+    value: email,
+    password: SAMPLE_PASSWORD,
+  });
   for (const coupon of sample.coupons ?? [])
     await owner.api.post(`/businesses/${business.id}/coupons`, coupon);
   return { sample, owner, business, items };

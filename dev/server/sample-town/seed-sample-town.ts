@@ -6,7 +6,7 @@ import type { StandIns } from '../stand-ins/start-stand-ins';
 import { SAMPLE_LOGINS } from './logins';
 import { PictureRenderer } from './pictures';
 import { RESTAURANTS } from './restaurants';
-import { seedAccount } from './seed-accounts';
+import { type SampleAccount, seedAccount } from './seed-accounts';
 import { seedBusiness, type SeededBusiness } from './seed-business';
 import { type SampleCustomer, seedCompletedOrder } from './seed-order';
 import { STORES } from './stores';
@@ -65,6 +65,16 @@ function seedCustomers(context: AppContext): Promise<SampleCustomer[]> {
   );
 }
 
+async function seedStaffMember(
+  { owner, business }: SeededBusiness,
+  staffMember: SampleAccount,
+): Promise<void> {
+  const invitation = await owner.api.post(`/businesses/${business.id}/invitations`, {
+    email: SAMPLE_LOGINS.staff.email,
+  });
+  await staffMember.api.post(`/me/invitations/${invitation.id}/accept`);
+}
+
 /** Gives `busyShop` an order every day, for its sales chart, and the other shops one for each review. */
 async function seedOrderHistory(
   standIns: StandIns,
@@ -89,7 +99,7 @@ async function seedOrderHistory(
 export async function seedSampleTown(context: AppContext, standIns: StandIns): Promise<void> {
   await standIns.clock.advance(-HISTORY_DAY_COUNT * DAY_MS);
   const pictures = new PictureRenderer();
-  const [shops, customers] = await Promise.all([
+  const [shops, customers, staffMember] = await Promise.all([
     Promise.all(
       [...RESTAURANTS, ...STORES].map((sample, index) => seedBusiness(context, pictures, sample, index)),
     ),
@@ -102,8 +112,17 @@ export async function seedSampleTown(context: AppContext, standIns: StandIns): P
   const [pizzeria] = shops;
   const [customer] = customers;
   if (!pizzeria || !customer) throw new Error('The sample town needs a business and a customer');
+  await seedStaffMember(pizzeria, staffMember);
   for (const { business } of shops.slice(0, FAVORITE_COUNT))
     await customer.api.put(`/favorites/${business.id}`);
   await customer.api.post('/me/addresses', createSampleAddress('Avenida das Minas', 2300, 'Trabalho'));
   await seedOrderHistory(standIns, shops, pizzeria, customers);
+
+  const {
+    items: [lastOrder],
+  } = await customer.api.get('/orders');
+  await customer.api.post(`/orders/${lastOrder.id}/problem-reports`, {
+    category: 'wrong_items',
+    message: 'Pedi sem cebola e a pizza veio com cebola.',
+  });
 }
