@@ -27,6 +27,10 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
     expectedText: 'Pizza Margherita',
   }),
   '/merchant/sections': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Pizzas' }),
+  '/merchant/import': async () => ({
+    actor: (await createShop(server)).owner,
+    expectedText: 'Choose a file',
+  }),
   '/merchant/item/new': async () => ({ actor: (await createShop(server)).owner, expectedText: 'Save item' }),
   '/merchant/item/[id]': async () => {
     const { owner, item } = await createShop(server);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -25,6 +26,14 @@ export function CatalogToolbar(): ReactNode {
         icon={ListOrdered}
         label={t('catalogEditor.sections.title')}
         onPress={() => router.push('/merchant/sections')}
+      />
+      <Button
+        variant="neutral"
+        size="small"
+        icon={FileSpreadsheet}
+        label={t('catalogImport.title')}
+        onPress={() => router.push('/merchant/import')}
+        className="grow"
       />
     </View>
   );

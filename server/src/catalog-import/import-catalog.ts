@@ -20,7 +20,7 @@ import { loadStoredItems } from './stored-items';
 
 const IMPORT_RATE_LIMIT = { name: 'catalog-import', maxCount: 120, windowMs: MINUTE_MS };
 const MAX_REPORTED_PROBLEMS = 200;
-const MAX_REPORTED_CHANGES = 30;
+const MAX_REPORTED_CHANGES = 10;
 const DEFAULT_SECTION_NAMES: Record<Language, string> = { 'pt-BR': 'Produtos', en: 'Products' };
 
 export interface ImportRequest {

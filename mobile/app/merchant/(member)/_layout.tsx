@@ -14,6 +14,7 @@ export default function MemberLayout(): ReactNode {
         <Stack.Screen name="item/new" />
         <Stack.Screen name="item/[id]" />
         <Stack.Screen name="sections" />
+        <Stack.Screen name="import" />
       </Stack.Protected>
     </Stack>
   );
