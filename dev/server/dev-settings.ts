@@ -11,6 +11,7 @@ export function createDevSettings(databaseUrl: string, port: number): ServerSett
     publicUrl,
     appUrl: `${publicUrl}/app`,
     webRoot: null,
+    wellKnownDirectory: null,
     tls: null,
     trustedProxies: [],
     corsOrigins: [],

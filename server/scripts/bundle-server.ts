@@ -9,6 +9,7 @@ await build({
   alias: { '@freguesia/core': '../core/src' },
   packages: 'external',
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

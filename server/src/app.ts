@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { AppContext } from './context';
+import { mountAppLinkFiles } from './http/app-links';
 import { createErrorResponse } from './http/error-response';
 import { ApiError } from './http/errors';
 import { mountRoute } from './http/mount-route';
@@ -32,6 +33,7 @@ export function createApp(context: AppContext): Hono {
   for (const route of routes) mountRoute(app, context, route);
   app.get('/openapi.json', (hono) => hono.json(getOpenApiDocument(routes)));
   if (settings.webRoot) mountWebApp(app, settings.webRoot, settings.mapTileUrl);
+  if (settings.wellKnownDirectory) mountAppLinkFiles(app, settings.wellKnownDirectory);
 
   app.notFound((hono) => createErrorResponse(new ApiError('not_found', 'Route not found'), hono, logger));
   app.onError((error, hono) => createErrorResponse(error, hono, logger));

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { type GatewaySettings, gatewaySettingsSchema } from './gateways/gateway-settings';
 import { reportAlways, requiredTextSchema, serviceUrlSchema } from './gateways/setting-schemas';
@@ -60,6 +60,7 @@ const variablesSchema = z
       .default('0'),
     PAYOUT_HOLD_DAYS: createIntegerSchema(0, 365, 7),
     MAP_TILE_URL: z.string().startsWith('https://', 'must be an https URL template').optional(),
+    WELL_KNOWN_DIRECTORY: z.string().refine(existsSync, 'must name a directory that exists').optional(),
     OPERATOR_NAME: requiredTextSchema,
     OPERATOR_CONTACT: requiredTextSchema,
     TERMS_FILE: fileContentSchema,
@@ -87,6 +88,7 @@ function createServerSettings(variables: z.output<typeof variablesSchema>): Serv
     publicUrl: variables.PUBLIC_URL,
     appUrl: variables.PUBLIC_URL + WEB_APP_PATH,
     webRoot: WEB_BUILD_DIRECTORY,
+    wellKnownDirectory: variables.WELL_KNOWN_DIRECTORY ?? null,
     tls: cert && key ? { cert, key } : null,
     trustedProxies: variables.TRUSTED_PROXIES,
     corsOrigins: variables.CORS_ORIGINS,

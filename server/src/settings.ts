@@ -11,6 +11,8 @@ export interface ServerSettings {
   appUrl: string;
   /** The directory of the web build to serve under /app; null serves the API only. */
   webRoot: string | null;
+  /** The directory of the app-link files to serve under /.well-known; null serves none. */
+  wellKnownDirectory: string | null;
   tls: { cert: string; key: string } | null;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   trustedProxies: string[];

@@ -4,7 +4,11 @@ import { startProductionServer } from '../support/production-server';
 
 const METRICS_TOKEN = 'metrics-token-for-tests';
 const ALLOWED_ORIGIN = 'https://partner.example';
-const server = await startProductionServer({ METRICS_TOKEN, CORS_ORIGINS: ALLOWED_ORIGIN });
+const server = await startProductionServer({
+  METRICS_TOKEN,
+  CORS_ORIGINS: ALLOWED_ORIGIN,
+  WELL_KNOWN_DIRECTORY: 'test/release/well-known',
+});
 afterAll(server.stop);
 
 test.each(['/', '/app', '/app/merchant/orders'])(
@@ -23,6 +27,12 @@ test.each(['br', 'gzip'])('scripts are served immutable with %s compression', as
   await response.arrayBuffer();
   expect(response.headers.get('content-encoding')).toBe(encoding);
   expect(response.headers.get('cache-control')).toContain('immutable');
+});
+
+test('app-link files are served as JSON', async () => {
+  expect(await new ApiClient(server.url).get('/.well-known/apple-app-site-association')).toHaveProperty(
+    'applinks',
+  );
 });
 
 test('a missing script returns 404, not the page', async () => {
