@@ -3,7 +3,9 @@ import { changeOperatorRole } from '@freguesia/server/operator/role-commands';
 import { verifyContact } from './account-factories';
 import type { Json } from './api-client';
 import { type Actor, createShop, createUser, type Shop } from './factories';
+import { advanceOrder, createCompletedOrder, createPaidOrder } from './order-factories';
 import type { TestServer } from './test-server';
+import { waitUntil } from './wait-until';
 
 export const LEGAL_DETAILS = {
   legalName: 'Lima Alimentos Ltda',
@@ -55,4 +57,48 @@ export function refundOrder(operator: Actor, order: Json, amountCents?: number) 
 
 export function reportProblem(customer: Actor, order: Json, message = 'The pizza arrived cold') {
   return customer.api.post(`/orders/${order.id}/problem-reports`, { category: 'poor_quality', message });
+}
+
+export async function createReportedReview(server: TestServer, customer: Actor, shop: Shop) {
+  const order = await createCompletedOrder(server, customer, shop);
+  const review = await customer.api.post('/reviews', {
+    orderId: order.id,
+    stars: 1,
+    comment: 'Call me on 99999-0000',
+  });
+  await shop.owner.api.post(`/reviews/${review.id}/reports`, { reason: 'personal_data' });
+  return { order, review };
+}
+
+/** Leaves the order accepted and two hours past its estimate, without moving a clock that other tests share. */
+export async function createStuckOrder(server: TestServer, customer: Actor, shop: Shop) {
+  const order = await advanceOrder(shop, await createPaidOrder(server, customer, shop), 'accepted');
+  await server.query("update orders set estimated_at = paid_at - interval '2 hours' where id = $1", [
+    order.id,
+  ]);
+  return order;
+}
+
+export function waitForQueueItem(server: TestServer, operator: Actor, order: Json) {
+  return waitUntil(`order ${order.id} is in the queue`, async () => {
+    await server.runWorkers();
+    return (await operator.api.get(`/operator/orders/${order.id}`)).queueItems[0];
+  });
+}
+
+/** Refunds a PIX order while the bank fails three attempts, which flags the refund. The fourth succeeds. */
+export async function createFailingRefund(server: TestServer, operator: Actor, order: Json) {
+  server.standIns.bank.queueRefundOutcomes(order.paymentId, ['failed', 'failed', 'failed']);
+  await refundOrder(operator, order);
+  await waitUntil('the refund is flagged', async () => {
+    await server.runWorkers();
+    // Skips the backoff before the flag, and afterwards postpones the automatic retry.
+    const [refund] = await server.query(
+      `update refunds set due_at = coalesce(flagged_at + interval '1 hour', created_at)
+        where order_id = $1 returning flagged_at`,
+      [order.id],
+    );
+    return refund.flagged_at;
+  });
+  return waitForQueueItem(server, operator, order);
 }

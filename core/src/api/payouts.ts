@@ -52,6 +52,11 @@ export const balanceSchema = balanceAmountsSchema.extend({
 });
 export type Balance = z.output<typeof balanceSchema>;
 
+/** Whether a batch would pay the business. A batch that names a suspended business pays it too. */
+export function isPayable({ availableCents, blockers }: Balance, { isNamed = false } = {}): boolean {
+  return availableCents > 0 && blockers.every((blocker) => isNamed && blocker === 'suspended');
+}
+
 export const balanceTotalsSchema = balanceAmountsSchema.extend({
   /** What a batch created now would hold. */
   payableCents: z.number(),

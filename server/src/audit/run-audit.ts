@@ -5,12 +5,14 @@ import type { AuditCheck } from './audit-check';
 import { deadlineChecks } from './deadline-checks';
 import { historyChecks } from './history-checks';
 import { moneyChecks } from './money-checks';
+import { payoutChecks } from './payout-checks';
 import { pricingChecks } from './pricing-checks';
 import { reservationChecks } from './reservation-checks';
 
 const AUDIT_CHECKS: AuditCheck[] = [
   ...pricingChecks,
   ...moneyChecks,
+  ...payoutChecks,
   ...historyChecks,
   ...reservationChecks,
   ...deadlineChecks,

@@ -13,9 +13,10 @@ import {
   queueQuerySchema,
 } from '@freguesia/core/api/operator';
 import { createPageSchema, pageQuerySchema } from '@freguesia/core/api/pages';
+import { reviewSchema } from '@freguesia/core/api/reviews';
 import { defineRoute, type Route } from '../http/route';
 import { findAccounts } from './find-accounts';
-import { findBusinesses, readBusinessDetails } from './find-businesses';
+import { findBusinesses, listBusinessReviews, readBusinessDetails } from './find-businesses';
 import { findOrders } from './find-orders';
 import { listActions } from './list-actions';
 import { listQueueItems } from './queue';
@@ -75,6 +76,16 @@ export const consoleRoutes: Route[] = [
     params: idParamsSchema,
     response: businessDetailsSchema,
     handle: ({ context, params }) => readBusinessDetails(context, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/operator/businesses/:id/reviews',
+    summary: "List a business's visible reviews, even while it is suspended",
+    access: 'operator',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(reviewSchema),
+    handle: ({ context, params, query }) => listBusinessReviews(context.db, params.id, query),
   }),
   defineRoute({
     method: 'get',

@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { taxIdSchema } from '@freguesia/core/api/business-inputs';
 import type { BusinessDetails, BusinessRecord, DirectorySearch } from '@freguesia/core/api/operator';
-import type { Page } from '@freguesia/core/api/pages';
+import type { Page, PageQuery } from '@freguesia/core/api/pages';
+import type { Review } from '@freguesia/core/api/reviews';
 import { normalizePhone } from '@freguesia/core/phone';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
 import { users } from '../accounts/tables';
@@ -13,6 +14,8 @@ import { createPage, getTimeCursorKey, isBeforeTimeCursor } from '../http/pagina
 import { loadBalance } from '../payouts/load-balances';
 import { readPayoutKey } from '../payouts/payout-key';
 import { getPhotoUrl } from '../photos/photo-url';
+import { loadReviews, presentReview } from '../reviews/load-reviews';
+import { reviews } from '../reviews/tables';
 
 type LoadedBusiness = Omit<BusinessDetails, 'balance' | 'key'> & { createdAt: Date };
 
@@ -80,4 +83,14 @@ export async function readBusinessDetails(context: AppContext, businessId: strin
     ...(await readPayoutKey(context.db, businessId)),
     balance: await loadBalance(context, businessId),
   };
+}
+
+export async function listBusinessReviews(
+  executor: Executor,
+  businessId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Review>> {
+  const condition = and(eq(reviews.businessId, businessId), isBeforeTimeCursor(reviews, cursor));
+  const rows = await loadReviews(executor, condition, limit + 1);
+  return createPage(rows, limit, getTimeCursorKey, (review) => presentReview(review, undefined));
 }

@@ -76,8 +76,8 @@ export async function answerProblemReport({
       userId: customerId,
       orderId,
       texts: {
-        'pt-BR': { title: `Resposta sobre o pedido #${code}`, body: answer },
-        en: { title: `Answer about order #${code}`, body: answer },
+        'pt-BR': { title: `Resposta sobre o pedido ${code}`, body: answer },
+        en: { title: `Answer about order ${code}`, body: answer },
       },
     });
   }

@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
-import type { PayoutBatch, PayoutBatchInput } from '@freguesia/core/api/payouts';
+import { isPayable, type PayoutBatch, type PayoutBatchInput } from '@freguesia/core/api/payouts';
 import type { AppContext } from '../context';
 import { runTransaction } from '../database/connection';
 import { getOnlyRow } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { recordAction } from '../operator/record-action';
-import { isPayable, loadBalances } from './load-balances';
+import { loadBalances } from './load-balances';
 import { readBatch } from './load-batches';
 import { payoutBatches, payouts } from './tables';
 
@@ -23,7 +23,7 @@ export function createBatch(
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('payout-batch', 0))`);
     const balances = await loadBalances(context, tx, businessId);
     const payableBalances = balances.filter((balance) =>
-      isPayable(balance, businessId ? 'suspended' : undefined),
+      isPayable(balance, { isNamed: businessId !== undefined }),
     );
     if (payableBalances.length === 0) throw new ApiError('nothing_payable', 'No business can be paid now');
 

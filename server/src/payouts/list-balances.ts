@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { idSchema } from '@freguesia/core/api/fields';
 import type { ConsoleSearch } from '@freguesia/core/api/operator';
 import type { Page } from '@freguesia/core/api/pages';
-import type { Balance, BalanceAmounts, BalanceTotals } from '@freguesia/core/api/payouts';
+import {
+  type Balance,
+  type BalanceAmounts,
+  type BalanceTotals,
+  isPayable,
+} from '@freguesia/core/api/payouts';
 import { sumCents } from '@freguesia/core/money';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
 import type { AppContext } from '../context';
 import { createPage, decodeCursor } from '../http/pagination';
-import { isPayable, loadBalances } from './load-balances';
+import { loadBalances } from './load-balances';
 
 const sortKeySchema = z.object({ owedCents: z.int(), businessId: idSchema });
 type SortKey = z.output<typeof sortKeySchema>;

@@ -99,7 +99,3 @@ export async function loadBalance(context: AppContext, businessId: string): Prom
   const [balance] = await loadBalances(context, context.db, businessId);
   return requireFound(balance, 'Business');
 }
-
-export function isPayable({ availableCents, blockers }: Balance, waivedBlocker?: PayoutBlocker): boolean {
-  return availableCents > 0 && blockers.every((blocker) => blocker === waivedBlocker);
-}

@@ -1,0 +1,1 @@
+export { SalesOrdersScreen as default } from '@/components/payouts/SalesOrdersScreen';

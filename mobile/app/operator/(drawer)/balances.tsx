@@ -1,0 +1,1 @@
+export { MerchantBalancesScreen as default } from '@/components/operator/MerchantBalancesScreen';

@@ -1,0 +1,1 @@
+export { OrderSearchScreen as default } from '@/components/operator/OrderSearchScreen';

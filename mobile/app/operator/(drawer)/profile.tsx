@@ -1,0 +1,1 @@
+export { DrawerProfileScreen as default } from '@/components/profile/ProfileScreen';
