@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { PayoutKeyCard } from '@/components/payouts/PayoutKeyCard';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useUpdateBusiness } from '@/hooks/useBusinessMutations';
@@ -67,6 +68,7 @@ function BusinessForm({ business }: { business: Business }): ReactNode {
             <HoursFields />
             <OrderingFields />
             <LegalFields />
+            <PayoutKeyCard />
           </View>
         </View>
       </Screen>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FulfilmentAddressRow } from '@/components/orders/FulfilmentAddressRow';
 import { ReorderButton } from '@/components/orders/ReorderButton';
+import { OrderProblems } from '@/components/problems/OrderProblems';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBusiness } from '@/hooks/useBusiness';
@@ -50,6 +51,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
       {findTransition(order, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
       <OrderReceipt order={order} />
       {isFinalStatus(order.status) && <ReorderButton order={order} />}
+      <OrderProblems order={order} />
     </>
   );
 }

@@ -19,6 +19,7 @@ import { notifications } from './notifications';
 import { operator } from './operator';
 import { orders } from './orders';
 import { payouts } from './payouts';
+import { problems } from './problems';
 import { photos } from './photos';
 import { profile } from './profile';
 import { reviews } from './reviews';
@@ -47,6 +48,7 @@ export const en = {
   operator,
   orders,
   payouts,
+  problems,
   photos,
   profile,
   reviews,

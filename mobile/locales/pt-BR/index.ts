@@ -20,6 +20,7 @@ import { notifications } from './notifications';
 import { operator } from './operator';
 import { orders } from './orders';
 import { payouts } from './payouts';
+import { problems } from './problems';
 import { photos } from './photos';
 import { profile } from './profile';
 import { reviews } from './reviews';
@@ -48,6 +49,7 @@ export const ptBR: typeof en = {
   operator,
   orders,
   payouts,
+  problems,
   photos,
   profile,
   reviews,

@@ -6,6 +6,7 @@ import { useMembership, usePermission } from '@/hooks/useMyBusiness';
 export default function MemberLayout(): ReactNode {
   const { businessId } = useMembership();
   const canEditCatalog = usePermission('edit_catalog');
+  const canManagePayouts = usePermission('manage_payouts');
   return (
     // The key discards one business's forms and filters when another is selected.
     <Stack key={businessId} screenOptions={STACK_OPTIONS}>
@@ -15,6 +16,9 @@ export default function MemberLayout(): ReactNode {
         <Stack.Screen name="item/[id]" />
         <Stack.Screen name="sections" />
         <Stack.Screen name="import" />
+      </Stack.Protected>
+      <Stack.Protected guard={canManagePayouts}>
+        <Stack.Screen name="sales" />
       </Stack.Protected>
     </Stack>
   );
