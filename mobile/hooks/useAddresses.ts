@@ -16,7 +16,7 @@ import { useUser } from './useUser';
 
 const NO_ADDRESSES: Address[] = [];
 
-const addressesQuery = queryOptions({
+export const addressesQuery = queryOptions({
   queryKey: ['addresses'],
   queryFn: async ({ signal }) => (await fetchJson<Page<Address>>('/me/addresses', { signal })).items,
   meta: { persist: true },

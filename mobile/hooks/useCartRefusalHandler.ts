@@ -8,7 +8,10 @@ import { getCouponErrorMessage, lookUpCoupon } from '@/lib/coupons';
 import { getApiError } from '@/lib/errors';
 import { i18n } from '@/lib/i18n';
 import { showErrorToast } from '@/lib/toast';
-import { fetchCurrentCatalog } from './useCatalog';
+import { addressesQuery } from './useAddresses';
+import { getBusinessQueryKey } from './useBusiness';
+import { fetchCurrentCatalog, getCatalogQueryOptions } from './useCatalog';
+import { CONFIG_QUERY_KEY } from './useConfig';
 
 /** The refusals that the customer resolves in Cart. Any other error is shown where the order was sent. */
 const CART_REFUSALS = [
@@ -27,6 +30,16 @@ export function findCartRefusal(error: unknown): (typeof CART_REFUSALS)[number] 
   return CART_REFUSALS.find((code) => code === getApiError(error)?.code);
 }
 
+function invalidateOrderInputs(queryClient: QueryClient, businessId: string): void {
+  const queryKeys = [
+    getBusinessQueryKey(businessId),
+    getCatalogQueryOptions(businessId).queryKey,
+    addressesQuery.queryKey,
+    CONFIG_QUERY_KEY,
+  ];
+  for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+}
+
 /** Reloads the two inputs of the total that the cart stores itself: pricing rules and coupon terms. */
 async function refreshCartPricing(
   queryClient: QueryClient,
@@ -42,8 +55,7 @@ export function useCartRefusalHandler(): (error: Error, request: OrderInput) => 
   const queryClient = useQueryClient();
   return async (error, request) => {
     const apiError = getApiError(error);
-    // The business, its catalog and slots, the addresses or the payment methods may be out of date.
-    if (apiError) void queryClient.invalidateQueries();
+    if (apiError) invalidateOrderInputs(queryClient, request.businessId);
     const refusal = findCartRefusal(error);
     if (!refusal) return;
 

@@ -3,9 +3,11 @@ import { MINUTE_MS } from '@freguesia/core/durations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchJson } from '@/lib/api';
 
+export const CONFIG_QUERY_KEY = ['config'];
+
 export function useConfig(): UseQueryResult<Config> {
   return useQuery({
-    queryKey: ['config'],
+    queryKey: CONFIG_QUERY_KEY,
     queryFn: () => fetchJson<Config>('/config'),
     staleTime: MINUTE_MS,
     meta: { persist: true },

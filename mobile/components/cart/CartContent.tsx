@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OrderTotals } from '@/components/orders/OrderTotals';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Photo } from '@/components/ui/Photo';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { colors } from '@/constants/theme';
+import { useUnpaidOrder } from '@/hooks/useUnpaidOrder';
 import type { CartLine } from '@/lib/cart/cart-lines';
 import { isLineBlocked } from '@/lib/cart/line-changes';
 import type { CartQuote } from '@/lib/cart/quote';
@@ -46,12 +48,30 @@ function BusinessLink({ business }: Pick<CartQuote, 'business'>): ReactNode {
   );
 }
 
+function PendingOrderNotice({ businessId }: { businessId: string }): ReactNode {
+  const { t } = useTranslation();
+  const order = useUnpaidOrder();
+  if (!order || order.hasFailed || order.request.businessId !== businessId) return null;
+  return (
+    <Notice message={t('cart.pendingOrder')}>
+      <Button
+        size="small"
+        variant="outline"
+        label={t('orders.pay')}
+        onPress={() => router.navigate(`/order/${order.id}`)}
+        className="mt-1 self-start"
+      />
+    </Notice>
+  );
+}
+
 export function CartContent({ quote }: { quote: CartQuote }): ReactNode {
   const { cart, business } = quote;
   const [editedLine, setEditedLine] = useState<CartLine>();
   return (
     <>
       {cart.notice && <Notice tone="warning" {...cart.notice} />}
+      <PendingOrderNotice businessId={business.id} />
       <BusinessLink business={business} />
       <View role="list" className="gap-3">
         {cart.lines.map((line) => (

@@ -42,7 +42,7 @@ function TimelineRow({ step, nextStep, isCurrent, timeZone }: TimelineRowProps):
         {nextStep && <View className={`w-0.5 grow ${STEP_STYLES[nextStep.state].rail}`} />}
       </View>
       <View className={`flex-1 ${nextStep ? 'pb-4' : ''}`}>
-        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           {isCurrent ? (
             <OrderStatusBadge status={step.status} />
           ) : (

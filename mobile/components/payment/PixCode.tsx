@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { usePixCharge } from '@/hooks/useOrder';
 import { showToast } from '@/lib/toast';
 
-const QR_SIZE = 208;
+const QR_SIZE = 256;
 const QR_QUIET_ZONE = 12;
 
 const SKELETON = (

@@ -35,8 +35,8 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
   const { business, addressSnapshot } = order;
   return (
     <>
-      <OrderProgress order={order} />
       {COMPLETED_STATUSES.includes(order.status) && <RatePrompt order={order} />}
+      <OrderProgress order={order} />
       <OrderRefunds order={order} />
       <Card padded={false} className="px-4 py-2">
         {order.mode === 'pickup' && <PickupAddressRow businessId={order.businessId} />}

@@ -4,6 +4,8 @@ export const cart = {
   addMore: 'Add more items',
   editLine: 'Edit {{name}}',
   full: 'A cart holds up to {{count}} different items. Place this order and start another.',
+  pendingOrder:
+    'Your order is awaiting payment. If you change the cart and check out, the new order replaces it.',
   empty: {
     title: 'Your cart is empty',
     message: 'Find something good from a business near you.',

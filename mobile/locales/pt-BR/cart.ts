@@ -6,6 +6,8 @@ export const cart: typeof en = {
   addMore: 'Adicionar mais itens',
   editLine: 'Editar {{name}}',
   full: 'Cabem até {{count}} itens diferentes no carrinho. Finalize este pedido e comece outro.',
+  pendingOrder:
+    'Seu pedido está aguardando pagamento. Se você mudar o carrinho e finalizar, o novo pedido fica no lugar dele.',
   empty: {
     title: 'Seu carrinho está vazio',
     message: 'Tem coisa boa esperando por você nas lojas da sua cidade.',

@@ -6,7 +6,7 @@ import { holdsReservationAgainst } from '../orders/reservations';
 import { matchesCouponCode, requireEligibleCoupon } from './coupon-eligibility';
 import { coupons } from './tables';
 
-/** Allows for typos while making the enumeration of codes impractical. */
+/** Allows for typos, but not for guessing codes in bulk. */
 const LOOKUP_RATE_LIMIT: RateLimit = { name: 'coupon-lookup', maxCount: 30, windowMs: 10 * MINUTE_MS };
 
 /** Returns the terms of a coupon that the customer may use, or throws 409 with the reason. Reserves nothing. */
