@@ -9,9 +9,9 @@ import {
   submitOrder,
   waitForOrderStatus,
 } from '../support/order-factories';
-import { startSuiteServer } from '../support/suite-server';
+import { startAuditedServer } from '../support/order-suite';
 
-const server = await startSuiteServer();
+const server = await startAuditedServer();
 const DISCOUNTED_ORDER = { couponCode: 'PROMO', totalCents: 3000 };
 
 async function setUpCoupon(overrides: Json = {}) {
