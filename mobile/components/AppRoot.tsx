@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { GatewaysContext, type Gateways } from '@/context/gateways';
+import { scheduleRoutePreload } from '@/lib/preload-routes';
 import { startApp } from '@/lib/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -22,8 +23,10 @@ export function AppRoot({ apiUrl, gateways, routeContext }: AppRootProps): React
   }, [apiUrl]);
 
   useEffect(() => {
-    if (isStarted) SplashScreen.hide();
-  }, [isStarted]);
+    if (!isStarted) return;
+    SplashScreen.hide();
+    scheduleRoutePreload(routeContext);
+  }, [isStarted, routeContext]);
 
   if (!isStarted) return null;
   return (
