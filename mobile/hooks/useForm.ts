@@ -2,7 +2,7 @@ import type { ErrorCode } from '@freguesia/core/api/errors';
 import { useFormik, type FormikContextType, type FormikHelpers, type FormikValues } from 'formik';
 import type { z } from 'zod';
 import { getApiError, getErrorMessage } from '@/lib/errors';
-import { getFormErrors } from '@/lib/validation';
+import { getFormErrors, PARSE_OPTIONS } from '@/lib/validation';
 
 interface FormOptions<Values, Output> {
   initialValues: Values;
@@ -30,7 +30,7 @@ export function useForm<Values extends FormikValues, Output>({
     onSubmit: async (values, helpers) => {
       helpers.setStatus(undefined);
       try {
-        await onSubmit(schema.parse(toInput(values)), helpers);
+        await onSubmit(schema.parse(toInput(values), PARSE_OPTIONS), helpers);
       } catch (error) {
         const code = getApiError(error)?.code;
         const fieldName = code && errorFields?.[code];

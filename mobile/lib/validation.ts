@@ -5,6 +5,9 @@ import { i18n } from './i18n';
 
 type Issue = z.core.$ZodIssue;
 
+/** zod compiles a schema with `new Function` after a few uses, which the web app's CSP forbids. */
+export const PARSE_OPTIONS = { jitless: true };
+
 function describeRange(issue: z.core.$ZodIssueTooSmall | z.core.$ZodIssueTooBig): string {
   const bound = issue.code === 'too_small' ? 'min' : 'max';
   const count = Number(issue.code === 'too_small' ? issue.minimum : issue.maximum);
@@ -31,7 +34,7 @@ function describeIssue(issue: Issue, value: unknown): string {
 
 /** Validates `input` and returns the first message for each field, in the app's language. */
 export function getFormErrors<Values>(schema: z.ZodType, input: unknown): FormikErrors<Values> {
-  const issues = schema.safeParse(input).error?.issues ?? [];
+  const issues = schema.safeParse(input, PARSE_OPTIONS).error?.issues ?? [];
   return issues.reduce<FormikErrors<Values>>((errors, issue) => {
     const path = issue.path.join('.') || 'form';
     return getIn(errors, path) ? errors : setIn(errors, path, describeIssue(issue, getIn(input, path)));

@@ -20,6 +20,7 @@ import {
 } from '@/lib/business-editor/business-form';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { PARSE_OPTIONS } from '@/lib/validation';
 import { HoursFields } from './HoursFields';
 import { IdentityFields } from './IdentityFields';
 import { LocationFields } from './LocationFields';
@@ -62,7 +63,7 @@ export function SetupScreen(): ReactNode {
   }
 
   async function finishSetup(): Promise<void> {
-    await createBusiness.mutateAsync(businessInputSchema.parse(toBusinessInput(form.values)));
+    await createBusiness.mutateAsync(businessInputSchema.parse(toBusinessInput(form.values), PARSE_OPTIONS));
     allowLeaving();
     showToast(t('businessEditor.setup.created'), 'success');
     router.replace('/merchant/catalog');
