@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '@freguesia/core/durations';
 import { SLOT_DURATION_MS } from '@freguesia/core/scheduling';
@@ -7,6 +5,7 @@ import { runAudit } from '@freguesia/server/audit/run-audit';
 import { connectDatabase } from '@freguesia/server/database/connection';
 import { runStatement } from '../../dev/server/local-postgres';
 import { createAddress } from '../support/factories';
+import { runOperatorCommand } from '../support/npm-script';
 import { advanceOrder, createPaidOrder } from '../support/order-factories';
 import { buildLine, createChargedScenario, createParties, requestStatus } from '../support/order-suite';
 import { startSuiteServer } from '../support/suite-server';
@@ -140,14 +139,8 @@ describe("deadlines are judged by the servers' clock", () => {
 test('the command exits with 1 and names the broken check', async () => {
   const { order } = await createChargedScenario(server);
   await server.query(buildLedgerInsert('id', 'captured', 'in_progress'), [order.id]);
-  const options = {
-    cwd: new URL('../..', import.meta.url),
-    env: { ...process.env, DATABASE_URL: server.databaseUrl },
-  };
-  await expect(promisify(execFile)('npm', ['run', 'operator', '--', 'audit'], options)).rejects.toMatchObject(
-    {
-      code: 1,
-      stdout: expect.stringContaining('FAIL  order-ledger'),
-    },
-  );
+  expect(await runOperatorCommand(server.databaseUrl, 'audit')).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('FAIL  order-ledger'),
+  });
 });

@@ -1,7 +1,8 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
+import { createStaffMember } from '../support/account-factories';
 import type { Json } from '../support/api-client';
-import { createUser, type Shop } from '../support/factories';
+import type { Shop } from '../support/factories';
 import { advanceOrder, createPaidOrder, placeOrder } from '../support/order-factories';
 import {
   createChargedScenario,
@@ -13,15 +14,6 @@ import {
 import { raceOnOrder } from '../support/race-on-order';
 
 const server = await startAuditedServer();
-
-async function createStaff(shop: Shop) {
-  const staff = await createUser(server, { name: 'Carla Dias' });
-  await server.query(
-    "insert into business_members (business_id, user_id, role, created_at) values ($1, $2, 'staff', now())",
-    [shop.business.id, staff.user.id],
-  );
-  return staff;
-}
 
 function getBusiness(shop: Shop) {
   return shop.owner.api.get(`/businesses/${shop.business.id}`);
@@ -95,7 +87,7 @@ describe('access', () => {
 
   test('the merchant sees which staff member took a step, and the customer does not', async () => {
     const { shop, order, getOrder } = await createPaidScenario(server);
-    await requestStatus(await createStaff(shop), order, 'accepted');
+    await requestStatus(await createStaffMember(server, shop), order, 'accepted');
 
     expect((await shop.owner.api.get(`/orders/${order.id}`)).statusHistory[2].actorName).toBe('Carla Dias');
     expect((await getOrder()).statusHistory[2]).toEqual({

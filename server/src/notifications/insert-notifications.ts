@@ -3,6 +3,7 @@ import type { Language } from '@freguesia/core/languages';
 import type { NotificationKind } from '@freguesia/core/notification-kinds';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
+import { prepareQuery } from '../database/queries';
 import { devices, notifications, pushDeliveries } from './tables';
 
 export interface NotificationText {
@@ -19,6 +20,21 @@ export interface NewNotification extends NotificationText {
   backstopDelayMs?: number;
 }
 
+const insertQuery = prepareQuery((executor) => {
+  const inserted = executor.$with('inserted', {}).as(sql`
+    insert into ${notifications} (user_id, order_id, business_id, kind, title, body, backstop_at, sent_at)
+    select * from json_to_recordset(${sql.placeholder('rows')}) new_rows (
+      "userId" uuid, "orderId" uuid, "businessId" uuid, kind text, title text, body text,
+      "backstopAt" timestamptz, "sentAt" timestamptz
+    )
+    returning id, user_id, sent_at`);
+  // FOR KEY SHARE skips a device that a concurrent sign-out deletes, instead of violating the foreign key.
+  const deliveries = sql`
+    select device.id, inserted.id, inserted.sent_at
+    from inserted, lateral (select id from ${devices} where user_id = inserted.user_id for key share) device`;
+  return executor.with(inserted).insert(pushDeliveries).select(deliveries).prepare('insert_notifications');
+});
+
 /** Inserts the records and queues each one for its user's devices, in one statement. */
 export async function insertNotifications(
   context: AppContext,
@@ -32,16 +48,5 @@ export async function insertNotifications(
     sentAt,
     backstopAt: backstopDelayMs === undefined ? null : new Date(sentAt.getTime() + backstopDelayMs),
   }));
-  const insertion = executor
-    .insert(notifications)
-    .values(rows)
-    .returning({ id: notifications.id, userId: notifications.userId });
-
-  // FOR KEY SHARE skips a device that a concurrent sign-out deletes, instead of violating the foreign key.
-  await executor.execute(sql`
-    with inserted as (${insertion.getSQL()})
-    insert into ${pushDeliveries} (device_id, notification_id, created_at)
-    select ${devices.id}, inserted.id, ${sentAt}
-    from inserted join ${devices} on ${devices.userId} = inserted.user_id
-    for key share of ${devices}`);
+  await insertQuery(executor).execute({ rows: JSON.stringify(rows) });
 }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import type { OrderInput } from '@freguesia/core/api/order-inputs';
 import { PAYMENT_TIMEOUT_MS } from '@freguesia/core/durations';
 import type { Transaction } from '../database/connection';
@@ -21,8 +22,8 @@ export interface NewOrder extends CheckedOrder, Pick<OrderInput, 'businessId' | 
   createdAt: Date;
 }
 
-const insertOrderQuery = prepareQuery((executor) =>
-  executor
+const insertOrderQuery = prepareQuery((executor) => {
+  const orderInsertion = executor
     .insert(orders)
     .values({
       status: 'pending_payment',
@@ -39,16 +40,21 @@ const insertOrderQuery = prepareQuery((executor) =>
       ...createPlaceholders(['paymentMethod', 'paymentExpiresAt', 'statusHistory', 'createdAt']),
     })
     .onConflictDoNothing({ target: orders.code })
-    .returning({ id: orders.id })
-    .prepare('insert_order'),
-);
-
-const insertPaymentQuery = prepareQuery((executor) =>
-  executor
-    .insert(payments)
-    .values(createPlaceholders(['id', 'orderId', 'method', 'reconcileAt']))
-    .prepare('insert_payment'),
-);
+    .returning({
+      id: orders.id,
+      paymentMethod: orders.paymentMethod,
+      paymentExpiresAt: orders.paymentExpiresAt,
+    });
+  const newOrder = executor.$with('new_order').as(orderInsertion);
+  const newPayment = executor.$with('new_payment', {}).as(sql`
+    insert into ${payments} (id, order_id, method, reconcile_at)
+    select ${sql.placeholder('paymentId')}, id, payment_method, payment_expires_at from ${newOrder}`);
+  return executor
+    .with(newOrder, newPayment)
+    .select({ id: newOrder.id })
+    .from(newOrder)
+    .prepare('insert_order');
+});
 
 function generateOrderCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
@@ -63,18 +69,11 @@ export async function insertOrder(tx: Transaction, order: NewOrder): Promise<str
   const [inserted] = await insertOrderQuery(tx).execute({
     ...order,
     code: generateOrderCode(),
+    paymentId: createProviderId(),
     lines: JSON.stringify(order.lines),
     statusHistory: JSON.stringify(statusHistory),
     paymentExpiresAt,
   });
-  // The code was taken.
-  if (!inserted) return insertOrder(tx, order);
-
-  await insertPaymentQuery(tx).execute({
-    id: createProviderId(),
-    orderId: inserted.id,
-    method: order.paymentMethod,
-    reconcileAt: paymentExpiresAt,
-  });
-  return inserted.id;
+  // No row means that the code was taken.
+  return inserted?.id ?? insertOrder(tx, order);
 }

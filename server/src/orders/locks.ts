@@ -5,7 +5,9 @@
  * 1. the customer's placement lock;
  * 2. one order, then its payment. The order's lock guards its captures, refunds and ledger entries;
  * 3. the business, which guards its stock, slots and timeout count;
- * 4. a coupon and items.
+ * 4. a coupon and items;
+ * 5. the business's balance, by the ledger's trigger;
+ * 6. the devices that are notified.
  *
  * Row locks are FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
  */

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { OrderInput } from '@freguesia/core/api/order-inputs';
 import type { Order } from '@freguesia/core/api/orders';
 import { MINUTE_MS } from '@freguesia/core/durations';
@@ -33,24 +33,22 @@ interface EarlierOrders {
   unpaidCount: number;
 }
 
-const earlierOrdersQuery = prepareQuery((executor) =>
-  executor
-    .select({ id: orders.id, idempotencyKey: orders.idempotencyKey, requestHash: orders.requestHash })
+/** A union, because with OR the planner reads the customer's whole history. */
+const earlierOrdersQuery = prepareQuery((executor) => {
+  const columns = { id: orders.id, idempotencyKey: orders.idempotencyKey, requestHash: orders.requestHash };
+  const isOwn = eq(orders.customerId, sql.placeholder('customerId'));
+  const hasSameKey = eq(orders.idempotencyKey, sql.placeholder('idempotencyKey'));
+  const isUnpaid = and(
+    isOneOf(orders.status, ['pending_payment']),
+    gt(orders.paymentExpiresAt, sql.placeholder('now')),
+  );
+  return executor
+    .select(columns)
     .from(orders)
-    .where(
-      and(
-        eq(orders.customerId, sql.placeholder('customerId')),
-        or(
-          eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
-          and(
-            isOneOf(orders.status, ['pending_payment']),
-            gt(orders.paymentExpiresAt, sql.placeholder('now')),
-          ),
-        ),
-      ),
-    )
-    .prepare('find_earlier_orders'),
-);
+    .where(and(isOwn, hasSameKey))
+    .unionAll(executor.select(columns).from(orders).where(and(isOwn, isUnpaid)))
+    .prepare('find_earlier_orders');
+});
 
 /** The schema fixes the order of keys, so equal requests serialise alike. */
 function hashInput(input: OrderInput): string {

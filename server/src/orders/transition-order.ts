@@ -95,11 +95,10 @@ async function applySideEffects(
   if (isRefunded)
     await refundAppliedCapture(tx, order, { reason: status, maxAmountCents: order.totalCents }, now);
   if (isRefunded || status === 'payment_failed') await releaseStock(tx, order);
-  if (status === 'paid' || isFinalStatus(status)) await postOrderEntries(tx, order, now);
-  await createOrderNotifications(context, tx, order);
-
   if (status === 'rejected' && actor === 'system') await incrementTimeoutCount(context, tx, order.businessId);
   else if (status === 'rejected' || status === 'accepted') await resetTimeoutCount(tx, order.businessId);
+  if (status === 'paid' || isFinalStatus(status)) await postOrderEntries(tx, order, now);
+  await createOrderNotifications(context, tx, order);
 }
 
 /**

@@ -18,7 +18,7 @@ export function isSettledStatus(status: PaymentStatus): boolean {
   return status === 'paid' || status === 'declined' || status === 'closed';
 }
 
-/** `not_found` is believed only of a charge that we never saw created. */
+/** `not_found` is trusted only for a charge that we never saw created. */
 export function isAnswered(payment: PaymentRow, { result }: ChargeObservation): boolean {
   return result === 'found' || (result === 'not_found' && payment.status === 'not_created');
 }
@@ -31,7 +31,7 @@ export function classifyCapture(order: OrderRow, received: ReceivedPayment): Cap
   return order.status === 'pending_payment' && received.paidAt <= deadline ? 'applied' : 'late_payment';
 }
 
-/** Why an order that no capture has paid must fail now, or null if it may still be paid. */
+/** Why a pending order must fail now, or null if it is paid or may still be. */
 export function findPaymentFailure(
   { order, payment }: OrderWithPayment,
   observation: ChargeObservation,
@@ -40,8 +40,9 @@ export function findPaymentFailure(
   if (charge?.status === 'declined') return 'declined';
   if (charge?.status === 'closed') return payment.isVoidRequested ? 'replaced' : 'expired';
   if (charge?.status === 'paid') {
-    const hasRightAmount = charge.payments.some(({ amountCents }) => amountCents === order.totalCents);
-    return hasRightAmount ? 'expired' : 'wrong_amount';
+    const outcomes = charge.payments.map((received) => classifyCapture(order, received));
+    if (outcomes.includes('applied')) return null;
+    return outcomes.includes('wrong_amount') ? 'wrong_amount' : 'expired';
   }
   const wasNeverCreated = !charge && isAnswered(payment, observation);
   return requestedAt >= (wasNeverCreated ? order.paymentExpiresAt : getGraceDeadline(order))

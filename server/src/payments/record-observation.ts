@@ -81,9 +81,6 @@ export async function recordObservation(
   const locked = await lockOrderWithPayment(tx, orderId);
   const payment = mergeCharge(locked.payment, observation);
   let { order } = locked;
-  for (const received of observation.charge?.payments ?? [])
-    order = await recordCapture(context, tx, order, received);
-
   const paymentFailure =
     order.status === 'pending_payment' && findPaymentFailure({ order, payment }, observation);
   if (paymentFailure)
@@ -93,6 +90,8 @@ export async function recordObservation(
       paymentFailure,
     }));
 
+  for (const received of observation.charge?.payments ?? [])
+    order = await recordCapture(context, tx, order, received);
   await savePayment(tx, { order, payment }, observation);
   for (const reversal of observation.charge?.reversals ?? [])
     await recordReversal(tx, order, reversal, context.clock.now());
