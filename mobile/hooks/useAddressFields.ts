@@ -1,10 +1,10 @@
 import { postalCodeSchema } from '@freguesia/core/api/addresses';
 import type { GeocodeResult } from '@freguesia/core/api/streets';
 import { calculateDistanceKm, type Coordinates } from '@freguesia/core/distance';
-import { normalizeSearchText } from '@freguesia/core/search-text';
+import { containsAllWords, normalizeSearchText } from '@freguesia/core/search-text';
 import { getIn, setIn, useFormikContext } from 'formik';
-import { useRef } from 'react';
-import type { AddressFormValues } from '@/lib/address-form';
+import { useRef, useState } from 'react';
+import { getCoordinates, type AddressFormValues } from '@/lib/address-form';
 import { formatStreetLine } from '@/lib/address-format';
 import { fetchGeocodeResults, fetchNearbyStreets } from './useStreets';
 
@@ -26,8 +26,11 @@ async function findTypedAddress(address: AddressFormValues): Promise<GeocodeResu
   if (street) {
     const results = await fetchGeocodeResults(address.cityId, formatStreetLine(address));
     return (
-      results.find((result) => result.postalCode === postalCode) ??
-      results.find((result) => normalizeSearchText(result.street) === street)
+      results.find(
+        (result) =>
+          result.postalCode === postalCode &&
+          containsAllWords(normalizeSearchText(result.street), street.split(' ')),
+      ) ?? results.find((result) => normalizeSearchText(result.street) === street)
     );
   }
   if (!postalCode) return undefined;
@@ -53,6 +56,8 @@ export function useAddressFields(name: string): AddressFieldsState {
   const { values, setValues } = useFormikContext<object>();
   const address: AddressFormValues = getIn(values, name);
   const isPinFixed = useRef(false);
+  // A saved pin may have been placed by hand, so it is kept for the street and number it was saved with.
+  const [savedAddress] = useState(address);
   const latestLookupId = useRef(0);
 
   function setAddress(getNext: (current: AddressFormValues) => AddressFormValues): void {
@@ -82,9 +87,12 @@ export function useAddressFields(name: string): AddressFieldsState {
 
   async function locateTypedAddress(changes?: Partial<AddressFormValues>): Promise<void> {
     const lookupId = ++latestLookupId.current;
-    const result = await findTypedAddress({ ...address, ...changes }).catch(() => undefined);
+    const typedAddress = { ...address, ...changes };
+    const savedPin =
+      formatStreetLine(typedAddress) === formatStreetLine(savedAddress) ? getCoordinates(savedAddress) : null;
+    const result = await findTypedAddress(typedAddress).catch(() => undefined);
     if (lookupId !== latestLookupId.current || !result) return;
-    const position = isPinFixed.current ? {} : { lat: result.lat, lng: result.lng };
+    const position = isPinFixed.current ? {} : (savedPin ?? getCoordinates(result));
     setAddress((current) => ({
       ...(current.street ? current : fillBlankFields(current, result)),
       ...position,

@@ -38,6 +38,7 @@ CREATE TABLE "users" (
 	"suspended_at" timestamp (3) with time zone,
 	"deletion_requested_at" timestamp (3) with time zone,
 	"erasure_due_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_language" CHECK ("users"."language" in ('pt-BR', 'en'))
 );

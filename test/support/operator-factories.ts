@@ -47,10 +47,10 @@ export function markPayoutPaid(operator: Actor, payout: Json, bankReference = 'E
   return operator.api.post(`/operator/payouts/${payout.id}/mark-paid`, { bankReference });
 }
 
-export function refundOrder(operator: Actor, order: Json, amountCents?: number) {
+export function refundOrder(operator: Actor, order: Json, amountCents?: number, reason = REASON.reason) {
   return operator.api.post(
     `/operator/orders/${order.id}/refunds`,
-    { ...REASON, amountCents },
+    { reason, amountCents },
     { 'idempotency-key': randomUUID() },
   );
 }

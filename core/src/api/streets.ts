@@ -15,9 +15,11 @@ export const geocodeResultSchema = z.object({
 });
 export type GeocodeResult = z.output<typeof geocodeResultSchema>;
 
+const degreesSchema = z.string().trim().min(1).transform(Number);
+
 export const nearbyStreetsQuerySchema = z.object({
-  lat: z.coerce.number().pipe(latitudeSchema),
-  lng: z.coerce.number().pipe(longitudeSchema),
+  lat: degreesSchema.pipe(latitudeSchema),
+  lng: degreesSchema.pipe(longitudeSchema),
 });
 
 export const nearbyStreetSchema = z.object({

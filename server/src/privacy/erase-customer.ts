@@ -5,9 +5,10 @@ import type { Executor } from '../database/connection';
 import { favorites } from '../favorites/tables';
 import { outgoingMessages } from '../messages/tables';
 import { notifications } from '../notifications/tables';
+import { operatorActions } from '../operator/tables';
 import { orders } from '../orders/tables';
 import { authorBlocks, reviewReports, reviews } from '../reviews/tables';
-import { ERASED_TEXT, eraseOrderTexts } from './erase-order-texts';
+import { ERASED_TEXT, eraseActionReasons, eraseOrderTexts } from './erase-texts';
 
 /** Orders keep their lines and totals and reviews keep their stars, with no link to the account. */
 export async function eraseCustomerData(executor: Executor, userId: string): Promise<void> {
@@ -31,6 +32,7 @@ export async function eraseCustomerData(executor: Executor, userId: string): Pro
     .set({ customerId: null, comment: null, reply: null })
     .where(eq(reviews.customerId, userId));
 
+  await eraseActionReasons(executor, eq(operatorActions.accountId, userId));
   await executor.delete(reviewReports).where(eq(reviewReports.reporterId, userId));
   await executor
     .delete(authorBlocks)

@@ -3,13 +3,15 @@ import { addresses } from '../addresses/tables';
 import { businesses } from '../businesses/tables';
 import { sections } from '../catalog/tables';
 import type { Executor } from '../database/connection';
-import { readBusinessBalances } from '../ledger/read-balances';
+import { operatorActions } from '../operator/tables';
 import { orders } from '../orders/tables';
+import { merchantBalances, payoutKeys, payouts } from '../payouts/tables';
 import { photos } from '../photos/tables';
 import { reviews } from '../reviews/tables';
 import { isBusinessOf } from './close-businesses';
-import { ERASED_TEXT, eraseOrderTexts } from './erase-order-texts';
+import { eraseActionReasons, eraseOrderTexts } from './erase-texts';
 
+const ERASED_BUSINESS_NAME = 'Loja encerrada';
 const ERASED_POSITION = { lat: 0, lng: 0 };
 
 /** A small shop's name, phone and address are often its owner's own. */
@@ -19,7 +21,7 @@ export async function eraseMerchantData(executor: Executor, ownerId: string): Pr
     .update(businesses)
     .set({
       ...ERASED_POSITION,
-      name: ERASED_TEXT,
+      name: ERASED_BUSINESS_NAME,
       description: '',
       phone: '',
       logoPhotoId: null,
@@ -52,26 +54,26 @@ export async function eraseMerchantData(executor: Executor, ownerId: string): Pr
     .update(reviews)
     .set({ reply: null })
     .where(and(isBusinessOf(ownerId, reviews.businessId), isNotNull(reviews.reply)));
+  await eraseActionReasons(executor, isBusinessOf(ownerId, operatorActions.businessId));
 }
 
-/** Keeps what the operator needs to pay a business for as long as money is owed to it. */
-export async function erasePayoutDetails(
-  executor: Executor,
-  ownerId: string,
-): Promise<{ isMoneyOwed: boolean }> {
-  let isMoneyOwed = false;
-  for (const { id } of await executor
-    .select({ id: businesses.id })
+/** Erases who a business's payee is, unless the operator still has to pay it. Returns whether all are erased. */
+export async function erasePayoutDetails(executor: Executor, ownerId: string): Promise<boolean> {
+  const ownedBusinesses = await executor
+    .select({ id: businesses.id, owedCents: merchantBalances.owedCents, pendingPayoutId: payouts.id })
     .from(businesses)
-    .where(eq(businesses.ownerId, ownerId))) {
-    if ((await readBusinessBalances(executor, id)).merchant_owed > 0) {
-      isMoneyOwed = true;
-      continue;
-    }
-    await executor
-      .update(businesses)
-      .set({ legalName: null, taxId: null, contactEmail: null })
-      .where(eq(businesses.id, id));
-  }
-  return { isMoneyOwed };
+    .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
+    .leftJoin(payouts, and(eq(payouts.businessId, businesses.id), eq(payouts.status, 'pending')))
+    .where(eq(businesses.ownerId, ownerId));
+  const settledIds = ownedBusinesses
+    .filter(({ owedCents, pendingPayoutId }) => (owedCents ?? 0) <= 0 && !pendingPayoutId)
+    .map(({ id }) => id);
+
+  await executor
+    .update(businesses)
+    .set({ legalName: null, taxId: null, contactEmail: null })
+    .where(inArray(businesses.id, settledIds));
+  await executor.update(payouts).set({ payee: null }).where(inArray(payouts.businessId, settledIds));
+  await executor.delete(payoutKeys).where(inArray(payoutKeys.businessId, settledIds));
+  return settledIds.length === ownedBusinesses.length;
 }

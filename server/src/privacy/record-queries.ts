@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { accessRecords, sessions } from '../accounts/tables';
 import { sections } from '../catalog/tables';
@@ -6,7 +6,11 @@ import { coupons } from '../coupons/tables';
 import type { Executor } from '../database/connection';
 import { favorites } from '../favorites/tables';
 import { devices, notifications } from '../notifications/tables';
+import { operatorActions } from '../operator/tables';
+import { orders } from '../orders/tables';
+import { payoutKeys, payouts } from '../payouts/tables';
 import { photos } from '../photos/tables';
+import { problemReports } from '../problem-reports/tables';
 import { authorBlocks, reviewReports, reviews } from '../reviews/tables';
 import { isBusinessOf } from './close-businesses';
 
@@ -25,6 +29,7 @@ export function buildRecordQueries(executor: Executor, userId: string): Record<s
     return executor.select(columns).from<PgTable>(table).where(condition);
   }
 
+  const orderIds = executor.select({ id: orders.id }).from(orders).where(eq(orders.customerId, userId));
   const isOwnReply = and(isBusinessOf(userId, reviews.businessId), isNotNull(reviews.reply));
   // prettier-ignore
   return {
@@ -33,6 +38,8 @@ export function buildRecordQueries(executor: Executor, userId: string): Record<s
     favorites: selectColumns(favorites, eq(favorites.userId, userId), ['businessId', 'createdAt']),
     notifications: selectColumns(notifications, eq(notifications.userId, userId),
       ['orderId', 'title', 'body', 'read', 'sentAt']),
+    problemReports: executor.select().from(problemReports).where(inArray(problemReports.orderId, orderIds)),
+    operatorActions: selectColumns(operatorActions, eq(operatorActions.accountId, userId), ['type', 'createdAt']),
     reviewReports: selectColumns(reviewReports, eq(reviewReports.reporterId, userId),
       ['reviewId', 'reason', 'resolvedAt', 'createdAt']),
     blockedAuthors: selectColumns(authorBlocks, eq(authorBlocks.userId, userId), ['id', 'createdAt']),
@@ -42,6 +49,9 @@ export function buildRecordQueries(executor: Executor, userId: string): Record<s
     photos: selectColumns(photos, eq(photos.ownerId, userId), ['id', 'createdAt']),
     sections: executor.select().from(sections).where(isBusinessOf(userId, sections.businessId)),
     coupons: executor.select().from(coupons).where(isBusinessOf(userId, coupons.businessId)),
+    payoutKeys: executor.select().from(payoutKeys).where(isBusinessOf(userId, payoutKeys.businessId)),
+    payouts: selectColumns(payouts, isBusinessOf(userId, payouts.businessId),
+      ['businessId', 'amountCents', 'payee', 'status', 'bankReference', 'createdAt']),
     reviewReplies: selectColumns(reviews, isOwnReply, ['id', 'businessId', 'reply']),
   };
 }

@@ -3,7 +3,7 @@ import { circle, circleMarker, divIcon, layerGroup, marker, type Layer, type Mar
 import { colors, fontFamilies } from '@/constants/theme';
 import type { MapArea } from '../map-props';
 
-const PIN_SIZE = 44;
+export const PIN_SIZE = 44;
 const PIN_SVG = `<svg viewBox="0 0 44 44" aria-hidden="true">
   <path d="M22 43C13 32 8 25 8 17a14 14 0 0 1 28 0c0 8-5 15-14 26Z" fill="${colors.brand}" stroke="${colors.white}" stroke-width="2"/>
   <circle cx="22" cy="17" r="5" fill="${colors.white}"/>

@@ -1,12 +1,12 @@
 import type { NearbyStreet } from '@freguesia/core/api/streets';
-import { circle, layerGroup, type Layer, type Map, type Point } from 'leaflet';
+import { Bounds, circle, layerGroup, Point, type Layer, type Map } from 'leaflet';
 import { colors } from '@/constants/theme';
-import { createLabel } from './markers';
+import { createLabel, PIN_SIZE } from './markers';
 
 const ADDRESS_RADIUS_METERS = 10;
 const MIN_LABEL_ZOOM = 15;
-const MIN_LABEL_GAP_PX = 72;
-const EDGE_MARGIN_PX = 12;
+const CHARACTER_WIDTH_PX = 5.6;
+const LABEL_PADDING_PX = 7;
 /** The slope of a street is measured between points at least this far apart. */
 const MIN_SLOPE_SPAN_PX = 30;
 
@@ -18,23 +18,33 @@ function calculateSlopeRadians(anchor: Point, points: Point[]): number {
   return neighbor ? Math.atan((neighbor.y - anchor.y) / (neighbor.x - anchor.x)) : 0;
 }
 
-/** Labels each street at its first visible point that is clear of the centre and of earlier labels. */
+function calculateLabelBounds(text: string, anchor: Point, slopeRadians: number): Bounds {
+  const direction = new Point(Math.abs(Math.cos(slopeRadians)), Math.abs(Math.sin(slopeRadians)));
+  const halfSize = direction
+    .multiplyBy((text.length * CHARACTER_WIDTH_PX) / 2)
+    .add([LABEL_PADDING_PX, LABEL_PADDING_PX]);
+  return new Bounds(anchor.subtract(halfSize), anchor.add(halfSize));
+}
+
+/** Labels each street at its first point where the text fits in the view and covers no earlier label. */
 function createStreetLabels(map: Map, streets: NearbyStreet[]): Layer[] {
-  const center = map.getSize().divideBy(2);
-  const maxOffset = center.subtract([EDGE_MARGIN_PX, EDGE_MARGIN_PX]);
-  const occupiedPoints = [center];
-  return streets.flatMap((street) => {
-    const points = street.points.map((position) => map.latLngToContainerPoint(position));
-    const anchor = points.find(
-      (point) =>
-        maxOffset.contains(point.subtract(center)) &&
-        occupiedPoints.every((occupied) => occupied.distanceTo(point) >= MIN_LABEL_GAP_PX),
-    );
-    if (!anchor) return [];
-    occupiedPoints.push(anchor);
-    return createLabel(map.containerPointToLatLng(anchor), street.street, {
-      rotate: `${calculateSlopeRadians(anchor, points)}rad`,
-    });
+  const view = new Bounds([0, 0], map.getSize());
+  // The pin stands on the centre.
+  const occupiedBounds = [
+    new Bounds(view.getCenter().subtract([PIN_SIZE / 3, PIN_SIZE]), view.getCenter().add([PIN_SIZE / 3, 0])),
+  ];
+  return streets.flatMap(({ street, points: positions }) => {
+    const points = positions
+      .map((position) => map.latLngToContainerPoint(position))
+      .filter((point) => view.contains(point));
+    for (const anchor of points) {
+      const slopeRadians = calculateSlopeRadians(anchor, points);
+      const bounds = calculateLabelBounds(street, anchor, slopeRadians);
+      if (!view.contains(bounds) || occupiedBounds.some((occupied) => occupied.overlaps(bounds))) continue;
+      occupiedBounds.push(bounds);
+      return createLabel(map.containerPointToLatLng(anchor), street, { rotate: `${slopeRadians}rad` });
+    }
+    return [];
   });
 }
 
