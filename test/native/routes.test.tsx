@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCounter } from '../support/counter-factories';
-import { createShop, createUser, type Actor } from '../support/factories';
+import { createAddress, createShop, createUser, type Actor } from '../support/factories';
 import { renderApp, server } from './support/render-app';
 
 interface RouteCase {
@@ -48,6 +48,16 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
       path: `/merchant/order/${(await payOrder()).id}`,
       expectedText: 'An item is missing',
     };
+  },
+  '/merchant/staff': async () => ({
+    actor: (await createShop(server)).owner,
+    expectedText: 'Invite someone',
+  }),
+  '/addresses': async () => ({ actor: await createUser(server), expectedText: 'No addresses yet' }),
+  '/addresses/new': async () => ({ actor: await createUser(server), expectedText: 'Use my location' }),
+  '/addresses/[id]': async () => {
+    const actor = await createUser(server);
+    return { actor, path: `/addresses/${(await createAddress(actor)).id}`, expectedText: 'Save address' };
   },
   '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
   '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),

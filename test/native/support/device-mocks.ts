@@ -72,3 +72,15 @@ jest.mock('expo-location', () => {
     requestForegroundPermissionsAsync: jest.fn(async () => blockedPermission),
   };
 });
+
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual('react-native');
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion = jest.fn();
+    render() {
+      return createElement(View, this.props);
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: View, Circle: View };
+});
