@@ -126,6 +126,17 @@ describe('the re-check', () => {
     expect((await submitOrder(customer, buildOrder(shop, { lines }))).body.error.code).toBe('below_minimum');
   });
 
+  test('refuses a subtotal above the ceiling, even if a coupon brings the total under it', async () => {
+    const { customer, shop } = await createParties(server, { item: { priceCents: 10_000_000 } });
+    await shop.owner.api.post(`/businesses/${shop.business.id}/coupons`, { code: 'TUDO', percentOff: 100 });
+    const lines = Array(3).fill(buildLine(shop.item, 99));
+    const { body } = await submitOrder(
+      customer,
+      buildOrder(shop, { lines, couponCode: 'TUDO', totalCents: 1 }),
+    );
+    expect(body.error.code).toBe('limit_reached');
+  });
+
   test("answers 404 for someone else's address", async () => {
     const { customer, shop } = await createParties(server);
     const order = buildOrder(shop, { ...(await buildDelivery(shop.owner, 1)), totalCents: 4700 });
@@ -165,6 +176,16 @@ describe('idempotency', () => {
     const { customer, shop } = await createParties(server);
     await submitOrder(shop.owner, buildOrder(shop), 'key');
     expect((await submitOrder(customer, buildOrder(shop), 'key')).body.customerId).toBe(customer.user.id);
+  });
+});
+
+describe('limits', () => {
+  test('the 121st placement in a minute is refused', async () => {
+    const { customer, shop } = await createParties(server);
+    const replies = await Promise.all(
+      Array.from({ length: 121 }, () => submitOrder(customer, buildOrder(shop), 'key')),
+    );
+    expect(replies.filter((reply) => reply.status === 429)).toHaveLength(1);
   });
 
   test('concurrent placements leave a customer three unpaid orders at most', async () => {

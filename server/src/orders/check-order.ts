@@ -5,6 +5,7 @@ import type { OrderInput } from '@freguesia/core/api/order-inputs';
 import type { PlacedLine } from '@freguesia/core/api/orders';
 import { calculateDistanceKm } from '@freguesia/core/distance';
 import { isBusinessOpen } from '@freguesia/core/hours';
+import { LIMITS } from '@freguesia/core/limits';
 import { sumCents } from '@freguesia/core/money';
 import { calculateOrderTotals, isWithinDeliveryRadius, type OrderTotals } from '@freguesia/core/pricing';
 import { addresses } from '../addresses/tables';
@@ -90,7 +91,9 @@ function createCouponSnapshot(coupon: CouponRow): CouponSnapshot {
   return { amountOffCents, percentOff, freeDelivery, maxUses, maxUsesPerCustomer };
 }
 
-function checkMinimum(business: BusinessRow, subtotalCents: number): void {
+function checkSubtotal(business: BusinessRow, subtotalCents: number): void {
+  if (subtotalCents > LIMITS.amountCents)
+    throw new ApiError('limit_reached', `subtotalCents is ${subtotalCents}, above ${LIMITS.amountCents}`);
   // An item may cost nothing, but an order may not.
   const minOrderCents = Math.max(business.minOrderCents, 1);
   if (subtotalCents >= minOrderCents) return;
@@ -124,7 +127,7 @@ export async function checkOrder(
   const lines = checkLines(input.lines, items);
   const lineTotalsCents = lines.map((line) => line.totalCents);
   const subtotalCents = sumCents(lineTotalsCents);
-  checkMinimum(business, subtotalCents);
+  checkSubtotal(business, subtotalCents);
 
   const scheduledFor = input.scheduledFor ? new Date(input.scheduledFor) : null;
   if (scheduledFor) await reserveSlot(tx, business, scheduledFor, now);

@@ -4,7 +4,7 @@ import type { CardSheetQuery } from '@freguesia/core/api/order-inputs';
 import type { CardSheet, PixChargeReply } from '@freguesia/core/api/orders';
 import type { PaymentMethod } from '@freguesia/core/order-states';
 import type { SessionUser } from '../accounts/sessions';
-import type { AppContext } from '../context';
+import { type AppContext, definePerServer } from '../context';
 import { getOnlyRow, prepareQuery } from '../database/queries';
 import type { NewCharge } from '../gateways/payment-gateway';
 import { ApiError, requireFound } from '../http/errors';
@@ -57,6 +57,22 @@ const saveInstructionsQuery = prepareQuery((executor) =>
     .prepare('save_payment_instructions'),
 );
 
+const getPendingCalls = definePerServer(() => new Map<string, Promise<string>>());
+
+/** Concurrent requests for one charge share one call, so no customer can exhaust the provider's rate limit. */
+function requestInstructions(
+  context: AppContext,
+  request: ChargeRequest,
+  charge: NewCharge,
+): Promise<string> {
+  const pendingCalls = getPendingCalls(context);
+  const call =
+    pendingCalls.get(charge.id) ??
+    request.createInstructions(charge).finally(() => pendingCalls.delete(charge.id));
+  pendingCalls.set(charge.id, call);
+  return call;
+}
+
 async function createNotPayableError({ db }: AppContext, orderId: string): Promise<ApiError> {
   return createOrderConflict(
     presentOrder(await loadOrder(db, orderId), 'customer'),
@@ -79,7 +95,7 @@ async function createCharge(
   if (order.instructions !== null) return { instructions: order.instructions, expiresAt };
 
   const description = `Freguesia - pedido ${order.code}`;
-  const instructions = await request.createInstructions({
+  const instructions = await requestInstructions(context, request, {
     id: paymentId,
     amountCents: order.totalCents,
     expiresAt,
