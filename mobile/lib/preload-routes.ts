@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { sessionStore } from './session';
 
 /** Leaves the network to the first screen. */
-const PRELOAD_DELAY_MS = 4 * SECOND_MS;
+export const PRELOAD_DELAY_MS = 3 * SECOND_MS;
 
 interface RouteContext {
   (filePath: string): unknown;

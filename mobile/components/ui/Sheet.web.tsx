@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
+import { useStore } from '@/hooks/useStore';
+import { i18n } from '@/lib/i18n';
+import { PRELOAD_DELAY_MS } from '@/lib/preload-routes';
+import { createStore } from '@/lib/store';
+import { showToast } from '@/lib/toast';
+import type { SheetProps } from './SheetModal';
+
+// Not React.lazy, which suspends even for a loaded script and never retries a failed download.
+const componentStore = createStore<ComponentType<SheetProps> | null>(null);
+
+async function loadSheetModal(): Promise<void> {
+  componentStore.set((await import('./SheetModal')).SheetModal);
+}
+
+// A failed preload is repeated when a sheet opens.
+setTimeout(() => loadSheetModal().catch(() => undefined), PRELOAD_DELAY_MS);
+
+/** Loads the sheet after the first screen: its animation libraries are a quarter of the app's script. */
+export function Sheet(props: SheetProps): ReactNode {
+  const SheetModal = useStore(componentStore);
+  const handleLoadError = useEffectEvent(() => {
+    showToast(i18n.t('common.offlineError'), 'danger');
+    props.onClose();
+  });
+  useEffect(() => {
+    if (props.visible && !SheetModal) loadSheetModal().catch(() => handleLoadError());
+  }, [props.visible, SheetModal]);
+  return SheetModal && <SheetModal {...props} />;
+}
