@@ -30,7 +30,7 @@ function restrictAppLayer(files, upperLayers) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'mobile/{android,ios}/', '**/*-env.d.ts']),
+  globalIgnores(['**/dist/', '**/.{expo,soak}/', '**/test-results/', 'mobile/{android,ios}/', '**/*-env.d.ts']),
   typescript.configs.strict,
   {
     rules: {

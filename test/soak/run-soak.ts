@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import type pg from 'pg';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@freguesia/core/durations';
 import { formatMoney } from '@freguesia/core/money';
@@ -7,6 +8,7 @@ import { createLogger } from '@freguesia/server/logger';
 import { startStandIns } from '../../dev/server/stand-ins/start-stand-ins';
 import { createTestDatabase, dropDatabase } from '../support/test-database';
 import { waitUntil } from '../support/wait-until';
+import { bundleServer } from './bundle-server';
 import { createFixtures } from './fixtures';
 import { injectProviderFaults } from './provider-faults';
 import { Random } from './random';
@@ -87,11 +89,12 @@ async function runAndVerify(run: SoakRun, db: Database, options: WorkloadOptions
 
 /** Runs on loopback, on a database of its own. Every list in the report's `failures` must be empty. */
 export async function runSoak(options: WorkloadOptions) {
+  const bundlePath = await bundleServer();
   const databaseUrl = await createTestDatabase();
   // One connection, which is the only one that the workload does not cut.
   const db = connectDatabase(databaseUrl, 1, createLogger('silent'));
   const standIns = await startStandIns({ port: 0 });
-  const cluster = new ServerCluster(databaseUrl, standIns);
+  const cluster = new ServerCluster(bundlePath, databaseUrl, standIns);
   try {
     await cluster.start();
     const firstSlotMs = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + 6 * DAY_MS;
@@ -116,5 +119,6 @@ export async function runSoak(options: WorkloadOptions) {
     await standIns.stop();
     await db.$client.end();
     await dropDatabase(databaseUrl);
+    await rm(bundlePath);
   }
 }

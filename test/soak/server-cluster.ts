@@ -33,6 +33,7 @@ export class ServerCluster {
   private isStopped = false;
 
   constructor(
+    private readonly bundlePath: string,
     private readonly databaseUrl: string,
     private readonly standIns: StandIns,
   ) {}
@@ -84,8 +85,8 @@ export class ServerCluster {
   }
 
   private async startProcess(port: number) {
-    const child = fork(new URL('server-main.ts', import.meta.url), {
-      execArgv: ['--import', 'tsx'],
+    const child = fork(this.bundlePath, {
+      execArgv: [],
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       env: {
         // The caller's own provider settings must not mix with the stand-ins'.
