@@ -1,12 +1,11 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
+import './polyfills';
 import { LANGUAGES, type Language } from '@freguesia/core/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import { en } from '@/locales/en';
+import type { en } from '@/locales/en';
 import { ptBR } from '@/locales/pt-BR';
 
 declare module 'i18next' {
@@ -29,9 +28,9 @@ if (Platform.OS === 'web') {
 }
 
 void i18n.use(initReactI18next).init({
-  lng: getDeviceLanguage(),
+  lng: 'pt-BR',
   fallbackLng: false,
-  resources: { en: { translation: en }, 'pt-BR': { translation: ptBR } },
+  resources: { 'pt-BR': { translation: ptBR } },
   interpolation: { escapeValue: false },
 });
 
@@ -39,12 +38,18 @@ export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'pt-BR';
 }
 
-export async function saveLanguage(language: Language): Promise<void> {
+/** English is loaded on demand, since nearly every user reads Portuguese. */
+async function applyLanguage(language: Language): Promise<void> {
+  if (language === 'en') i18n.addResourceBundle('en', 'translation', (await import('@/locales/en')).en);
   await i18n.changeLanguage(language);
+}
+
+export async function saveLanguage(language: Language): Promise<void> {
+  await applyLanguage(language);
   await AsyncStorage.setItem(LANGUAGE_KEY, language);
 }
 
 export async function restoreLanguage(): Promise<void> {
   const storedLanguage = await AsyncStorage.getItem(LANGUAGE_KEY);
-  await i18n.changeLanguage(LANGUAGES.find((language) => language === storedLanguage) ?? getDeviceLanguage());
+  await applyLanguage(LANGUAGES.find((language) => language === storedLanguage) ?? getDeviceLanguage());
 }

@@ -1,11 +1,12 @@
-import { findCity } from '@freguesia/core/cities';
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressFields } from '@/components/addresses/AddressFields';
 import { CitySearchSheet } from '@/components/city/CitySearchSheet';
 import { Card } from '@/components/ui/Card';
+import { QueryFallback } from '@/components/ui/QueryState';
 import { SelectButton } from '@/components/ui/SelectButton';
+import { useCityList } from '@/hooks/useCityList';
 import { useFormField } from '@/hooks/useFormField';
 import type { BusinessFormValues } from '@/lib/business-editor/business-form';
 import { formatCity } from '@/lib/format';
@@ -15,7 +16,8 @@ export function LocationFields(): ReactNode {
   const { values, setFieldValue } = useFormikContext<BusinessFormValues>();
   const { value: cityId, error } = useFormField<string>('address.cityId');
   const [isSearching, setIsSearching] = useState(false);
-  const city = findCity(cityId);
+  const cityList = useCityList();
+  const city = cityList.data?.findCity(cityId);
 
   function selectCity(selectedId: string): void {
     // The pin belongs to the previous city.
@@ -33,6 +35,7 @@ export function LocationFields(): ReactNode {
         error={error}
         onPress={() => setIsSearching(true)}
       />
+      {!cityList.data && <QueryFallback query={cityList} />}
       {city && (
         <AddressFields
           key={city.id}

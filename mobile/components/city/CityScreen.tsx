@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCityList } from '@/hooks/useCityList';
 import { useUpdateUser, useUser } from '@/hooks/useUser';
 import { signOut } from '@/lib/auth';
 import { formatCity } from '@/lib/format';
@@ -60,6 +61,8 @@ export function CityScreen(): ReactNode {
   const isFirstRun = useUser().cityId === null;
   const updateUser = useUpdateUser();
   const detection = useMutation({ mutationFn: () => requestPosition() });
+  // Starts loading the list before a sheet needs it.
+  useCityList();
   const [isSearching, setIsSearching] = useState(false);
 
   function selectCity(cityId: string): void {

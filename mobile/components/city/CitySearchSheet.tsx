@@ -1,4 +1,3 @@
-import { searchCities } from '@freguesia/core/cities';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState, type ReactNode } from 'react';
@@ -6,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { QueryFallback } from '@/components/ui/QueryState';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useCityList } from '@/hooks/useCityList';
 import { formatCity } from '@/lib/format';
 
 const MAX_RESULT_COUNT = 20;
@@ -22,7 +23,8 @@ export function CitySearchSheet({ onSelect, onClose }: CitySearchSheetProps): Re
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
-  const cities = searchCities(query, MAX_RESULT_COUNT);
+  const cityList = useCityList();
+  const cities = cityList.data?.searchCities(query, MAX_RESULT_COUNT);
   const hasQuery = query.trim() !== '';
   return (
     <Sheet
@@ -38,11 +40,12 @@ export function CitySearchSheet({ onSelect, onClose }: CitySearchSheetProps): Re
           {t('city.searchHint')}
         </Text>
       )}
-      {hasQuery && cities.length === 0 && (
+      {hasQuery && !cities && <QueryFallback query={cityList} />}
+      {hasQuery && cities?.length === 0 && (
         <EmptyState icon={SearchX} title={t('city.noResults')} message={t('city.noResultsHint')} />
       )}
       <View>
-        {cities.map((city) => (
+        {cities?.map((city) => (
           <ListRow key={city.id} icon={MapPin} label={formatCity(city)} onPress={() => onSelect(city.id)} />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from '@freguesia/core/codes';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -20,10 +20,13 @@ export function CodeField({ name, submitOnComplete = false }: CodeFieldProps): R
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
 
-  const handleComplete = useEffectEvent(() => submitOnComplete && submitForm());
+  // Submits from an effect, because Formik validates the values of the last render.
+  const previousValue = useRef(value);
   useEffect(() => {
-    if (value.length === CODE_LENGTH) handleComplete();
-  }, [value]);
+    const isNewCode = value !== previousValue.current && value.length === CODE_LENGTH;
+    previousValue.current = value;
+    if (isNewCode && submitOnComplete) submitForm();
+  }, [value, submitOnComplete, submitForm]);
 
   return (
     <View className="gap-1.5">

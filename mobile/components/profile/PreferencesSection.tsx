@@ -39,7 +39,7 @@ function LanguageRow(): ReactNode {
               selected={language === getLanguage()}
               onPress={() => {
                 setIsOpen(false);
-                void saveLanguage(language);
+                saveLanguage(language).catch(showErrorToast);
               }}
             />
           ))}

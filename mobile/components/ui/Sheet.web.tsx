@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useStore } from '@/hooks/useStore';
 import { i18n } from '@/lib/i18n';
 import { PRELOAD_DELAY_MS } from '@/lib/preload-routes';
@@ -19,12 +19,13 @@ setTimeout(() => loadSheetModal().catch(() => undefined), PRELOAD_DELAY_MS);
 /** Loads the sheet after the first screen: its animation libraries are a quarter of the app's script. */
 export function Sheet(props: SheetProps): ReactNode {
   const SheetModal = useStore(componentStore);
-  const handleLoadError = useEffectEvent(() => {
-    showToast(i18n.t('common.offlineError'), 'danger');
-    props.onClose();
-  });
+  const { visible, onClose } = props;
   useEffect(() => {
-    if (props.visible && !SheetModal) loadSheetModal().catch(() => handleLoadError());
-  }, [props.visible, SheetModal]);
+    if (!visible || SheetModal) return;
+    loadSheetModal().catch(() => {
+      showToast(i18n.t('common.offlineError'), 'danger');
+      onClose();
+    });
+  }, [visible, onClose, SheetModal]);
   return SheetModal && <SheetModal {...props} />;
 }

@@ -1,0 +1,2 @@
+// Browsers need none of the phone's polyfills.
+export {};
