@@ -1,9 +1,6 @@
-import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
@@ -12,6 +9,7 @@ import { useMyCatalog } from '@/hooks/useMyCatalog';
 import type { ItemFilter } from '@/lib/catalog-editor/editor-rows';
 import { CatalogToolbar } from './CatalogToolbar';
 import { EditorList } from './EditorList';
+import { EmptyCatalog } from './EmptyCatalog';
 import { FilterChips } from './FilterChips';
 
 const WINDOW_WIDTH_PER_COLUMN = 250;
@@ -44,17 +42,7 @@ export function CatalogEditorScreen(): ReactNode {
   if (catalog.sections.length === 0) {
     return (
       <Screen onRefresh={catalogQuery.refetch}>
-        {canEdit && <CatalogToolbar />}
-        <EmptyState
-          icon={BookOpen}
-          title={t('catalogEditor.empty.title')}
-          message={t(canEdit ? 'catalogEditor.empty.message' : 'catalogEditor.empty.staffMessage')}
-          action={
-            canEdit
-              ? { label: t('catalogEditor.empty.action'), onPress: () => router.push('/merchant/item/new') }
-              : undefined
-          }
-        />
+        <EmptyCatalog canEdit={canEdit} />
       </Screen>
     );
   }

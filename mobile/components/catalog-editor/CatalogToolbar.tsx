@@ -6,10 +6,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsWide } from '@/hooks/useIsWide';
+
+function openImport(): void {
+  router.push('/merchant/import');
+}
 
 /** The owner's actions on the whole catalog. */
 export function CatalogToolbar(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -27,14 +34,22 @@ export function CatalogToolbar(): ReactNode {
         label={t('catalogEditor.sections.title')}
         onPress={() => router.push('/merchant/sections')}
       />
-      <Button
-        variant="neutral"
-        size="small"
-        icon={FileSpreadsheet}
-        label={t('catalogImport.title')}
-        onPress={() => router.push('/merchant/import')}
-        className="grow"
-      />
+      {isWide ? (
+        <Button
+          variant="neutral"
+          size="small"
+          icon={FileSpreadsheet}
+          label={t('catalogImport.title')}
+          onPress={openImport}
+        />
+      ) : (
+        <IconButton
+          variant="neutral"
+          icon={FileSpreadsheet}
+          accessibilityLabel={t('catalogImport.title')}
+          onPress={openImport}
+        />
+      )}
     </View>
   );
 }

@@ -22,6 +22,7 @@ export const catalogEditor = {
     message: 'Add what you sell. Customers see each item as soon as you save it.',
     staffMessage: 'Items appear here once the owner adds them.',
     action: 'Add the first item',
+    import: 'Import a spreadsheet',
   },
   noMatches: {
     title: 'No items found',

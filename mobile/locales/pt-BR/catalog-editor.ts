@@ -24,6 +24,7 @@ export const catalogEditor: typeof en = {
     message: 'Adicione o que você vende. Cada item aparece para os clientes assim que você salva.',
     staffMessage: 'Os itens aparecem aqui quando o responsável pela loja cadastrar.',
     action: 'Adicionar o primeiro item',
+    import: 'Importar uma planilha',
   },
   noMatches: {
     title: 'Nenhum item encontrado',
