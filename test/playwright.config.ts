@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { createLaunchOptions } from './e2e/support/chromium';
 import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
 export default defineConfig({
@@ -12,10 +12,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required'],
-    },
+    launchOptions: createLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/Sao_Paulo',
