@@ -1,49 +1,15 @@
-import type { Page } from '@playwright/test';
 import { createShop, createUser } from '../support/factories';
 import { createStaffMember } from '../support/account-factories';
+import { addFirstItem, completeSetup, saveChanges, saveItem } from './support/editor-page';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 import { choosePhoto } from './support/photos';
 import { decodeQrCode } from './support/qr-code';
 import { captureScreen } from './support/screens';
+import { submitCredentials } from './support/sign-in-page';
 import { WIDE_VIEWPORT } from './support/viewports';
 
 const SOBRAL_ID = '2312908';
-
-async function saveChanges(page: Page) {
-  await getButton(page, 'Save changes').click();
-  await expect(page.getByText('Changes saved')).toBeVisible();
-}
-
-async function completeSetup(page: Page) {
-  await getField(page, 'Business name').fill('Farmácia do Beco');
-  await getButton(page, 'Pharmacy').click();
-  await captureScreen(page, 'setup-identity');
-  await getButton(page, 'Continue').click();
-
-  await getField(page, 'Street').fill('Rua do Beco');
-  await getField(page, 'Number').fill('12');
-  await getField(page, 'District').fill('Centro');
-  await getField(page, 'Postal code').fill('62010000');
-  await page.locator('.leaflet-container').click();
-  await captureScreen(page, 'setup-location');
-  await getButton(page, 'Continue').click();
-
-  await page.getByRole('button', { name: 'Monday' }).click();
-  await page.getByRole('tab', { name: '24 hours' }).click();
-  await getButton(page, 'Every day').click();
-  await getButton(page, 'Apply').click();
-  await expect(getButton(page, 'Sunday, 24 hours')).toBeVisible();
-  await captureScreen(page, 'setup-service');
-  await getButton(page, 'Create business').click();
-}
-
-async function saveItem(page: Page, name: string, price: string) {
-  await getField(page, 'Item name').fill(name);
-  await getField(page, 'Price').fill(price);
-  await getButton(page, 'Save item').click();
-  await expect(getButton(page, `Edit ${name}, R$ ${price}`)).toBeVisible();
-}
 
 test('Acceptance check 2: a new business with hours and two items appears to customers under its category', async ({
   server,
@@ -53,12 +19,7 @@ test('Acceptance check 2: a new business with hours and two items appears to cus
   await completeSetup(page);
   await expect(page.getByText('Your catalog is empty')).toBeVisible();
   await captureScreen(page, 'catalog-editor-empty');
-  await getButton(page, 'Add the first item').click();
-  await getButton(page, 'Section: Create a section').click();
-  await getField(page, 'Section name').fill('Higiene');
-  await getButton(page, 'Save section').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await saveItem(page, 'Protetor solar', '19,90');
+  await addFirstItem(page, 'Protetor solar', '19,90');
   await getButton(page, 'New item').click();
   await saveItem(page, 'Sabonete', '8,20');
 
@@ -215,8 +176,6 @@ test('a shared link opens the shop after sign-in', async ({ server, openApp }) =
 
   const customer = await createUser(server);
   const customerPage = await openApp(null, link.replace(`${server.url}/app`, ''));
-  await getField(customerPage, 'E-mail').fill(customer.user.email);
-  await customerPage.getByLabel('Password', { exact: true }).fill(customer.password);
-  await getButton(customerPage, 'Sign in').click();
+  await submitCredentials(customerPage, customer.user.email);
   await expect(customerPage.getByText('Pizza do Link')).toBeVisible();
 });
