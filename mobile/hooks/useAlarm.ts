@@ -13,6 +13,7 @@ import { useIsOnline } from './useIsOnline';
 import { useServerNow } from './useServerNow';
 import { useSound } from './useSound';
 import { useStore } from './useStore';
+import { refreshUser, useOptionalUser } from './useUser';
 
 const POLL_TIMEOUT_MS = 10 * SECOND_MS;
 /** Longer than one poll interval, so that a single failed request raises no warning. */
@@ -43,6 +44,15 @@ function useAlarmState(): { state: AlarmState | undefined; isDisconnected: boole
   return { state: data, isDisconnected: isFailing && hasBeenFailing };
 }
 
+/** Refetches the user when the poll shows that they left a business, so that the guards close its screens. */
+function useMembershipSync(state: AlarmState | undefined): void {
+  const memberships = useOptionalUser()?.memberships;
+  const isUserStale = state !== undefined && state.businesses.length !== memberships?.length;
+  useEffect(() => {
+    if (isUserStale) void refreshUser();
+  }, [isUserStale]);
+}
+
 /** Calls `callback` at once and then every `intervalMs`, while `isActive`. */
 function useRepeatedCall(callback: () => unknown, intervalMs: number, isActive: boolean): void {
   useEffect(() => {
@@ -70,6 +80,7 @@ function useScreenWakeLock(isRequired: boolean): void {
 /** Watches all of the user's businesses, plays the sounds and keeps the screen awake. Mounted once. */
 export function useAlarm(): Alarm {
   const { state, isDisconnected } = useAlarmState();
+  useMembershipSync(state);
   const now = useServerNow(COUNTER_POLL_INTERVAL_MS);
   const alarm = useSound(orderAlarm, { isLooping: true });
   const chime = useSound(attentionChime);

@@ -6,7 +6,6 @@ import { useGateways } from '@/context/gateways';
 import { COUNTER_QUERY_KEY } from '@/lib/counter/counter-queries';
 import { getOrderQueryKey, ORDERS_QUERY_KEY } from '@/lib/orders/order-queries';
 import { openNotification } from '@/lib/push/open-notification';
-import { USER_QUERY_KEY } from '@/lib/session';
 import { showToast } from '@/lib/toast';
 import { getBusinessQueryKey } from './useBusiness';
 import { NOTIFICATIONS_QUERY_KEY } from './useNotifications';
@@ -15,7 +14,7 @@ import { useOptionalUser } from './useUser';
 function listAffectedQueryKeys({ kind, orderId, businessId }: PushMessage): QueryKey[] {
   if (kind === 'business_paused' && businessId) return [COUNTER_QUERY_KEY, getBusinessQueryKey(businessId)];
   if (isMerchantNotification(kind)) return [COUNTER_QUERY_KEY];
-  return orderId ? [getOrderQueryKey(orderId), ORDERS_QUERY_KEY] : [USER_QUERY_KEY];
+  return orderId ? [getOrderQueryKey(orderId), ORDERS_QUERY_KEY] : [];
 }
 
 /** Invalidating alone would keep a first fetch that is in flight, and its reply may predate the message. */
@@ -28,6 +27,8 @@ function handleMessage(queryClient: QueryClient, message: PushMessage): void {
   for (const queryKey of [...listAffectedQueryKeys(message), NOTIFICATIONS_QUERY_KEY]) {
     void refreshQueries(queryClient, queryKey);
   }
+  // An invitation, a payout or a suspension may affect any screen.
+  if (message.kind === 'general') void queryClient.invalidateQueries();
   // The order leaves the counter's screen, so say why even when notifications are off.
   const isOrderLost = message.kind === 'order_cancelled' || message.kind === 'order_timed_out';
   if (isOrderLost && !message.read) showToast(message.body, 'danger');

@@ -41,6 +41,20 @@ test('it rings for staff on a customer screen and leads to the order', async ({ 
   await expect(getOrderCard(page, order)).toBeVisible();
 });
 
+test('a removed staff member stops hearing the alarm and seeing orders', async ({ server, openApp }) => {
+  const { shop, owner, payOrder } = await createCounter(server);
+  const staff = await createStaffMember(server, shop);
+  const order = await payOrder();
+  const page = await openApp(staff, '/merchant/orders', { initScripts });
+  await expect(getOrderCard(page, order)).toBeVisible();
+  await expect.poll(() => isAlarmRinging(page)).toBe(true);
+
+  await owner.api.delete(`/businesses/${shop.business.id}/staff/${staff.user.id}`);
+
+  await expect(getOrderCard(page, order)).toBeHidden();
+  await expect.poll(() => isAlarmRinging(page)).toBe(false);
+});
+
 test('an open shop keeps the screen awake', async ({ server, openApp }) => {
   const { owner } = await createCounter(server);
 

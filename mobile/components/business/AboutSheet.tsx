@@ -3,7 +3,6 @@ import { WEEKDAYS, type Weekday } from '@freguesia/core/hours';
 import { formatMoney } from '@freguesia/core/money';
 import { formatPhone } from '@freguesia/core/phone';
 import { CPF_LENGTH, formatTaxId } from '@freguesia/core/tax-id';
-import { openURL } from 'expo-linking';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +14,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
+import { callPhone } from '@/lib/external-links';
 import { formatWeekday } from '@/lib/format';
-import { showErrorToast } from '@/lib/toast';
 
 interface AboutSheetProps {
   business: Business;
@@ -84,7 +83,7 @@ function SellerCard({
         size="small"
         icon={Phone}
         label={t('business.about.call', { phone: formatPhone(phone) })}
-        onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)}
+        onPress={() => callPhone(phone)}
       />
     </Card>
   );
