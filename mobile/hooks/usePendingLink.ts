@@ -36,7 +36,7 @@ export function usePendingLink(user: User | undefined): void {
     // City select stays available afterwards, so no guard leads away from it.
     if (needsCity) pendingPath.current ??= '/';
     if (isReady && pendingPath.current) {
-      router.replace(pendingPath.current, { withAnchor: true });
+      router.replace(pendingPath.current);
       pendingPath.current = undefined;
     }
   }, [isReady, needsCity]);

@@ -60,7 +60,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel ?? (detail ? `${label}, ${detail}` : label)}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-full border py-2 ${container} ${metrics.container} ${className}`}
     >
       {loading && <ActivityIndicator aria-hidden size="small" color={colors[tone]} />}

@@ -35,7 +35,7 @@ export function ChoiceRow({
       accessibilityLabel={[content.label, content.description, detail].filter(Boolean).join(', ')}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`${ROW_CLASSES} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       <RowContent {...content} />

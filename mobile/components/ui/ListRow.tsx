@@ -75,7 +75,7 @@ export function ListRow({
       }
       aria-busy={loading}
       disabled={loading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`${ROW_CLASSES} ${className}`}
     >
       <RowContent {...content} />

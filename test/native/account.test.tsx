@@ -1,0 +1,69 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { getItemAsync } from 'expo-secure-store';
+import { Linking, Modal } from 'react-native';
+import { savePreferences } from '@/lib/preferences';
+import { ApiClient } from '../support/api-client';
+import { createShop, createUser, PASSWORD } from '../support/factories';
+import { renderApp, server } from './support/render-app';
+
+async function pressButton(name: string) {
+  await fireEventAsync.press(await screen.findByLabelText(name));
+}
+
+async function signIn(email: string) {
+  await screen.findByText('Forgot your password?');
+  await fireEventAsync.changeText(screen.getAllByLabelText('E-mail').at(-1), email);
+  await fireEventAsync.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await pressButton('Sign in');
+}
+
+test('signing in keeps the token in the secure store', async () => {
+  const { user } = await createUser(server, { cityId: null });
+  await renderApp(null);
+
+  await signIn(user.email);
+
+  await screen.findByText('Use my location');
+  const api = new ApiClient(server.url, await getItemAsync('freguesia.token'));
+  expect((await api.get('/me')).id).toBe(user.id);
+});
+
+test('a link opened while signed out resumes after sign-in', async () => {
+  const { business, item } = await createShop(server);
+  const { user } = await createUser(server);
+  await renderApp(null, `/business/${business.id}`);
+
+  await signIn(user.email);
+
+  expect(await screen.findByText(item.name)).toBeOnTheScreen();
+});
+
+test("a permanently refused location permission leads to the device's settings", async () => {
+  await renderApp(await createUser(server, { cityId: null }));
+
+  await pressButton('Use my location');
+  await pressButton('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('the back button declines a dialog', async () => {
+  const customer = await createUser(server);
+  await renderApp(customer, '/profile');
+  await pressButton('Delete my data');
+  await screen.findByText('Delete your account and data?');
+
+  await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.queryByText('Delete your account and data?')).toBeNull();
+  expect((await customer.api.get('/me')).deletionRequestedAt).toBeNull();
+});
+
+test('the app launches in the role that was last used', async () => {
+  const { owner } = await createShop(server);
+  await savePreferences(owner.user.id, { role: 'merchant' });
+
+  await renderApp(owner);
+
+  expect(await screen.findByRole('heading', { name: 'Incoming orders' })).toBeOnTheScreen();
+});
