@@ -252,6 +252,18 @@ describe('reading a catalog', () => {
     expect(gzipped.body).toEqual(plain.body);
   });
 
+  test('answers concurrent requests for different businesses separately', async () => {
+    const businessIds = [shop.business.id, crypto.randomUUID(), rival.business.id];
+    const replies = await Promise.all(
+      businessIds.map((id) => server.api.request('GET', `/businesses/${id}/catalog`)),
+    );
+    expect(replies.map(({ body }) => body.error?.code ?? body.sections[0].businessId)).toEqual([
+      shop.business.id,
+      'not_found',
+      rival.business.id,
+    ]);
+  });
+
   test('exposes no column that the schema omits', async () => {
     expect((await server.api.get(path)).sections[0].items[0]).not.toHaveProperty('searchName');
   });

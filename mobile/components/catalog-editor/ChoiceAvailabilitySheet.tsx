@@ -30,6 +30,7 @@ export function ChoiceAvailabilitySheet({ item, onClose }: { item: Item; onClose
               label={choice.name}
               destructive={!choice.available}
               value={choice.available}
+              tone="success"
               onChange={(available) => setAvailability({ itemId: item.id, choiceId: choice.id, available })}
               className="border-b border-divider"
             />

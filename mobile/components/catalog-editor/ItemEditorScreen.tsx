@@ -10,10 +10,11 @@ import { useMyCatalog } from '@/hooks/useMyCatalog';
 import { findItem } from '@/lib/catalog-editor/catalog-updates';
 import { ItemForm } from './ItemForm';
 
-/** Edits the item `id` or, without one, creates an item in `sectionId`. */
+/** Edits the item `id` or, when `id` is `new`, creates an item in `sectionId`. */
 export function ItemEditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, sectionId } = useLocalSearchParams<{ id?: string; sectionId?: string }>();
+  const { id, sectionId } = useLocalSearchParams<{ id: string; sectionId?: string }>();
+  const isNew = id === 'new';
   const catalogQuery = useMyCatalog();
   const catalog = catalogQuery.data;
   const currentItem = catalog && findItem(catalog, id);
@@ -21,7 +22,7 @@ export function ItemEditorScreen(): ReactNode {
   const [initialItem] = useState(currentItem);
   const item = currentItem ?? initialItem;
 
-  if (catalog && (item || id === undefined)) {
+  if (catalog && (item || isNew)) {
     const initialSection =
       catalog.sections.find((section) => section.id === sectionId) ?? catalog.sections[0];
     return (
@@ -37,7 +38,7 @@ export function ItemEditorScreen(): ReactNode {
     <Screen
       header={
         <BackHeader
-          title={t(id ? 'catalogEditor.item.edit' : 'catalogEditor.item.new')}
+          title={t(isNew ? 'catalogEditor.item.new' : 'catalogEditor.item.edit')}
           fallbackHref="/merchant/catalog"
         />
       }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { ROW_CLASSES, RowContent, type RowContentProps } from './ListRow';
-import { SwitchIndicator } from './SwitchIndicator';
+import { SwitchIndicator, type SwitchIndicatorProps } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
-export interface SwitchRowProps extends RowContentProps {
-  value: boolean;
+export interface SwitchRowProps extends RowContentProps, SwitchIndicatorProps {
   onChange: (value: boolean) => unknown;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -14,6 +13,7 @@ export interface SwitchRowProps extends RowContentProps {
 /** The whole row is the switch. */
 export function SwitchRow({
   value,
+  tone,
   onChange,
   disabled,
   accessibilityLabel,
@@ -31,7 +31,7 @@ export function SwitchRow({
       className={`${ROW_CLASSES} ${disabled ? 'opacity-60' : ''} ${className}`}
     >
       <RowContent {...content} />
-      <SwitchIndicator value={value} />
+      <SwitchIndicator value={value} tone={tone} />
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ export interface AvailabilityChange {
   available: boolean;
 }
 
-export function findItem(catalog: Catalog, itemId: string | undefined): Item | undefined {
+export function findItem(catalog: Catalog, itemId: string): Item | undefined {
   return catalog.sections.flatMap((section) => section.items).find((item) => item.id === itemId);
 }
 

@@ -61,7 +61,7 @@ export const catalogEditor = {
   },
   choices: {
     open: 'Options of {{name}}',
-    hint: 'Switch off what has run out. Customers see it at once.',
+    hint: 'Switch off what has run out, so that no one can order it.',
     tooFew: 'A required group has run out, so this item can’t be ordered.',
     soldOut_one: '{{count}} option sold out',
     soldOut_other: '{{count}} options sold out',

@@ -1,26 +1,15 @@
 import { promisify } from 'node:util';
 import { constants, gunzip } from 'node:zlib';
-import { eq, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
-import { isBusinessListed } from '../businesses/access';
 import { requireUnlistedAccess } from '../businesses/require-unlisted-access';
-import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
-import { prepareQuery } from '../database/queries';
 import { requireFound } from '../http/errors';
 import { authenticate } from '../http/mount-route';
 import { type EncodedCatalog, getEncodedCatalog } from './catalog-cache';
+import { readCatalogState } from './read-catalog-state';
 
 const gunzipAsync = promisify(gunzip);
-
-const versionQuery = prepareQuery((executor) =>
-  executor
-    .select({ version: businesses.catalogVersion, isListed: sql<boolean>`${isBusinessListed}` })
-    .from(businesses)
-    .where(eq(businesses.id, sql.placeholder('businessId')))
-    .prepare('read_catalog_version'),
-);
 
 async function createCatalogResponse(hono: Context, catalog: EncodedCatalog): Promise<Response> {
   const cacheHeaders = { ETag: catalog.etag, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding' };
@@ -41,8 +30,7 @@ export async function serveCatalog(
   hono: Context,
   businessId: string,
 ): Promise<Response> {
-  const [business] = await versionQuery(context.db).execute({ businessId });
-  const { version, isListed } = requireFound(business, 'Business');
+  const { version, isListed } = requireFound(await readCatalogState(context, businessId), 'Business');
   if (!isListed)
     await requireUnlistedAccess(context.db, await authenticate(context, hono, 'optional'), businessId);
   return createCatalogResponse(hono, await getEncodedCatalog(context, businessId, version));

@@ -12,7 +12,6 @@ export default function MemberLayout(): ReactNode {
     <Stack key={businessId} screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(drawer)" />
       <Stack.Protected guard={canEditCatalog}>
-        <Stack.Screen name="item/new" />
         <Stack.Screen name="item/[id]" />
         <Stack.Screen name="sections" />
         <Stack.Screen name="import" />

@@ -1,1 +1,0 @@
-export { ItemEditorScreen as default } from '@/components/catalog-editor/ItemEditorScreen';
