@@ -67,7 +67,7 @@ CREATE FUNCTION record_search_words() RETURNS trigger LANGUAGE plpgsql SET enabl
 BEGIN
   INSERT INTO search_words (word)
   SELECT word
-  FROM (SELECT DISTINCT unnest(string_to_array(search_name, ' ')) AS word FROM written_items OFFSET 0) AS written
+  FROM (SELECT DISTINCT unnest(tsvector_to_array(search_vector)) AS word FROM written_items OFFSET 0) AS written
   WHERE word ~ '^[a-z]{3}'
     AND NOT EXISTS (SELECT FROM search_words WHERE search_words.word = written.word OFFSET 0);
   RETURN NULL;
@@ -86,3 +86,28 @@ END
 $$;--> statement-breakpoint
 CREATE TRIGGER business_members_removal AFTER DELETE ON business_members
   FOR EACH ROW EXECUTE FUNCTION record_former_member();
+--> statement-breakpoint
+-- Menus name a pizza "Margherita" and leave the word "pizza" to its section, so both names are indexed.
+-- The section's name is normalised as normalizeSearchText does: accents and apostrophes are dropped.
+CREATE FUNCTION set_item_search_vector() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  section_name text := (SELECT name FROM sections WHERE id = NEW.section_id);
+  folded_name text := lower(regexp_replace(normalize(section_name, NFKD), '[\u0300-\u036f''’]', '', 'g'));
+BEGIN
+  NEW.search_vector := array_to_tsvector(
+    array_remove(string_to_array(NEW.search_name, ' ') || regexp_split_to_array(folded_name, '[^a-z0-9]+'), '')
+  );
+  RETURN NEW;
+END
+$$;--> statement-breakpoint
+CREATE TRIGGER items_search_vector BEFORE INSERT OR UPDATE OF search_name, section_id ON items
+  FOR EACH ROW EXECUTE FUNCTION set_item_search_vector();--> statement-breakpoint
+CREATE FUNCTION reindex_section_items() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  -- Assigning search_name fires items_search_vector.
+  UPDATE items SET search_name = search_name WHERE business_id = NEW.business_id AND section_id = NEW.id;
+  RETURN NULL;
+END
+$$;--> statement-breakpoint
+CREATE TRIGGER sections_reindex_items AFTER UPDATE OF name ON sections
+  FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION reindex_section_items();

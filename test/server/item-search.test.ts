@@ -123,3 +123,17 @@ test('items inserted in bulk by SQL are found despite a typo, ten to a business'
   );
   expect(await searchNames(city, 'deterjente')).toHaveLength(10);
 });
+
+describe('a section renamed to "Pães e Broas"', async () => {
+  const city = await createTestCity(server);
+  const { owner, section } = await city.addShop({}, [{ name: 'Ciabatta' }, { name: 'Broa de Milho' }]);
+  await owner.api.patch(`/sections/${section.id}`, { name: 'Pães e Broas' });
+
+  test("its items are found by the section's name", async () => {
+    expect(await searchNames(city, 'paes')).toEqual(['Ciabatta', 'Broa de Milho']);
+  });
+
+  test("items whose own name matches replace the section's others", async () => {
+    expect(await searchNames(city, 'broa')).toEqual(['Broa de Milho']);
+  });
+});

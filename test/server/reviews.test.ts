@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { runTransaction } from '@freguesia/server/database/connection';
 import { hideReview } from '@freguesia/server/reviews/moderate-review';
+import { createStaffMember } from '../support/account-factories';
 import type { ApiClient, Json } from '../support/api-client';
 import { createShop, createUser, type Actor, type Shop } from '../support/factories';
 import { createCompletedOrder, createPaidOrder } from '../support/order-factories';
@@ -17,15 +18,6 @@ async function listReviewIds(api: ApiClient, shop: Shop, query = '') {
 
 function submitReview(author: Actor, order: Json, overrides: Json = {}) {
   return author.api.request('POST', '/reviews', { orderId: order.id, stars: 4, ...overrides });
-}
-
-async function addStaff(shop: Shop) {
-  const staff = await createUser(server);
-  await server.query(
-    `insert into business_members (business_id, user_id, role, created_at) values ($1, $2, 'staff', now())`,
-    [shop.business.id, staff.user.id],
-  );
-  return staff;
 }
 
 describe('creating a review', async () => {
@@ -69,7 +61,7 @@ describe('creating a review', async () => {
   });
 
   test.each(['owner', 'staff'])('the %s cannot review the business', async (role) => {
-    const member = role === 'owner' ? shop.owner : await addStaff(shop);
+    const member = role === 'owner' ? shop.owner : await createStaffMember(server, shop);
     const reply = await submitReview(member, await createCompletedOrder(server, member, shop));
     expect(reply).toMatchObject({ status: 403, body: { error: { code: 'own_business_review' } } });
   });
@@ -118,7 +110,7 @@ describe('a business with two reviews', async () => {
   });
 
   test('staff cannot reply', async () => {
-    const staff = await addStaff(shop);
+    const staff = await createStaffMember(server, shop);
     expect((await staff.api.request('PUT', `/reviews/${newer.id}/reply`, { reply: 'Oi' })).status).toBe(403);
   });
 

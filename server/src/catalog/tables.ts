@@ -41,7 +41,8 @@ export const items = pgTable(
     name: text().notNull(),
     /** `normalizeSearchText(name)`. */
     searchName: text().notNull(),
-    searchVector: tsvector().generatedAlwaysAs(sql`array_to_tsvector(string_to_array(search_name, ' '))`),
+    /** The words of the item's name and of its section's name. A trigger writes it. */
+    searchVector: tsvector(),
     description: text().notNull().default(''),
     priceCents: integer().notNull(),
     code: text(),

@@ -38,8 +38,10 @@ const containingWords = sql`array(
   select word from ${searchWords} where word like '%_' || typed || '%' order by length(word), word limit 8
 )`;
 
+/** Two three-letter words, such as "piz" and "giz", are too different to be a typo. */
 const wordsOneEditAway = sql`array(
-  select word from ${searchWords} where variants && (select list_deletion_variants(typed))
+  select word from ${searchWords}
+  where variants && (select list_deletion_variants(typed)) and greatest(length(word), length(typed)) > 3
   order by word <-> typed, word limit 8
 )`;
 

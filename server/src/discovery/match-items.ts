@@ -8,9 +8,17 @@ import type { TextQuery } from './build-text-query';
 
 const MAX_MATCHES_PER_BUSINESS = 10;
 
+interface MatchRow {
+  id: string;
+  name: string;
+  priceCents: number;
+  photoId: string | null;
+  isNameMatch: boolean;
+}
+
 // A parameter inside a subquery is hidden from the planner, which then plans each statement only once.
-const isMatch = sql`search_vector @@ (select ${sql.placeholder('tsquery')}::tsquery)
-  and available and stock is distinct from 0`;
+const tsquery = sql`(select ${sql.placeholder('tsquery')}::tsquery)`;
+const isMatch = sql`search_vector @@ ${tsquery} and available and stock is distinct from 0`;
 
 const sellersQuery = prepareQuery((executor) =>
   executor
@@ -25,17 +33,18 @@ const isFirstWordMatch = sql`split_part(search_name, ' ', 1) = any((select ${sql
 
 /** OFFSET 0 keeps the planner from scanning the city-wide index once for each business. */
 const bestMatches = sql`
-  select id, name, price_cents as "priceCents", photo_id as "photoId"
+  select id, name, price_cents as "priceCents", photo_id as "photoId",
+    array_to_tsvector(string_to_array(search_name, ' ')) @@ ${tsquery} as "isNameMatch"
   from (select * from ${items} where business_id = candidate.id offset 0) as catalog
   where ${isMatch}
-  order by ${isFirstWordMatch} desc, length(search_vector), position, id
+  order by "isNameMatch" desc, ${isFirstWordMatch} desc, length(search_vector), position, id
   limit ${sql.raw(String(MAX_MATCHES_PER_BUSINESS))}`;
 
 const matchesQuery = prepareQuery((executor) =>
   executor
     .select({
       businessId: sql<string>`candidate.id`,
-      matches: sql<{ id: string; name: string; priceCents: number; photoId: string | null }[]>`matches`,
+      matches: sql<MatchRow[]>`matches`,
     })
     .from(
       sql`unnest((select ${sql.placeholder('businessIds')}::uuid[])) with ordinality as candidate (id, rank),
@@ -47,9 +56,21 @@ const matchesQuery = prepareQuery((executor) =>
     .prepare('match_items'),
 );
 
+/** Items that match only through their section's name are shown when no item's own name matches. */
+function presentMatches(businessId: string, matches: MatchRow[]): ItemMatch[] {
+  const nameMatches = matches.filter((match) => match.isNameMatch);
+  return (nameMatches.length > 0 ? nameMatches : matches).map(({ id, name, priceCents, photoId }) => ({
+    id,
+    businessId,
+    name,
+    priceCents,
+    thumbnailUrl: getPhotoUrl(photoId, 'thumbnail'),
+  }));
+}
+
 /** The ids of all businesses, in any city, that have a matching item on sale. */
-export async function listSellerIds(executor: Executor, { tsquery }: TextQuery): Promise<Set<string>> {
-  const rows = await sellersQuery(executor).execute({ tsquery });
+export async function listSellerIds(executor: Executor, textQuery: TextQuery): Promise<Set<string>> {
+  const rows = await sellersQuery(executor).execute({ ...textQuery });
   return new Set(rows.map((row) => row.businessId));
 }
 
@@ -62,16 +83,5 @@ export async function matchItems(
 ): Promise<Map<string, ItemMatch[]>> {
   if (businessIds.length === 0) return new Map();
   const rows = await matchesQuery(executor).execute({ ...textQuery, businessIds, businessCount });
-  return new Map(
-    rows.map(({ businessId, matches }) => [
-      businessId,
-      matches.map(({ id, name, priceCents, photoId }) => ({
-        id,
-        businessId,
-        name,
-        priceCents,
-        thumbnailUrl: getPhotoUrl(photoId, 'thumbnail'),
-      })),
-    ]),
-  );
+  return new Map(rows.map(({ businessId, matches }) => [businessId, presentMatches(businessId, matches)]));
 }

@@ -19,8 +19,8 @@ export const listingVersions = pgTable(
 );
 
 /**
- * The vocabulary for completion and spelling correction: every word starting with three letters that an
- * item's name has had. A trigger on `items` writes it. `word` is not unique, so imports never block each other.
+ * The vocabulary for completion and spelling correction: every word starting with three letters that was
+ * ever in `items.searchVector`. A trigger writes it. `word` is not unique, so imports never block each other.
  */
 export const searchWords = pgTable(
   'search_words',
