@@ -1,9 +1,7 @@
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
-import type { Item } from '@freguesia/core/api/catalog';
 import { calculateDistanceKm, type Coordinates } from '@freguesia/core/distance';
 import type { HoursSlot } from '@freguesia/core/hours';
 import { formatMoney } from '@freguesia/core/money';
-import { calculateStartingCents } from '@freguesia/core/options';
 import { calculateDeliveryFeeCents, isWithinDeliveryRadius } from '@freguesia/core/pricing';
 import { formatNumber, formatWeekday } from './format';
 import { i18n } from './i18n';
@@ -77,7 +75,7 @@ export function describeDelivery(business: BusinessSummary, origin: Origin | nul
   const lowestCents = Math.min(...fees);
   return lowestCents === Math.max(...fees)
     ? describeFee(lowestCents)
-    : { text: i18n.t('business.fromPrice', { price: formatMoney(lowestCents) }), tone: 'body' };
+    : { text: i18n.t('business.fromFee', { price: formatMoney(lowestCents) }), tone: 'body' };
 }
 
 /** The fee for each stretch of distance, out to the delivery radius. */
@@ -90,15 +88,6 @@ export function listDeliveryFees(business: BusinessSummary): { upToKm: number; f
     upToKm,
     feeCents: calculateDeliveryFeeCents(business, upToKm, 0),
   }));
-}
-
-/** "R$ 12,00", or "From R$ 12,00" when a required choice sets the price. */
-export function describeItemPrice(item: Item): string {
-  const price = formatMoney(calculateStartingCents(item));
-  const dependsOnChoices = item.optionGroups.some(
-    (group) => group.min > 0 && group.choices.some((choice) => choice.extraCents > 0),
-  );
-  return dependsOnChoices ? i18n.t('business.fromPrice', { price }) : price;
 }
 
 export function describeMinimum({ minOrderCents }: BusinessSummary): string {

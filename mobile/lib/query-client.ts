@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@freguesia/core/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -23,6 +23,7 @@ declare module '@tanstack/react-query' {
 const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 /** Android cannot read back an AsyncStorage value larger than 2 MB. */
 const MAX_CACHE_CHARACTERS = 1_700_000;
+const MAX_SAVED_PAGES = 3;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -37,6 +38,13 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** A restored list refetches every page that it holds, one after another. */
+function dropLaterPages(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, MAX_SAVED_PAGES), pageParams: pageParams.slice(0, MAX_SAVED_PAGES) };
+}
+
 /** Serializes the most recently updated queries that fit in `MAX_CACHE_CHARACTERS`. */
 function serializeCache(cache: PersistedClient): string {
   let remainingCharacters = MAX_CACHE_CHARACTERS;
@@ -45,7 +53,13 @@ function serializeCache(cache: PersistedClient): string {
     // A failed refetch leaves an axios error in the state, and its request headers hold the token.
     .map((query) => ({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      state: {
+        ...query.state,
+        data: dropLaterPages(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
     }))
     .filter((query) => {
       const characterCount = JSON.stringify(query).length;

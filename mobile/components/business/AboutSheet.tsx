@@ -3,6 +3,7 @@ import { WEEKDAYS, type Weekday } from '@freguesia/core/hours';
 import { formatMoney } from '@freguesia/core/money';
 import { formatPhone } from '@freguesia/core/phone';
 import { CPF_LENGTH, formatTaxId } from '@freguesia/core/tax-id';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
-import { callPhone } from '@/lib/external-links';
+import { callPhone, openMap } from '@/lib/external-links';
 import { formatWeekday } from '@/lib/format';
 
 interface AboutSheetProps {
@@ -117,6 +118,13 @@ export function AboutSheet({ business, today, onClose }: AboutSheetProps): React
           tone="ink"
         >{`${formatAddress(address)}\nCEP ${formatPostalCode(address.postalCode)}`}</Text>
         <LocationMap pin={business} accessibilityLabel={t('business.about.map', { name: business.name })} />
+        <Button
+          variant="soft"
+          size="small"
+          icon={Navigation}
+          label={t('business.about.openMap')}
+          onPress={() => openMap(business, business.name)}
+        />
       </Card>
       <SellerCard business={business} />
     </Sheet>

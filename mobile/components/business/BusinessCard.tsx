@@ -5,7 +5,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,16 +47,19 @@ export const BusinessCard = memo(function BusinessCard({
           business={business}
           className={`h-20 ${business.isOpen ? 'opacity-100' : 'opacity-40'}`}
         />
-        <Badge
-          label={t(business.isOpen ? 'business.open' : 'business.closed')}
-          tone={business.isOpen ? 'success' : 'neutral'}
-          className="absolute left-2 top-2"
-        />
         <View className="gap-1 px-3 pb-3">
-          <BusinessLogo
-            business={business}
-            className="-ml-0.5 -mt-7 h-12 w-12 rounded-card border-2 border-white"
-          />
+          <View className="flex-row items-end justify-between gap-2">
+            <BusinessLogo
+              business={business}
+              className="-ml-0.5 -mt-6 h-12 w-12 rounded-card border-2 border-white"
+            />
+            <View className="flex-row items-center gap-1">
+              <View className={`h-1.5 w-1.5 rounded-full ${business.isOpen ? 'bg-success' : 'bg-maroon'}`} />
+              <Text variant="caption" weight="semibold" tone={business.isOpen ? 'success' : 'maroon'}>
+                {t(business.isOpen ? 'business.open' : 'business.closed')}
+              </Text>
+            </View>
+          </View>
           <Text variant={isWide ? 'subheading' : 'label'} weight="semibold" tone="ink" numberOfLines={2}>
             {business.name}
           </Text>

@@ -18,9 +18,15 @@ interface BusinessHeaderProps {
 
 function ShareButton({ business }: { business: { id: string; name: string } }): ReactNode {
   const { t } = useTranslation();
-  const { share } = useShareBusiness(business);
+  const { link, share } = useShareBusiness(business);
   return (
-    <IconButton icon={Share2} variant="onBrand" accessibilityLabel={t('business.share')} onPress={share} />
+    <IconButton
+      icon={Share2}
+      variant="onBrand"
+      accessibilityLabel={t('business.share')}
+      disabled={!link}
+      onPress={share}
+    />
   );
 }
 

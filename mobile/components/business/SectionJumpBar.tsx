@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { GUTTER } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { SectionNavigation } from '@/hooks/useSectionNavigation';
 import type { SectionAnchor } from '@/lib/catalog-rows';
 
@@ -15,6 +16,7 @@ interface SectionJumpBarProps {
 
 export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): ReactNode {
   const { activeSectionId = '', isBarPinned, jumpToSection, handleBarLayout } = navigation;
+  const isWide = useIsWide();
   const scrollRef = useRef<ScrollView>(null);
   const [chipOffsetsById, setChipOffsetsById] = useState<Record<string, number>>({});
   const activeOffset = chipOffsetsById[activeSectionId] ?? 0;
@@ -31,7 +33,8 @@ export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): Re
       <ScrollView
         ref={scrollRef}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse needs the scrollbar.
+        showsHorizontalScrollIndicator={isWide}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 py-1.5"
       >

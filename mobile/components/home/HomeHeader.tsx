@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { colors } from '@/constants/theme';
 import { useDeliveryAddress } from '@/hooks/useAddresses';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useUser } from '@/hooks/useUser';
 import { formatStreetLine } from '@/lib/address-format';
 
@@ -102,6 +103,8 @@ export function HomeHeader({
   onChangeCategory,
 }: HomeHeaderProps): ReactNode {
   const { t } = useTranslation();
+  // A mouse cannot drag the row sideways, and without icons every chip fits.
+  const hasIcons = !useIsWide();
   return (
     <GradientHeader>
       <LocationBar />
@@ -116,7 +119,7 @@ export function HomeHeader({
           <Chip
             key={option ?? 'all'}
             variant="onBrand"
-            icon={option && CATEGORY_ICONS[option]}
+            icon={option && hasIcons ? CATEGORY_ICONS[option] : undefined}
             label={t(`home.categories.${option ?? 'all'}`)}
             selected={option === category}
             onPress={() => onChangeCategory(option === category ? undefined : option)}

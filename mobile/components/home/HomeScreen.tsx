@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useUser } from '@/hooks/useUser';
 import { BusinessGrid } from './BusinessGrid';
@@ -13,6 +14,7 @@ import { SortBar } from './SortBar';
 
 function CityHome({ cityId }: { cityId: string | null }): ReactNode {
   const origin = useOrigin();
+  const isWide = useIsWide();
   const [typedText, setTypedText] = useState('');
   const [category, setCategory] = useState<Category>();
   const [chosenSort, setChosenSort] = useState<BusinessSort>('distance');
@@ -34,7 +36,7 @@ function CityHome({ cityId }: { cityId: string | null }): ReactNode {
   return (
     <Screen
       scroll={false}
-      background="pink"
+      background={isWide ? 'white' : 'pink'}
       header={
         <HomeHeader
           searchText={typedText}

@@ -12,9 +12,9 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useItemSelection } from '@/hooks/useItemSelection';
-import { describeItemPrice } from '@/lib/business-format';
 import type { ItemSelection } from '@/lib/cart/cart-lines';
 import { i18n } from '@/lib/i18n';
+import { ItemPrice } from './ItemPrice';
 import { OptionGroupPicker } from './OptionGroupPicker';
 import { StockBadge } from './StockBadge';
 
@@ -46,9 +46,7 @@ function ItemOverview({ item }: { item: Item }): ReactNode {
       )}
       {item.description ? <Text tone="body">{item.description}</Text> : null}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="heading" weight="bold" tone="brand">
-          {describeItemPrice(item)}
-        </Text>
+        <ItemPrice item={item} variant="heading" />
         <StockBadge item={item} />
       </View>
     </View>

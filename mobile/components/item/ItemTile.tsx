@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 import { useItemUnitCount } from '@/hooks/useCart';
-import { describeItemPrice } from '@/lib/business-format';
+import { describeItemPrice, ItemPrice } from './ItemPrice';
 import { describeStock, StockBadge } from './StockBadge';
 
 const LAYOUTS = {
@@ -72,9 +72,7 @@ export const ItemTile = memo(function ItemTile({ item, layout, onPress }: ItemTi
           </Text>
         ) : null}
         <View className="mt-auto flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
-          <Text variant="label" weight="bold" tone={isOrderable ? 'brand' : 'muted'} className="shrink">
-            {price}
-          </Text>
+          <ItemPrice item={item} variant="label" />
           <StockBadge item={item} />
         </View>
       </View>
