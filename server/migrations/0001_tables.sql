@@ -129,7 +129,7 @@ CREATE TABLE "items" (
 	"section_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"search_name" text NOT NULL,
-	"search_vector" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(search_name, ' '))) STORED,
+	"search_vector" "tsvector",
 	"description" text DEFAULT '' NOT NULL,
 	"price_cents" integer NOT NULL,
 	"code" text,

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { calculateSelectionCents, findSelectionProblem, isItemOrderable } from '@freguesia/core/options';
+import {
+  calculateSelectionCents,
+  calculateStartingCents,
+  findSelectionProblem,
+  isItemOrderable,
+} from '@freguesia/core/options';
 
 const choices = ['a', 'b', 'c', 'sold-out'].map((id) => ({
   id,
@@ -36,4 +41,11 @@ test('an item is not orderable when a required group cannot be satisfied', () =>
   expect(
     isItemOrderable({ available: true, stock: null, optionGroups: [{ ...group, min: 4, max: 4 }] }),
   ).toBe(false);
+});
+
+test('the starting price takes the cheapest available choices of required groups only', () => {
+  const pricedChoices = choices.map((choice, index) => ({ ...choice, extraCents: 400 - index * 100 }));
+  const required = { ...group, min: 2, choices: pricedChoices };
+  const optional = { ...group, min: 0 };
+  expect(calculateStartingCents({ priceCents: 1000, optionGroups: [required, optional] })).toBe(1500);
 });

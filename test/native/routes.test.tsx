@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createTestCity } from '../support/city-factories';
 import { createCounter } from '../support/counter-factories';
 import { createAddress, createShop, createUser, type Actor } from '../support/factories';
+import { createReview } from '../support/review-factories';
 import { renderApp, server } from './support/render-app';
 
 interface RouteCase {
@@ -35,6 +37,24 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
   '/merchant/item/[id]': async () => {
     const { owner, item } = await createShop(server);
     return { actor: owner, path: `/merchant/item/${item.id}`, expectedText: 'Duplicate' };
+  },
+  '/': async () => {
+    const city = await createTestCity(server);
+    return { actor: city.owner, expectedText: (await city.addBusiness()).name };
+  },
+  '/business/[id]': async () => {
+    const { owner, business, item } = await createShop(server);
+    return { actor: owner, path: `/business/${business.id}?itemId=${item.id}`, expectedText: '0/140' };
+  },
+  '/favorites': async () => {
+    const { owner, business } = await createShop(server);
+    await owner.api.put(`/favorites/${business.id}`);
+    return { actor: owner, expectedText: business.name };
+  },
+  '/merchant/reviews': async () => {
+    const shop = await createShop(server);
+    const { comment } = await createReview(server, await createUser(server), shop, { comment: 'Ótima' });
+    return { actor: shop.owner, expectedText: comment };
   },
   '/notifications': async () => ({ actor: await createUser(server), expectedText: 'No notifications yet' }),
   '/merchant/orders': async () => ({

@@ -1,0 +1,14 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Waits until each of `savedTexts` is in the device's storage, then restarts the app with the API unreachable. */
+export async function restartOffline(page: Page, savedTexts: string[]) {
+  for (const text of savedTexts) {
+    await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+  }
+  // The app's own files stay reachable, as they are on a phone.
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.reload();
+}
