@@ -109,14 +109,23 @@ test('the chosen delivery address survives a restart', async ({ server, openApp 
   await expect(page.getByRole('radio', { name: 'Home' })).toBeChecked();
 });
 
-test('an address is edited, then deleted', async ({ server, openApp }) => {
+test("dragging a saved address's pin moves it", async ({ server, openApp }) => {
+  const customer = await createUser(server);
+  const address = await createAddress(customer);
+  const page = await openApp(customer, '/addresses');
+  await page.getByRole('button', { name: 'Edit Rua das Flores, 100' }).click();
+  const map = page.getByRole('group', { name: 'Map of the address' });
+  await map
+    .locator('.leaflet-marker-draggable')
+    .dragTo(map, { targetPosition: { x: 100, y: 100 }, steps: 3 });
+
+  expect((await saveAddress(page, customer)).lng).toBeLessThan(address.lng);
+});
+
+test('an address is deleted after a confirmation', async ({ server, openApp }) => {
   const customer = await createUser(server);
   await createAddress(customer);
   const page = await openApp(customer, '/addresses');
-  await page.getByRole('button', { name: 'Edit Rua das Flores, 100' }).click();
-  await getField(page, 'Complement').fill('fundos');
-  expect((await saveAddress(page, customer)).complement).toBe('fundos');
-
   await page.getByRole('button', { name: 'Delete Rua das Flores, 100' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('No addresses yet')).toBeVisible();

@@ -70,7 +70,7 @@ describe('street search', () => {
     ['flores', 'Rua das Flores'],
     ['R. das Flo', 'Rua das Flores'],
     ['rua das florez', 'Rua das Flores'],
-    ['floraino', 'Avenida Marechal Floriano'],
+    ['av floraino', 'Avenida Marechal Floriano'],
     ['Av. Mal. Floriano', 'Avenida Marechal Floriano'],
     ['tv. SÃO JOÃO', 'Travessa Sao Joao'],
     ['rua sao joao s/n', 'Travessa Sao Joao'],

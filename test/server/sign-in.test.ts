@@ -33,6 +33,11 @@ describe('e-mail and password', () => {
     expect(await new ApiClient(server.url, body.token).get('/me')).toEqual(user);
   });
 
+  test('accepts an accented password however the keyboard encodes it', async () => {
+    const { user } = await createUser(server, { password: 'pão de queijo'.normalize('NFC') });
+    expect((await logIn(user.email, 'pão de queijo'.normalize('NFD'))).status).toBe(200);
+  });
+
   test('gives a wrong password and an unknown e-mail the same reply', async () => {
     const { user } = await createUser(server);
     const wrongPassword = await logIn(user.email, 'wrong password');

@@ -3,7 +3,14 @@ import { CODE_LENGTH } from '../codes';
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
 import { isMobilePhone, normalizePhone } from '../phone';
-import { createOptionalTextSchema, describeRule, emailSchema, passwordSchema, phoneSchema } from './fields';
+import {
+  createOptionalTextSchema,
+  currentPasswordSchema,
+  describeRule,
+  emailSchema,
+  passwordSchema,
+  phoneSchema,
+} from './fields';
 
 /** Accepts "123 456" or "123-456" and gives the digits. */
 export const codeSchema = z
@@ -20,7 +27,7 @@ export const mobilePhoneSchema = phoneSchema.refine(
 
 /** `password` for an account that has one, else the `code` sent by POST /me/identity/request. */
 export const identityProofSchema = z.object({
-  password: z.string().min(1).max(LIMITS.passwordMaxLength).optional(),
+  password: currentPasswordSchema.optional(),
   code: codeSchema.optional(),
 });
 export type IdentityProof = z.output<typeof identityProofSchema>;
@@ -56,7 +63,7 @@ export const passwordResetSchema = z.object({
 export type PasswordReset = z.output<typeof passwordResetSchema>;
 
 export const passwordChangeSchema = z.object({
-  currentPassword: z.string().min(1).max(LIMITS.passwordMaxLength),
+  currentPassword: currentPasswordSchema,
   newPassword: passwordSchema,
 });
 export type PasswordChange = z.output<typeof passwordChangeSchema>;

@@ -68,4 +68,10 @@ export const emailSchema = z
   .overwrite(normalizeEmail)
   .check(z.email());
 
-export const passwordSchema = z.string().min(LIMITS.passwordMinLength).max(LIMITS.passwordMaxLength);
+// Keyboards differ in how they encode an accented letter, so passwords are normalized.
+export const passwordSchema = z
+  .string()
+  .normalize()
+  .min(LIMITS.passwordMinLength)
+  .max(LIMITS.passwordMaxLength);
+export const currentPasswordSchema = z.string().normalize().min(1).max(LIMITS.passwordMaxLength);

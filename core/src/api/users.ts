@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages';
-import { LIMITS } from '../limits';
 import { MEMBER_ROLES } from '../permissions';
-import { cityIdSchema, emailSchema, instantSchema, nameSchema, passwordSchema, phoneSchema } from './fields';
+import {
+  cityIdSchema,
+  currentPasswordSchema,
+  emailSchema,
+  instantSchema,
+  nameSchema,
+  passwordSchema,
+  phoneSchema,
+} from './fields';
 
 export const citySchema = z.object({
   id: z.string(),
@@ -49,7 +56,7 @@ export type Registration = z.output<typeof registrationSchema>;
 
 export const credentialsSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(LIMITS.passwordMaxLength),
+  password: currentPasswordSchema,
 });
 export type Credentials = z.output<typeof credentialsSchema>;
 

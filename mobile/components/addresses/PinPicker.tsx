@@ -39,6 +39,8 @@ export function PinPicker({ hasError, city: addressCity, ...mapProps }: PinPicke
   return (
     <View className="gap-2">
       <LocationMap
+        // The shop may load after the map, which then reopens on its delivery area.
+        key={mapProps.shop?.name}
         accessibilityLabel={t('addresses.map.label')}
         defaultCenter={cityCenter}
         className="h-56 wide:h-72"

@@ -2,7 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import { Map } from 'leaflet';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,33 +12,34 @@ import { AreaLayer, BaseLayer, PinLayer, ShopLayer, showArea } from './MapLayers
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, background: colors.divider } as const;
 
+function createMap(container: HTMLElement, props: MapProps): Map {
+  const map = new Map(container, {
+    preferCanvas: true,
+    attributionControl: false,
+    zoomControl: false,
+    // The page scrolls past the map, so the wheel, and on a read-only map a swipe, belong to the page.
+    scrollWheelZoom: false,
+    dragging: props.onPinChange !== undefined,
+    // Leaflet throws if the map is removed during a zoom animation.
+    zoomAnimation: false,
+    zoomSnap: 0.25,
+    minZoom: 3,
+    maxZoom: 18,
+  });
+  showArea(map, getInitialArea(props));
+  return map;
+}
+
 export function LeafletMap(props: MapProps): ReactNode {
   const { accessibilityLabel, pin, onPinChange, deliveryArea, shop } = props;
   const { t } = useTranslation();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-
-  const createMap = useEffectEvent((container: HTMLElement) => {
-    const createdMap = new Map(container, {
-      preferCanvas: true,
-      attributionControl: false,
-      zoomControl: false,
-      // The page scrolls past the map, so the wheel, and on a read-only map a swipe, belong to the page.
-      scrollWheelZoom: false,
-      dragging: onPinChange !== undefined,
-      // Leaflet throws if the map is removed during a zoom animation.
-      zoomAnimation: false,
-      zoomSnap: 0.25,
-      minZoom: 3,
-      maxZoom: 18,
-    });
-    showArea(createdMap, getInitialArea(props));
-    return createdMap;
-  });
+  const [initialProps] = useState(props);
 
   useEffect(() => {
     if (!containerRef.current) return undefined;
-    const createdMap = createMap(containerRef.current);
+    const createdMap = createMap(containerRef.current, initialProps);
     const observer = new ResizeObserver(() => createdMap.invalidateSize());
     observer.observe(containerRef.current);
     setMap(createdMap);
@@ -46,7 +47,7 @@ export function LeafletMap(props: MapProps): ReactNode {
       observer.disconnect();
       createdMap.remove();
     };
-  }, []);
+  }, [initialProps]);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@freguesia/core/distance';
 import { latLng, tileLayer, type Layer, type LeafletMouseEvent, type Map } from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useConfig } from '@/hooks/useConfig';
 import { useNearbyStreets } from '@/hooks/useStreets';
 import { getInitialArea, type MapArea, type MapProps } from '../map-props';
@@ -67,25 +67,24 @@ export function PinLayer({
   const lastTouched = useRef<Coordinates>(null);
   const isEditable = onPinChange !== undefined;
   const { lat, lng } = pin ?? {};
-  const placePin = useEffectEvent((position: Coordinates) => {
-    lastTouched.current = { lat: position.lat, lng: position.lng };
-    onPinChange?.(lastTouched.current);
-  });
 
   useEffect(() => {
-    function handleClick(event: LeafletMouseEvent): void {
-      placePin(event.latlng.wrap());
+    function placePin(event: LeafletMouseEvent): void {
+      const position = event.latlng.wrap();
+      lastTouched.current = { lat: position.lat, lng: position.lng };
+      onPinChange?.(lastTouched.current);
     }
-    map.on('click', handleClick);
-    return () => void map.off('click', handleClick);
-  }, [map]);
+    map.on('click', placePin);
+    return () => void map.off('click', placePin);
+  }, [map, onPinChange]);
 
   useEffect(() => {
     if (lat === undefined || lng === undefined) return undefined;
     if (lastTouched.current?.lat !== lat || map.getZoom() < MIN_PRECISE_ZOOM)
       showArea(map, getInitialArea({ pin: { lat, lng } }));
     const marker = createPin({ lat, lng }, isEditable);
-    marker.on('dragend', () => placePin(marker.getLatLng().wrap()));
+    // Dropping the pin is handled as a tap where it lands.
+    marker.on('dragend', () => map.fire('click', { latlng: marker.getLatLng() }));
     return showLayer(map, marker);
   }, [map, lat, lng, isEditable]);
   return null;

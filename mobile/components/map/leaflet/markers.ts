@@ -9,6 +9,15 @@ const PIN_SVG = `<svg viewBox="0 0 44 44" aria-hidden="true">
   <circle cx="22" cy="17" r="5" fill="${colors.white}"/>
 </svg>`;
 
+const SHOP_LABEL_STYLE = {
+  top: '20px',
+  padding: '2px 8px',
+  borderRadius: '10px',
+  background: colors.white,
+  color: colors.maroon,
+  font: `12px ${fontFamilies.semibold}`,
+};
+
 /** Leaflet treats strings as HTML, so `text` goes into an element as plain text. */
 export function createLabel(
   position: Coordinates,
@@ -57,7 +66,7 @@ export function createShopMarker(position: Coordinates, name: string): Layer {
       fillOpacity: 1,
       interactive: false,
     }),
-    createLabel(position, name, { top: '18px', color: colors.maroon, font: `12px ${fontFamilies.semibold}` }),
+    createLabel(position, name, SHOP_LABEL_STYLE).setZIndexOffset(500),
   ]);
 }
 
