@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { clearAccountStorage, getAccountStorageKey } from './account-storage';
 import { restoreCart, unloadCart } from './cart/cart-store';
+import { confirmationStore } from './confirm';
 import { restorePreferences } from './preferences';
 import { createQueryClient, persistQueries } from './query-client';
 import { createStore } from './store';
@@ -55,6 +56,7 @@ export async function updateSessionUser(user: User): Promise<void> {
 /** An expired session keeps the account's stored data, such as the cart; a sign-out removes it. */
 export async function endSession(endReason: SessionEndReason): Promise<void> {
   if (!sessionStore.get().session && endReason === 'expired') return;
+  confirmationStore.get()?.resolve(false);
   sessionStore.set({ session: null, queryClient: createQueryClient(), endReason });
   unloadCart();
   await Promise.all([deleteToken(), AsyncStorage.removeItem(USER_KEY), deleteQueryCache?.()]);

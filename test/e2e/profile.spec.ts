@@ -156,6 +156,7 @@ test('the role switch opens the merchant side and returns', async ({ server, ope
 
   await page.getByRole('tab', { name: 'Merchant' }).click();
   await expect(page.getByRole('heading', { name: 'Incoming orders' })).toBeVisible();
+  await expect(page).toHaveURL('/app/merchant/orders');
   await page.getByRole('button', { name: 'Open menu' }).click();
   await page.getByRole('button', { name: 'Profile' }).hover();
   await captureScreen(page, 'merchant-drawer');
@@ -163,6 +164,19 @@ test('the role switch opens the merchant side and returns', async ({ server, ope
   await page.getByRole('tab', { name: 'Customer' }).click();
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('the role switch offers set-up to a user with no business, and Back returns', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(server), '/profile');
+
+  await page.getByRole('tab', { name: 'Merchant' }).click();
+  await expect(page).toHaveURL('/app/merchant/setup');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Customer', selected: true })).toBeVisible();
 });
 
 test('the role switch offers the console to an operator', async ({ server, openApp }) => {

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
-import { Linking, Modal } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { savePreferences } from '@/lib/preferences';
 import { ApiClient } from '../support/api-client';
 import { createShop, createUser, PASSWORD } from '../support/factories';
@@ -47,13 +47,13 @@ test("a permanently refused location permission leads to the device's settings",
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('the back button declines a dialog', async () => {
+test("the system's back action declines a dialog", async () => {
   const customer = await createUser(server);
   await renderApp(customer, '/profile');
   await pressButton('Delete my data');
-  await screen.findByText('Delete your account and data?');
+  const title = await screen.findByText('Delete your account and data?');
 
-  await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await fireEventAsync(title, Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose');
 
   expect(screen.queryByText('Delete your account and data?')).toBeNull();
   expect((await customer.api.get('/me')).deletionRequestedAt).toBeNull();

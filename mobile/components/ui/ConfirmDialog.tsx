@@ -12,7 +12,7 @@ export function ConfirmDialog(): ReactNode {
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, resolve } = confirmation;
   return (
-    <Dialog visible title={title} message={message} onClose={() => resolve(false)}>
+    <Dialog title={title} message={message} onClose={() => resolve(false)}>
       <Button
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
