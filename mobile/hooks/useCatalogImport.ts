@@ -10,8 +10,8 @@ import {
 import { api } from '@/lib/api';
 import { getApiError } from '@/lib/errors';
 import { createFileForm, type LocalFile } from '@/lib/file-form';
+import { downloadFile } from '@/lib/download-file';
 import { i18n } from '@/lib/i18n';
-import { saveFile } from '@/lib/save-file';
 import { showErrorToast } from '@/lib/toast';
 import { useMyCatalogCache } from './useMyCatalog';
 import { useMembership } from './useMyBusiness';
@@ -61,19 +61,12 @@ export function useApplyImport(file: LocalFile): UseMutationResult<ImportReport,
 export function useExportCatalog(): UseMutationResult<void, Error, 'csv' | 'xlsx'> {
   const { businessId } = useMembership();
   return useMutation({
-    mutationFn: async (format) => {
-      const { data, headers } = await api.get<ArrayBuffer>(`/businesses/${businessId}/catalog/export`, {
-        params: { format },
-        responseType: 'arraybuffer',
-        timeout: TRANSFER_TIMEOUT_MS,
-      });
-      const [mimeType = ''] = String(headers['content-type']).split(';');
-      await saveFile({
-        name: `${i18n.t('catalogImport.exportFileName')}.${format}`,
-        mimeType,
-        content: data,
-      });
-    },
+    mutationFn: (format) =>
+      downloadFile(
+        `${i18n.t('catalogImport.exportFileName')}.${format}`,
+        `/businesses/${businessId}/catalog/export`,
+        { format },
+      ),
     onError: (error) => showErrorToast(error),
   });
 }

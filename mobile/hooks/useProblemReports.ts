@@ -19,8 +19,8 @@ function getReportsQueryKey(orderId: string): QueryKey {
   return [...getOrderQueryKey(orderId), 'problem-reports'];
 }
 
-export function hasOpenReport(reports: ProblemReport[] = []): boolean {
-  return reports.some((report) => report.answer === null);
+export function isReportOpen(report: ProblemReport): boolean {
+  return report.answer === null;
 }
 
 export function useProblemReports(orderId: string): UseQueryResult<ProblemReport[]> {
@@ -28,7 +28,7 @@ export function useProblemReports(orderId: string): UseQueryResult<ProblemReport
     queryKey: getReportsQueryKey(orderId),
     queryFn: async ({ signal }) =>
       (await fetchJson<Page<ProblemReport>>(`/orders/${orderId}/problem-reports`, { signal })).items,
-    refetchInterval: (query) => hasOpenReport(query.state.data) && ANSWER_POLL_INTERVAL_MS,
+    refetchInterval: (query) => query.state.data?.some(isReportOpen) && ANSWER_POLL_INTERVAL_MS,
   });
 }
 

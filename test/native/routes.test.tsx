@@ -1,8 +1,11 @@
+import { DAY_MS } from '@freguesia/core/durations';
 import { screen } from '@testing-library/react-native';
 import { createTestCity } from '../support/city-factories';
 import { createCounter } from '../support/counter-factories';
 import { createAddress, createShop, createUser, type Actor } from '../support/factories';
 import { createReview } from '../support/review-factories';
+import { createOperator, createPayableShop, createPayout } from '../support/operator-factories';
+import { createCompletedOrder } from '../support/order-factories';
 import { renderApp, server } from './support/render-app';
 
 interface RouteCase {
@@ -11,6 +14,15 @@ interface RouteCase {
   /** Defaults to the row's route. */
   path?: string;
   expectedText: string | RegExp;
+}
+
+async function createSale() {
+  const shop = await createPayableShop(server);
+  return { shop, order: await createCompletedOrder(server, await createUser(server), shop) };
+}
+
+async function createConsoleCase(expectedText: string | RegExp, path?: string) {
+  return { actor: await createOperator(server), expectedText, path };
 }
 
 const ROUTES: Record<string, () => Promise<RouteCase>> = {
@@ -79,6 +91,30 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
     const actor = await createUser(server);
     return { actor, path: `/addresses/${(await createAddress(actor)).id}`, expectedText: 'Save address' };
   },
+  '/merchant/payouts': async () => ({ actor: (await createSale()).shop.owner, expectedText: 'Daily sales' }),
+  '/merchant/sales': async () => ({
+    actor: (await createShop(server)).owner,
+    path: '/merchant/sales?from=2026-01-01&to=2026-01-31',
+    expectedText: 'No order adds to this figure',
+  }),
+  '/operator': () => createConsoleCase('Sales today'),
+  '/operator/orders': async () => createConsoleCase(`Order ${(await createSale()).order.code}`),
+  '/operator/order/[id]': async () =>
+    createConsoleCase('Where the money is', `/operator/order/${(await createSale()).order.id}`),
+  '/operator/businesses': async () => createConsoleCase((await createShop(server)).business.name),
+  '/operator/business/[id]': async () =>
+    createConsoleCase('Suspend business', `/operator/business/${(await createShop(server)).business.id}`),
+  '/operator/accounts': () => createConsoleCase('Olga Prado'),
+  '/operator/balances': () => createConsoleCase('Payable now'),
+  '/operator/batches': () => createConsoleCase(/^(No batches yet|Batch \d+)$/),
+  '/operator/batch/[id]': async () => {
+    const [actor, { shop }] = await Promise.all([createOperator(server), createSale()]);
+    await server.advanceClock(7 * DAY_MS);
+    const { batchId } = await createPayout(actor, shop);
+    return { actor, path: `/operator/batch/${batchId}`, expectedText: 'Mark as paid' };
+  },
+  '/operator/log': () => createConsoleCase(/^(No actions yet|Payout batch created)/),
+  '/operator/profile': () => createConsoleCase('Sign out'),
   '/legal/[document]': async () => ({ actor: null, path: '/legal/terms', expectedText: 'Operated by' }),
   '/+not-found': async () => ({ actor: null, path: '/missing', expectedText: 'Page not found' }),
   '/city': async () => ({

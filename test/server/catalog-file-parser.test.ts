@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { parseCatalogFile } from '@freguesia/server/catalog-import/parse-file';
-import { createCsvResponse } from '@freguesia/server/spreadsheets/write-csv';
+import { createCsvResponse, formatCsvRows } from '@freguesia/server/spreadsheets/write-csv';
 
 const CLEAN_CSV = 'Nome;Preço\nPão;4,20\nCesta;R$ 1.234,56\n';
 const CLEAN_ROWS = [
@@ -136,10 +136,10 @@ test('any name and price survive writing and reading a CSV', async () => {
   );
   await fc.assert(
     fc.asyncProperty(rowsArbitrary, async (rows) => {
-      const csv = createCsvResponse('a.csv', [
-        ['Nome', 'Preço'],
-        ...rows.map((row) => [row.name, { cents: row.priceCents }]),
-      ]);
+      const csv = createCsvResponse(
+        'a.csv',
+        formatCsvRows([['Nome', 'Preço'], ...rows.map((row) => [row.name, { cents: row.priceCents }])]),
+      );
       expect(await parseFile(await csv.arrayBuffer())).toMatchObject({ rows, problems: [] });
     }),
   );

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { changeOperatorRole } from '@freguesia/server/operator/role-commands';
-import { verifyContact } from './account-factories';
 import type { Json } from './api-client';
 import { type Actor, createShop, createUser, type Shop } from './factories';
 import { advanceOrder, createCompletedOrder, createPaidOrder } from './order-factories';
@@ -17,8 +15,7 @@ export const REASON = { reason: 'Agreed by phone' };
 
 export async function createOperator(server: TestServer) {
   const operator = await createUser(server, { name: 'Olga Prado' });
-  await verifyContact(server, operator, 'email');
-  await changeOperatorRole(server.getContext().db, 'grant', operator.user.email);
+  await server.query('update users set is_operator = true where id = $1', [operator.user.id]);
   return { ...operator, user: await operator.api.get('/me') };
 }
 

@@ -2,8 +2,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { OpenActionContext } from './ActionHost';
-import type { ConsoleAction } from './console-actions';
+import { OpenActionContext, type ConsoleAction } from './console-actions';
 
 interface ActionButtonProps extends Partial<Omit<ButtonProps, 'onPress'>> {
   action: ConsoleAction;

@@ -1,11 +1,9 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ActionFormProps } from './ActionSheet';
 import { BatchForm } from './BatchForm';
-import type { ConsoleAction } from './console-actions';
+import { OpenActionContext, type ConsoleAction } from './console-actions';
 import { RefundForm } from './RefundForm';
 import { TextActionForm } from './TextActionForm';
-
-export const OpenActionContext = createContext<((action: ConsoleAction) => void) | null>(null);
 
 function ActionForm({ action, onClose }: ActionFormProps<ConsoleAction>): ReactNode {
   if (action.type === 'refund_order') return <RefundForm action={action} onClose={onClose} />;

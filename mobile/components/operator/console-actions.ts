@@ -1,4 +1,5 @@
 import type { OperatorActionType } from '@freguesia/core/api/operator';
+import { createContext } from 'react';
 
 export type ActionField = 'reason' | 'bankReference' | 'answer';
 
@@ -51,6 +52,9 @@ export interface BatchAction {
 }
 
 export type ConsoleAction = TextAction | RefundAction | BatchAction;
+
+/** Opens an action's form. `ActionHost` provides it. */
+export const OpenActionContext = createContext<((action: ConsoleAction) => void) | null>(null);
 
 export function getActionDefinition(type: TextActionType): ActionDefinition {
   return TEXT_ACTIONS[type];

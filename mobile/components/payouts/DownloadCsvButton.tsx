@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { downloadCsv } from '@/lib/download-csv';
+import { downloadFile } from '@/lib/download-file';
 import { showErrorToast } from '@/lib/toast';
 
 interface DownloadCsvButtonProps {
@@ -15,7 +15,7 @@ interface DownloadCsvButtonProps {
 export function DownloadCsvButton({ fileName, path, params }: DownloadCsvButtonProps): ReactNode {
   const { t } = useTranslation();
   const download = useMutation({
-    mutationFn: () => downloadCsv(fileName, path, params),
+    mutationFn: () => downloadFile(fileName, path, params),
     onError: showErrorToast,
   });
   return (

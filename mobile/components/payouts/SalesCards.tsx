@@ -69,7 +69,7 @@ export function TotalsCard({ report: { totals }, period }: SalesCardProps): Reac
     ...OCCASIONAL_DEDUCTIONS.filter((figure) => totals[figure] !== 0),
   ];
   return (
-    <Card title={t('payouts.sales.totals')}>
+    <Card title={t('payouts.sales.totals')} className="wide:flex-1">
       <View>
         <FigureLink
           label={t('payouts.figures.salesCents')}
@@ -100,7 +100,7 @@ export function TotalsCard({ report: { totals }, period }: SalesCardProps): Reac
 export function MethodsCard({ report, period }: SalesCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card title={t('payouts.sales.byMethod')}>
+    <Card title={t('payouts.sales.byMethod')} className="wide:flex-1">
       {report.methods.map(({ method, orderCount, salesCents }) => (
         <View key={method} className="gap-1">
           <FigureLink
@@ -124,7 +124,7 @@ export function MethodsCard({ report, period }: SalesCardProps): ReactNode {
 export function BestSellersCard({ report, period }: SalesCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card title={t('payouts.sales.bestSellers')}>
+    <Card title={t('payouts.sales.bestSellers')} className="wide:flex-1">
       <View className="gap-1">
         {report.bestSellers.map(({ itemId, name, qty, salesCents }) => (
           <FigureLink

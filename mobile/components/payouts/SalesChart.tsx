@@ -92,7 +92,10 @@ export function SalesChart({ days }: { days: SalesReport['days'] }): ReactNode {
   const selectedBar = bars.find((bar) => bar.title === selectedTitle) ?? highestBar;
   const limitCents = getAxisLimitCents(highestBar.salesCents);
   return (
-    <Card title={t(bars.length === days.length ? 'payouts.sales.byDay' : 'payouts.sales.byMonth')}>
+    <Card
+      title={t(bars.length === days.length ? 'payouts.sales.byDay' : 'payouts.sales.byMonth')}
+      className="wide:flex-1"
+    >
       <View className="mt-2 flex-row gap-2">
         <View aria-hidden className="-mt-2 h-44 items-end justify-between">
           {GRID_FRACTIONS.map((fraction) => (

@@ -14,6 +14,7 @@ import { useMyBusiness } from '@/hooks/useMyBusiness';
 import { useSalesOrders, type SalesFilter } from '@/hooks/usePayouts';
 import { formatDateTime } from '@/lib/format';
 import { formatDateRange } from '@/lib/sales-format';
+import { PARSE_OPTIONS } from '@/lib/validation';
 
 interface SalesOrderRowProps {
   order: SalesOrder;
@@ -72,7 +73,7 @@ function SalesOrderList({ filter, itemName }: { filter: SalesFilter; itemName?: 
 /** The orders behind one figure of the sales report. */
 export function SalesOrdersScreen(): ReactNode {
   const params = useLocalSearchParams<{ itemName?: string }>();
-  const { data: filter } = salesOrdersQuerySchema.safeParse(params);
+  const { data: filter } = salesOrdersQuerySchema.safeParse(params, PARSE_OPTIONS);
   return filter ? (
     <SalesOrderList filter={filter} itemName={params.itemName} />
   ) : (

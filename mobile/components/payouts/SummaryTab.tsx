@@ -31,21 +31,23 @@ function SalesSummary({ report, period }: { report: SalesReport; period: Period 
     );
   }
   return (
-    <View className="gap-4 wide:flex-row">
-      <View className="gap-4 wide:flex-1">
+    <>
+      <View className="gap-4 wide:flex-row">
         {report.days.length > 1 && <SalesChart days={report.days} />}
-        <MethodsCard report={report} period={period} />
-      </View>
-      <View className="gap-4 wide:flex-1">
         <TotalsCard report={report} period={period} />
+      </View>
+      <View className="gap-4 wide:flex-row">
+        <MethodsCard report={report} period={period} />
         {report.bestSellers.length > 0 && <BestSellersCard report={report} period={period} />}
+      </View>
+      <View className="wide:self-end">
         <DownloadCsvButton
           fileName={t('payouts.sales.fileName', { ...period })}
           path={`/businesses/${businessId}/sales/export`}
           params={period}
         />
       </View>
-    </View>
+    </>
   );
 }
 

@@ -4,21 +4,31 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { hasOpenReport, useProblemReports } from '@/hooks/useProblemReports';
+import { isReportOpen, useProblemReports } from '@/hooks/useProblemReports';
 import { ProblemReportCard } from './ProblemReportCard';
 import { ProblemSheet } from './ProblemSheet';
 
-/** The customer's reports on an order, their answers, and the button for a new one. */
-export function OrderProblems({ order }: { order: Order }): ReactNode {
+/** Goes first on the order's screen, where the notification of an answer leads. Newest first. */
+export function AnsweredProblems({ order }: { order: Order }): ReactNode {
+  const { data: reports = [] } = useProblemReports(order.id);
+  return reports
+    .filter((report) => !isReportOpen(report))
+    .reverse()
+    .map((report) => (
+      <ProblemReportCard key={report.id} report={report} timeZone={order.business.timeZone} />
+    ));
+}
+
+/** The button that reports a problem, or the report that is waiting for its answer. */
+export function ReportProblem({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { data: reports = [] } = useProblemReports(order.id);
   const [isReporting, setIsReporting] = useState(false);
-  const canReport = !hasOpenReport(reports) && reports.length < LIMITS.problemReportsPerOrder;
+  const openReport = reports.find(isReportOpen);
+  const canReport = !openReport && reports.length < LIMITS.problemReportsPerOrder;
   return (
     <>
-      {reports.map((report) => (
-        <ProblemReportCard key={report.id} report={report} timeZone={order.business.timeZone} />
-      ))}
+      {openReport && <ProblemReportCard report={openReport} timeZone={order.business.timeZone} />}
       {canReport && (
         <Button
           variant="text"

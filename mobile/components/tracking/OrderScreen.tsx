@@ -7,7 +7,7 @@ import type { ScrollView } from 'react-native';
 import { PaymentFailure } from '@/components/payment/PaymentFailure';
 import { PaymentRetry } from '@/components/payment/PaymentRetry';
 import { PendingPayment } from '@/components/payment/PendingPayment';
-import { OrderProblems } from '@/components/problems/OrderProblems';
+import { AnsweredProblems, ReportProblem } from '@/components/problems/OrderProblems';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +19,7 @@ import { OrderTracking } from './OrderTracking';
 function OrderPayment({ order }: { order: Order }): ReactNode {
   return (
     <>
+      {order.status === 'payment_failed' && <AnsweredProblems order={order} />}
       {order.status === 'pending_payment' ? (
         <PendingPayment order={order} />
       ) : (
@@ -27,7 +28,7 @@ function OrderPayment({ order }: { order: Order }): ReactNode {
       <OrderRefunds order={order} />
       <PaymentRetry order={order} />
       <OrderReceipt order={order} />
-      {order.status === 'payment_failed' && <OrderProblems order={order} />}
+      {order.status === 'payment_failed' && <ReportProblem order={order} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FulfilmentAddressRow } from '@/components/orders/FulfilmentAddressRow';
 import { ReorderButton } from '@/components/orders/ReorderButton';
-import { OrderProblems } from '@/components/problems/OrderProblems';
+import { AnsweredProblems, ReportProblem } from '@/components/problems/OrderProblems';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBusiness } from '@/hooks/useBusiness';
@@ -36,6 +36,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
   return (
     <>
       {COMPLETED_STATUSES.includes(order.status) && <RatePrompt order={order} />}
+      <AnsweredProblems order={order} />
       <OrderProgress order={order} />
       <OrderRefunds order={order} />
       <Card padded={false} className="px-4 py-2">
@@ -51,7 +52,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
       {findTransition(order, 'cancelled', 'customer') && <CancelOrderButton order={order} />}
       <OrderReceipt order={order} />
       {isFinalStatus(order.status) && <ReorderButton order={order} />}
-      <OrderProblems order={order} />
+      <ReportProblem order={order} />
     </>
   );
 }

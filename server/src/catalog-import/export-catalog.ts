@@ -5,7 +5,12 @@ import type { SessionUser } from '../accounts/sessions';
 import { requirePermission } from '../businesses/access';
 import type { AppContext } from '../context';
 import { enforceRateLimit } from '../http/rate-limit';
-import { createCsvResponse, createDownloadResponse, type OutputCell } from '../spreadsheets/write-csv';
+import {
+  createCsvResponse,
+  createDownloadResponse,
+  formatCsvRows,
+  type OutputCell,
+} from '../spreadsheets/write-csv';
 import { loadStoredItems } from './stored-items';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -52,7 +57,7 @@ export async function exportCatalog(
       item.available ? yes : no,
     ]),
   ];
-  if (format === 'csv') return createCsvResponse('catalog.csv', rows);
+  if (format === 'csv') return createCsvResponse('catalog.csv', formatCsvRows(rows));
 
   const columns = [16, 40, 50, 20, 12, 10, 12].map((width) => ({ width }));
   const workbook = await writeWorkbook(

@@ -20,6 +20,8 @@ export function connectDatabase(databaseUrl: string, poolSize: number, logger: L
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // JIT compilation takes longer than the largest reports take to run without it.
+    options: '-c jit=off',
   });
   // A lost connection emits `error` on its client, and on the pool too if idle. Unhandled, either exits the process.
   pool.on('connect', (client) =>

@@ -36,7 +36,8 @@ function selectQueue(now: Date): SQL {
       flagged_at as waiting_since
     from ${refunds} where flagged_at is not null
     union all
-    select order_id, 'payment', order_id, flag_reason, provider_status, null, flagged_at
+    select order_id, 'payment', order_id, flag_reason,
+      case when flag_reason <> 'reversed' then provider_status end, null, flagged_at
     from ${payments} where ${isPaymentInQueue}
     union all
     select id, 'stuck_order', id, 'overdue', null, null, estimated_at

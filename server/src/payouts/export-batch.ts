@@ -2,7 +2,7 @@ import type { Language } from '@freguesia/core/languages';
 import { formatPixKey, type PixKeyType } from '@freguesia/core/pix-key';
 import { formatTaxId } from '@freguesia/core/tax-id';
 import type { Executor } from '../database/connection';
-import { createCsvResponse } from '../spreadsheets/write-csv';
+import { createCsvResponse, formatCsvRows } from '../spreadsheets/write-csv';
 import { readBatch } from './load-batches';
 import { listPendingPayouts } from './load-payouts';
 
@@ -40,5 +40,5 @@ export async function exportBatch(
       ];
     },
   );
-  return createCsvResponse(`payout-batch-${batch.number}.csv`, [header, ...rows]);
+  return createCsvResponse(`payout-batch-${batch.number}.csv`, formatCsvRows([header, ...rows]));
 }

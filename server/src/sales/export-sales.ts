@@ -1,4 +1,4 @@
-import { SALES_FIGURES } from '@freguesia/core/api/sales';
+import { SALES_FIGURES, type SalesOrder } from '@freguesia/core/api/sales';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { shiftToTimeZone } from '@freguesia/core/hours';
 import type { Language } from '@freguesia/core/languages';
@@ -8,11 +8,14 @@ import type { SessionUser } from '../accounts/sessions';
 import type { AppContext } from '../context';
 import { ApiError } from '../http/errors';
 import { enforceRateLimit, type RateLimit } from '../http/rate-limit';
-import { createCsvResponse } from '../spreadsheets/write-csv';
-import { loadSalesOrders } from './list-sales-orders';
+import { orders } from '../orders/tables';
+import { createCsvResponse, formatCsvRows, type OutputCell } from '../spreadsheets/write-csv';
+import { listSalesOrders } from './list-sales-orders';
 import type { SalesScope } from './order-figures';
 
 const EXPORT_RATE_LIMIT: RateLimit = { name: 'sales-export', maxCount: 20, windowMs: MINUTE_MS };
+/** Formatting a page at a time lets other requests run during a large export. */
+const EXPORT_PAGE_SIZE = 1000;
 
 /** The last seven columns follow `SALES_FIGURES`. */
 const HEADERS: Record<Language, string[]> = {
@@ -53,23 +56,37 @@ function formatLocalTime(instant: string, timeZone: string): string {
   return shiftToTimeZone(new Date(instant), timeZone).toISOString().slice(0, 16).replace('T', ' ');
 }
 
-export async function exportSales(
-  context: AppContext,
-  user: SessionUser,
-  { period, timeZone, condition }: SalesScope,
-): Promise<Response> {
-  await enforceRateLimit(context, EXPORT_RATE_LIMIT, user.id);
-  const salesOrders = await loadSalesOrders(context.db, condition, LIMITS.salesExportOrders + 1);
-  if (salesOrders.length > LIMITS.salesExportOrders)
-    throw new ApiError('export_too_large', `The period has more than ${LIMITS.salesExportOrders} orders`);
-
-  const rows = salesOrders.reverse().map((order) => [
+function buildRow(order: SalesOrder, language: Language, timeZone: string): OutputCell[] {
+  return [
     formatLocalTime(order.createdAt, timeZone),
     // The prefix keeps a code such as 007 or MAR10 from being read as a number or a date.
     `#${order.code}`,
-    METHOD_NAMES[user.language][order.paymentMethod],
+    METHOD_NAMES[language][order.paymentMethod],
     order.couponCode && `#${order.couponCode}`,
     ...SALES_FIGURES.map((figure) => ({ cents: order[figure] })),
-  ]);
-  return createCsvResponse(`sales-${period.from}-${period.to}.csv`, [HEADERS[user.language], ...rows]);
+  ];
+}
+
+/** One row for each order, newest first. */
+export async function exportSales(
+  context: AppContext,
+  user: SessionUser,
+  scope: SalesScope,
+): Promise<Response> {
+  await enforceRateLimit(context, EXPORT_RATE_LIMIT, user.id);
+  if ((await context.db.$count(orders, scope.condition)) > LIMITS.salesExportOrders)
+    throw new ApiError('export_too_large', `The period has more than ${LIMITS.salesExportOrders} orders`);
+
+  let content = formatCsvRows([HEADERS[user.language]]);
+  let cursor: string | undefined;
+  do {
+    const page = await listSalesOrders(context.db, scope, {
+      figure: 'salesCents',
+      cursor,
+      limit: EXPORT_PAGE_SIZE,
+    });
+    content += formatCsvRows(page.items.map((order) => buildRow(order, user.language, scope.timeZone)));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return createCsvResponse(`sales-${scope.period.from}-${scope.period.to}.csv`, content);
 }

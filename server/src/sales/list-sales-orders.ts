@@ -3,26 +3,9 @@ import type { Page } from '@freguesia/core/api/pages';
 import type { SalesOrder, SalesOrdersQuery } from '@freguesia/core/api/sales';
 import { REFUNDED_STATUSES } from '@freguesia/core/order-states';
 import type { Executor } from '../database/connection';
-import { createPage, isBeforeTimeCursor } from '../http/pagination';
+import { createPage, getTimeCursorKey, isBeforeTimeCursor } from '../http/pagination';
 import { orders } from '../orders/tables';
 import { ORDER_FIGURES, orderLedger, type SalesScope } from './order-figures';
-
-/** Newest first. */
-export async function loadSalesOrders(
-  executor: Executor,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<SalesOrder[]> {
-  const { id, code, status, paymentMethod, couponCode, createdAt } = orders;
-  const rows = await executor
-    .select({ ...ORDER_FIGURES, id, code, status, paymentMethod, couponCode, createdAt })
-    .from(orders)
-    .crossJoinLateral(orderLedger)
-    .where(condition)
-    .orderBy(desc(createdAt), desc(id))
-    .limit(limit);
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-}
 
 function hasSoldItem(itemId: string): SQL | undefined {
   return and(
@@ -31,11 +14,11 @@ function hasSoldItem(itemId: string): SQL | undefined {
   );
 }
 
-/** The orders behind one figure of the sales report. */
+/** The orders behind one figure of the sales report, newest first. */
 export async function listSalesOrders(
   executor: Executor,
   scope: SalesScope,
-  { figure, method, itemId, cursor, limit }: SalesOrdersQuery,
+  { figure, method, itemId, cursor, limit }: Omit<SalesOrdersQuery, 'from' | 'to'>,
 ): Promise<Page<SalesOrder>> {
   const condition = and(
     scope.condition,
@@ -44,11 +27,16 @@ export async function listSalesOrders(
     itemId ? hasSoldItem(itemId) : undefined,
     isBeforeTimeCursor(orders, cursor),
   );
-  const rows = await loadSalesOrders(executor, condition, limit + 1);
-  return createPage(
-    rows,
-    limit,
-    (order) => [order.createdAt, order.id],
-    (order) => order,
-  );
+  const { id, code, status, paymentMethod, couponCode, createdAt } = orders;
+  const rows = await executor
+    .select({ ...ORDER_FIGURES, id, code, status, paymentMethod, couponCode, createdAt })
+    .from(orders)
+    .crossJoinLateral(orderLedger)
+    .where(condition)
+    .orderBy(desc(createdAt), desc(id))
+    .limit(limit + 1);
+  return createPage(rows, limit, getTimeCursorKey, (row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

@@ -9,7 +9,7 @@ export type OutputCell = string | number | { cents: number } | null;
 /** Spreadsheet programs evaluate a cell that starts with one of these characters. */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
 
-/** Reverses the apostrophe that `createCsvResponse` puts before formula-like text. */
+/** Reverses the apostrophe that `formatCsvRows` puts before formula-like text. */
 export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }
@@ -32,11 +32,15 @@ export function createDownloadResponse(
   });
 }
 
-/** A CSV download as Brazilian Excel expects it: byte order mark, semicolons and decimal commas. */
-export function createCsvResponse(fileName: string, rows: readonly OutputCell[][]): Response {
-  const content = stringify(
+/** CSV as Brazilian Excel expects it: semicolons and decimal commas. */
+export function formatCsvRows(rows: readonly OutputCell[][]): string {
+  return stringify(
     rows.map((row) => row.map(formatCell)),
-    { bom: true, delimiter: ';', record_delimiter: 'windows', quoted_match: /[\r\n]/ },
+    { delimiter: ';', record_delimiter: 'windows', quoted_match: /[\r\n]/ },
   );
-  return createDownloadResponse(fileName, `${CSV_MEDIA_TYPE}; charset=utf-8`, content);
+}
+
+/** `content` comes from `formatCsvRows`. Without the byte order mark, Excel misreads accents. */
+export function createCsvResponse(fileName: string, content: string): Response {
+  return createDownloadResponse(fileName, `${CSV_MEDIA_TYPE}; charset=utf-8`, `\ufeff${content}`);
 }
