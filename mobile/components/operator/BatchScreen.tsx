@@ -58,8 +58,8 @@ function renderPayout(payout: Payout): ReactElement {
     <PayoutCard payout={payout} title={payout.businessName}>
       {payout.status === 'pending' && (
         <ButtonRow>
-          <ActionButton variant="primary" action={{ ...target, type: 'mark_payout_paid' }} />
-          <ActionButton variant="text" action={{ ...target, type: 'cancel_payout' }} />
+          <ActionButton variant="primary" action={{ ...target, type: 'mark_payout_paid' }} className="grow" />
+          <ActionButton variant="text" action={{ ...target, type: 'cancel_payout' }} className="grow" />
         </ButtonRow>
       )}
     </PayoutCard>

@@ -16,6 +16,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { RecordRow, type RecordBadge } from '@/components/ui/RecordRow';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { useBalances, useBalanceTotals } from '@/hooks/useConsole';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSearchParam } from '@/hooks/useSearchParam';
 import { ActionButton } from './ActionButton';
 import { ConsoleList } from './ConsoleList';
@@ -24,6 +25,7 @@ const BALANCE_PARTS = ['available', 'held', 'disputed', 'pending'] as const;
 
 function BalanceRow({ balance }: { balance: Balance }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const parts = BALANCE_PARTS.filter((part) => balance[`${part}Cents`] !== 0).map(
     (part) => `${t(`payouts.balance.${part}`)}: ${formatMoney(balance[`${part}Cents`])}`,
   );
@@ -38,7 +40,7 @@ function BalanceRow({ balance }: { balance: Balance }): ReactNode {
       icon={Store}
       title={balance.businessName}
       amount={formatMoney(balance.owedCents)}
-      description={parts.join(' · ')}
+      description={parts.join(isWide ? ' · ' : '\n')}
       badges={badges}
       onPress={() => router.navigate(`/operator/business/${balance.businessId}`)}
     />

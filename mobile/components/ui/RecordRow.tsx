@@ -56,7 +56,7 @@ export function RecordRow({
           </Text>
         ) : null}
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="small" numberOfLines={3} className="shrink grow">
+          <Text variant="small" className="shrink grow">
             {description}
           </Text>
           {badges.map((badge) => (

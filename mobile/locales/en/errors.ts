@@ -46,5 +46,7 @@ export const errors: Record<ErrorCode, string> = {
   already_resolved: 'Someone has already resolved this. Check its current state.',
   nothing_payable: 'There is nothing to pay right now.',
   export_too_large: 'This period has too many orders for one file. Choose a shorter one.',
+  order_not_completed: 'You can review this order once it is delivered or picked up.',
+  own_business_review: 'You can’t review a business that you own or work at.',
   already_reviewed: 'You have already reviewed this order.',
 };

@@ -47,5 +47,7 @@ export const errors: typeof en = {
   already_resolved: 'Alguém já resolveu isso. Confira a situação atual.',
   nothing_payable: 'Não há nada a pagar agora.',
   export_too_large: 'Este período tem pedidos demais para um arquivo. Escolha um período menor.',
+  order_not_completed: 'Você poderá avaliar depois que o pedido for entregue ou retirado.',
+  own_business_review: 'Você não pode avaliar a sua própria loja nem a loja em que trabalha.',
   already_reviewed: 'Você já avaliou este pedido.',
 };

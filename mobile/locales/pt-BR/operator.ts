@@ -19,7 +19,7 @@ export const operator: typeof en = {
   today: {
     sales: 'Vendas de hoje',
     active: 'Em andamento',
-    activeHint: 'Pedidos neste momento',
+    activeHint: 'Pedidos agora',
     ofToday: 'Nos pedidos de hoje',
   },
   queue: {
