@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { catalogSchema } from '@freguesia/core/api/catalog';
 import { LIMITS } from '@freguesia/core/limits';
 import { ApiClient, type Json } from '../support/api-client';
 import { createItem, createShop, createUser, type Shop } from '../support/factories';
@@ -264,8 +265,15 @@ describe('reading a catalog', () => {
     ]);
   });
 
-  test('exposes no column that the schema omits', async () => {
-    expect((await server.api.get(path)).sections[0].items[0]).not.toHaveProperty('searchName');
+  test('gives exactly the fields of its schema', async () => {
+    const catalog = await server.api.get(path);
+    expect(catalog).toEqual(catalogSchema.parse(catalog));
+  });
+
+  test('preserves quotes, backslashes, line breaks and emoji', async () => {
+    const description = 'Pizza 12" \\ {doce},\n🍕';
+    await createItem(shop, { description });
+    expect((await server.api.get(path)).sections[0].items.at(-1).description).toBe(description);
   });
 
   test('with its ETag is 304 until the catalog changes', async () => {

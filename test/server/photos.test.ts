@@ -105,6 +105,14 @@ test('an unused photo is kept for a day and then deleted', async () => {
   expect(await getStatus(photo.url)).toBe(404);
 });
 
+test("an item carries its photo's URLs", async () => {
+  const { id, url, thumbnailUrl } = await uploadPhoto(shop.owner);
+  expect(await shop.owner.api.patch(`/items/${shop.item.id}`, { photoId: id })).toMatchObject({
+    photoUrl: url,
+    thumbnailUrl,
+  });
+});
+
 test('the cleanup keeps item photos, logos and covers', async () => {
   const { owner } = shop;
   const { photoUrl } = await owner.api.patch(`/items/${shop.item.id}`, {

@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-import type { OptionGroup } from '@freguesia/core/api/catalog';
+import type { Item } from '@freguesia/core/api/catalog';
 import type { Permission } from '@freguesia/core/permissions';
 import { requirePermission } from '../businesses/access';
 import type { Transaction } from '../database/connection';
 import { requireFound } from '../http/errors';
 import { beginCatalogChange } from './catalog-version';
-import { itemWithOptionsColumns } from './load-items';
-import { type ItemRow, items, sections } from './tables';
+import { itemJson } from './item-json';
+import { items, sections } from './tables';
 
 /** Checks `permission`, then locks the business's catalog and invalidates its cached copies. */
 export async function lockCatalog(
@@ -25,11 +25,11 @@ export async function lockItem(
   userId: string,
   itemId: string,
   permission: Permission,
-): Promise<ItemRow & { optionGroups: OptionGroup[] }> {
+): Promise<Item> {
   const [parent] = await tx.select({ businessId: items.businessId }).from(items).where(eq(items.id, itemId));
   await lockCatalog(tx, userId, requireFound(parent, 'Item').businessId, permission);
-  const [item] = await tx.select(itemWithOptionsColumns).from(items).where(eq(items.id, itemId));
-  return requireFound(item, 'Item');
+  const [row] = await tx.select({ item: itemJson }).from(items).where(eq(items.id, itemId));
+  return requireFound(row, 'Item').item;
 }
 
 export async function requireSectionOfBusiness(

@@ -2,11 +2,8 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { type Catalog, catalogSchema, type Item } from '@freguesia/core/api/catalog';
 import { type AppContext, definePerServer } from '../context';
-import type { Executor } from '../database/connection';
-import { loadSections } from './edit-sections';
-import { loadAllItems } from './load-items';
+import { loadCatalogJson } from './load-items';
 
 export interface EncodedCatalog {
   gzippedJson: Uint8Array;
@@ -26,18 +23,8 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 const gzipAsync = promisify(gzip);
 const getCache = definePerServer(() => new LRUCache<string, CacheEntry>({ maxSize: MAX_CACHE_BYTES }));
 
-async function loadCatalog(executor: Executor, businessId: string): Promise<Catalog> {
-  const [sections, items] = await Promise.all([
-    loadSections(executor, businessId),
-    loadAllItems(executor, businessId),
-  ]);
-  const sectionsById = new Map(sections.map((section) => [section.id, { ...section, items: [] as Item[] }]));
-  for (const item of items) sectionsById.get(item.sectionId)?.items.push(item);
-  return { sections: [...sectionsById.values()] };
-}
-
-async function encodeCatalog(catalog: Catalog): Promise<EncodedCatalog> {
-  const json = Buffer.from(JSON.stringify(catalogSchema.parse(catalog)));
+async function encodeCatalog(catalogJson: string): Promise<EncodedCatalog> {
+  const json = Buffer.from(catalogJson);
   return {
     // zlib returns a view of a larger buffer; the copy holds only the bytes that the cache counts.
     gzippedJson: new Uint8Array(await gzipAsync(json)),
@@ -56,7 +43,7 @@ export async function getEncodedCatalog(
   const cachedEntry = cache.get(businessId);
   if (cachedEntry?.version === version) return cachedEntry.catalog;
 
-  const entry = { version, catalog: loadCatalog(context.db, businessId).then(encodeCatalog) };
+  const entry = { version, catalog: loadCatalogJson(context.db, businessId).then(encodeCatalog) };
   cache.set(businessId, entry, { size: ENTRY_OVERHEAD_BYTES });
   try {
     const catalog = await entry.catalog;

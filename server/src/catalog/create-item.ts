@@ -74,7 +74,6 @@ export function duplicateItem(db: Database, user: SessionUser, itemId: string): 
       description: original.description,
       priceCents: original.priceCents,
       photoId: original.photoId,
-      available: original.available,
       stock: original.stock === null ? null : 0,
       optionGroups: original.optionGroups,
     });

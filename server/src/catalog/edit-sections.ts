@@ -1,24 +1,11 @@
 import { count, eq, max, sql } from 'drizzle-orm';
 import type { Section } from '@freguesia/core/api/catalog';
 import { LIMITS } from '@freguesia/core/limits';
-import { type Database, type Executor, runTransaction, type Transaction } from '../database/connection';
-import { getOnlyRow, prepareQuery } from '../database/queries';
+import { type Database, runTransaction, type Transaction } from '../database/connection';
+import { getOnlyRow } from '../database/queries';
 import { ApiError, requireFound } from '../http/errors';
 import { lockCatalog } from './catalog-access';
 import { sections } from './tables';
-
-const sectionsQuery = prepareQuery((executor) =>
-  executor
-    .select()
-    .from(sections)
-    .where(eq(sections.businessId, sql.placeholder('businessId')))
-    .orderBy(sections.position, sections.id)
-    .prepare('load_sections'),
-);
-
-export function loadSections(executor: Executor, businessId: string): Promise<Section[]> {
-  return sectionsQuery(executor).execute({ businessId });
-}
 
 async function lockSection(tx: Transaction, userId: string, sectionId: string): Promise<void> {
   const [section] = await tx.select().from(sections).where(eq(sections.id, sectionId));
@@ -76,7 +63,12 @@ export function reorderSections(
 ): Promise<void> {
   return runTransaction(db, async (tx) => {
     await lockCatalog(tx, userId, businessId, 'edit_catalog');
-    const currentIds = (await loadSections(tx, businessId)).map((section) => section.id);
+    const currentSections = await tx
+      .select({ id: sections.id })
+      .from(sections)
+      .where(eq(sections.businessId, businessId))
+      .orderBy(sections.position, sections.id);
+    const currentIds = currentSections.map((section) => section.id);
     const orderedIds = [...new Set([...sectionIds, ...currentIds])];
     if (orderedIds.length > currentIds.length) throw new ApiError('not_found', 'Section not found');
     await tx

@@ -1,32 +1,15 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Item, OptionGroup } from '@freguesia/core/api/catalog';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Item } from '@freguesia/core/api/catalog';
 import type { Executor } from '../database/connection';
-import { prepareQuery } from '../database/queries';
-import { getPhotoUrl } from '../photos/photo-url';
-import { type ItemRow, items, optionChoices, optionGroups } from './tables';
-
-/** Selects an item with its groups and choices in one statement, hence from one snapshot. */
-export const itemWithOptionsColumns = {
-  ...getTableColumns(items),
-  optionGroups: sql<OptionGroup[]>`(
-    select coalesce(json_agg(json_build_object(
-      'id', g.id, 'itemId', g.item_id, 'name', g.name, 'min', g.min, 'max', g.max, 'pricing', g.pricing,
-      'choices', (
-        select coalesce(json_agg(json_build_object(
-          'id', c.id, 'name', c.name, 'extraCents', c.extra_cents, 'available', c.available
-        ) order by c.position), '[]')
-        from ${optionChoices} c where c.group_id = g.id
-      )
-    ) order by g.position), '[]')
-    from ${optionGroups} g where g.item_id = ${items}.id
-  )`,
-};
+import { getOnlyRow, prepareQuery } from '../database/queries';
+import { itemJson } from './item-json';
+import { items, sections } from './tables';
 
 const isOfBusiness = eq(items.businessId, sql.placeholder('businessId'));
 
 const allItemsQuery = prepareQuery((executor) =>
   executor
-    .select(itemWithOptionsColumns)
+    .select({ item: itemJson })
     .from(items)
     .where(isOfBusiness)
     .orderBy(items.position, items.id)
@@ -35,23 +18,38 @@ const allItemsQuery = prepareQuery((executor) =>
 
 const itemsByIdQuery = prepareQuery((executor) =>
   executor
-    .select(itemWithOptionsColumns)
+    .select({ item: itemJson })
     .from(items)
     .where(and(isOfBusiness, sql`${items.id} = any(${sql.placeholder('itemIds')})`))
     .prepare('load_items_by_id'),
 );
 
-export function presentItem(item: ItemRow & { optionGroups: OptionGroup[] }): Item {
-  return {
-    ...item,
-    available: item.available && item.stock !== 0,
-    photoUrl: getPhotoUrl(item.photoId, 'full'),
-    thumbnailUrl: getPhotoUrl(item.photoId, 'thumbnail'),
-  };
+const catalogJsonQuery = prepareQuery((executor) =>
+  executor
+    .select({ json: sql<string>`row_to_json(catalog)::text` })
+    .from(
+      sql`(
+        select array(
+          select row_to_json(section) from (
+            select s.id, s.business_id as "businessId", s.name, s.position, array(
+              select ${itemJson} from ${items}
+              where business_id = s.business_id and section_id = s.id order by position, id
+            ) as items
+            from ${sections} s where s.business_id = ${sql.placeholder('businessId')} order by s.position, s.id
+          ) section
+        ) as sections
+      ) catalog`,
+    )
+    .prepare('load_catalog_json'),
+);
+
+/** Returns the API's `Catalog` as JSON text, read from one snapshot. */
+export async function loadCatalogJson(executor: Executor, businessId: string): Promise<string> {
+  return getOnlyRow(await catalogJsonQuery(executor).execute({ businessId })).json;
 }
 
 export async function loadAllItems(executor: Executor, businessId: string): Promise<Item[]> {
-  return (await allItemsQuery(executor).execute({ businessId })).map(presentItem);
+  return (await allItemsQuery(executor).execute({ businessId })).map((row) => row.item);
 }
 
 /** Ids that belong to no item of this business are left out. */
@@ -60,5 +58,5 @@ export async function loadItemsById(
   businessId: string,
   itemIds: readonly string[],
 ): Promise<Item[]> {
-  return (await itemsByIdQuery(executor).execute({ businessId, itemIds })).map(presentItem);
+  return (await itemsByIdQuery(executor).execute({ businessId, itemIds })).map((row) => row.item);
 }
