@@ -25,6 +25,8 @@ function startExpo(): ChildProcess {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Otherwise the first sheet to open waits for Metro to compile it.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_API_PORT: process.env.PORT ?? '3000',
       ...process.env,
     },
