@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { waitUntil } from '../support/wait-until';
@@ -15,7 +16,7 @@ export interface WorkloadOptions {
   killCount: number;
   /** The number of orders in flight. */
   concurrency: number;
-  /** How much faster than real time the clock runs, so that deadlines pass during the run. */
+  /** The clock's top speed as a multiple of real time, so that deadlines pass during the run. */
   clockRate: number;
 }
 
@@ -55,12 +56,20 @@ async function injectCrashes(run: SoakRun, pool: pg.Pool, { orderCount, killCoun
   return cutConnectionCount;
 }
 
+/** Each tick waits for a server's reply, so a slow machine slows the clock instead of expiring every order. */
+async function runClock({ cluster, standIns }: SoakRun, clockRate: number, isFinished: () => boolean) {
+  while (!isFinished()) {
+    await Promise.all([sleep(CLOCK_TICK_MS), cluster.sendRequest('', { method: 'GET', path: '/ready' })]);
+    cluster.advanceClock(CLOCK_TICK_MS * (clockRate - 1));
+    standIns.setApiUrl(cluster.getNextUrl());
+  }
+}
+
 /** Places orders until there are `orderCount` and the last kill has happened, so every kill is under load. */
 export async function runWorkload(run: SoakRun, pool: pg.Pool, options: WorkloadOptions) {
-  const { cluster, standIns } = run;
   let scenarioCount = 0;
   async function runScenarios() {
-    while (run.records.length < options.orderCount || cluster.killCount < options.killCount) {
+    while (run.records.length < options.orderCount || run.cluster.killCount < options.killCount) {
       scenarioCount += 1;
       const random = new Random(options.seed, `order ${scenarioCount}`);
       const paidRecord = await runCustomerScenario(run, random);
@@ -68,17 +77,12 @@ export async function runWorkload(run: SoakRun, pool: pg.Pool, options: Workload
     }
   }
 
-  const clockTimer = setInterval(() => {
-    cluster.advanceClock(CLOCK_TICK_MS * (options.clockRate - 1));
-    standIns.setApiUrl(cluster.getNextUrl());
-  }, CLOCK_TICK_MS);
-  try {
-    const [cutConnectionCount] = await Promise.all([
-      injectCrashes(run, pool, options),
-      ...Array.from({ length: options.concurrency }, runScenarios),
-    ]);
-    return { cutConnectionCount };
-  } finally {
-    clearInterval(clockTimer);
-  }
+  let isFinished = false;
+  const scenarios = Promise.all(Array.from({ length: options.concurrency }, runScenarios));
+  const [cutConnectionCount] = await Promise.all([
+    injectCrashes(run, pool, options),
+    runClock(run, options.clockRate, () => isFinished),
+    scenarios.finally(() => (isFinished = true)),
+  ]);
+  return { cutConnectionCount };
 }
