@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { cartStore, type UnpaidOrder } from '@/lib/cart/cart-store';
 import { getUnresolvedAttempt, recordPaymentOutcome, sendAttempt } from '@/lib/cart/submit-order';
 import { cacheOrder, PLACEMENT_MUTATION_KEY } from '@/lib/orders/order-queries';
@@ -25,19 +25,24 @@ export function usePaymentWatcher(): void {
 export function usePaymentResumption(): void {
   const queryClient = useQueryClient();
   const pathname = usePathname();
+  const pathnameRef = useRef(pathname);
   const { mutate: resendAttempt } = useMutation({
     mutationKey: PLACEMENT_MUTATION_KEY,
     mutationFn: sendAttempt,
     onSuccess: (order) => cacheOrder(queryClient, order),
   });
 
-  // On any other path, the customer followed a link or has already moved on.
-  const openOrder = useEffectEvent((orderId: string) => {
-    if (pathname === '/') router.push(`/order/${orderId}`);
-    if (pathname === '/checkout') router.replace(`/order/${orderId}`);
-  });
+  useEffect(() => {
+    pathnameRef.current = pathname;
+  }, [pathname]);
 
   useEffect(() => {
+    // On any other path, the customer followed a link or has already moved on.
+    function openOrder(orderId: string): void {
+      if (pathnameRef.current === '/') router.push(`/order/${orderId}`);
+      else if (pathnameRef.current === '/checkout') router.replace(`/order/${orderId}`);
+    }
+
     const attempt = getUnresolvedAttempt();
     const { unpaidOrder } = cartStore.get();
     if (attempt) {

@@ -14,6 +14,7 @@ import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useCart } from '@/hooks/useCart';
 import { useCartQuote } from '@/hooks/useCartQuote';
+import { useUnpaidOrder } from '@/hooks/useUnpaidOrder';
 import type { Cart } from '@/lib/cart/cart';
 import { patchCart, saveCart } from '@/lib/cart/cart-store';
 import type { CartQuote } from '@/lib/cart/quote';
@@ -74,7 +75,9 @@ export function CartScreen(): ReactNode {
   const { quote, businessQuery } = useCartQuote();
   const isBusinessUnlisted = getApiError(businessQuery.error)?.code === 'not_found';
   const scrollRef = useRef<ScrollView>(null);
-  const visibleNotice = useIsFocused() && cart?.notice;
+  const unpaidOrder = useUnpaidOrder();
+  // Either one puts a notice at the top of the cart.
+  const visibleNotice = useIsFocused() && (cart?.notice ?? unpaidOrder);
 
   useEffect(() => {
     if (visibleNotice) scrollRef.current?.scrollTo({ y: 0, animated: false });

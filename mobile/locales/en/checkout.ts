@@ -1,7 +1,7 @@
 export const checkout = {
   title: 'Checkout',
   paymentMethod: 'How do you want to pay?',
-  methodHints: { pix: 'Copy a code into your bank’s app', card: 'Credit or debit, on a secure page' },
+  methodHints: { pix: 'Copy a code into your bank’s app', card: 'Credit or debit' },
   pay: { pix: 'Pay with PIX', card: 'Pay by card' },
   retry: { pix: 'Get a new PIX code', card: 'Try a card again' },
   switchTo: { pix: 'Pay with PIX instead', card: 'Pay by card instead' },

@@ -3,7 +3,7 @@ import type { checkout as en } from '../en/checkout';
 export const checkout: typeof en = {
   title: 'Finalizar pedido',
   paymentMethod: 'Como você quer pagar?',
-  methodHints: { pix: 'Copia e cola no app do banco', card: 'Crédito ou débito, em página segura' },
+  methodHints: { pix: 'Copia e cola no app do banco', card: 'Crédito ou débito' },
   pay: { pix: 'Pagar com PIX', card: 'Pagar com cartão' },
   retry: { pix: 'Gerar novo código PIX', card: 'Tentar de novo com cartão' },
   switchTo: { pix: 'Prefiro pagar com PIX', card: 'Prefiro pagar com cartão' },
