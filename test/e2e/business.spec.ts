@@ -1,24 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getWeekday } from '@freguesia/core/hours';
 import { createShop, createUser } from '../support/factories';
-import type { TestServer } from '../support/test-server';
+import { createLargeMarket } from '../support/large-market';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screens';
-
-/** Thirty sections, "Corredor 1" to "Corredor 30", of 100 items each. */
-async function createLargeMarket(server: TestServer) {
-  const { business } = await createShop(server, { category: 'market' });
-  await server.query(
-    `with aisles as (
-       insert into sections (business_id, name, position)
-       select $1, 'Corredor ' || n, n from generate_series(1, 30) as n returning id, position
-     )
-     insert into items (business_id, section_id, name, search_name, price_cents, position)
-     select $1, id, 'Sabão ' || position * 100 + n, 'sabao', 500, n from aisles, generate_series(0, 99) as n`,
-    [business.id],
-  );
-  return business;
-}
 
 test("the About sheet shows hours, fees, location and the seller's legal details", async ({
   server,

@@ -20,7 +20,7 @@ function MatchTile({ item, className }: { item: ItemMatch; className: string }):
     <Touchable
       accessibilityLabel={`${item.name}, ${price}`}
       onPress={() => router.navigate(`/business/${item.businessId}?itemId=${item.id}`)}
-      className={`min-h-20 flex-row items-center gap-1 rounded-card bg-page p-2 ${className}`}
+      className={`min-h-16 flex-row items-center gap-1 rounded-card bg-page p-2 ${className}`}
     >
       {item.thumbnailUrl && (
         <Photo url={item.thumbnailUrl} accessibilityLabel={null} className="h-16 w-16 rounded-field" />

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { ItemMatch } from '@freguesia/core/api/discovery';
 import { items } from '../catalog/tables';
 import type { Executor } from '../database/connection';
-import { prepareQuery } from '../database/queries';
+import { getOnlyRow, prepareQuery } from '../database/queries';
 import { getPhotoUrl } from '../photos/photo-url';
 import type { TextQuery } from './build-text-query';
 
@@ -22,9 +22,8 @@ const isMatch = sql`search_vector @@ ${tsquery} and available and stock is disti
 
 const sellersQuery = prepareQuery((executor) =>
   executor
-    .selectDistinct({ businessId: items.businessId })
-    .from(items)
-    .where(isMatch)
+    .select({ businessIds: sql<string[] | null>`json_agg(business_id)` })
+    .from(sql`(select distinct business_id from ${items} where ${isMatch}) as sellers`)
     .prepare('list_sellers'),
 );
 
@@ -70,8 +69,8 @@ function presentMatches(businessId: string, matches: MatchRow[]): ItemMatch[] {
 
 /** The ids of all businesses, in any city, that have a matching item on sale. */
 export async function listSellerIds(executor: Executor, textQuery: TextQuery): Promise<Set<string>> {
-  const rows = await sellersQuery(executor).execute({ ...textQuery });
-  return new Set(rows.map((row) => row.businessId));
+  const { businessIds } = getOnlyRow(await sellersQuery(executor).execute({ ...textQuery }));
+  return new Set(businessIds);
 }
 
 /** Reads the catalogs of `businessIds` in order, and stops once `businessCount` of them have matched. */
