@@ -5,7 +5,7 @@ import { createCounter } from '../support/counter-factories';
 import { createAddress, createShop, createUser, type Actor } from '../support/factories';
 import { createReview } from '../support/review-factories';
 import { createOperator, createPayableShop, createPayout } from '../support/operator-factories';
-import { createCompletedOrder } from '../support/order-factories';
+import { createCompletedOrder, placeOrder } from '../support/order-factories';
 import { renderApp, server } from './support/render-app';
 
 interface RouteCase {
@@ -67,6 +67,23 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
     const shop = await createShop(server);
     const { comment } = await createReview(server, await createUser(server), shop, { comment: 'Ótima' });
     return { actor: shop.owner, expectedText: comment };
+  },
+  '/cart': async () => ({ actor: await createUser(server), expectedText: 'Your cart is empty' }),
+  '/checkout': async () => ({ actor: await createUser(server), expectedText: 'Your cart is empty' }),
+  '/orders': async () => {
+    const actor = await createUser(server);
+    await placeOrder(actor, await createShop(server));
+    return { actor, expectedText: 'Pay now' };
+  },
+  '/order/[id]': async () => {
+    const actor = await createUser(server);
+    const order = await placeOrder(actor, await createShop(server));
+    return { actor, path: `/order/${order.id}`, expectedText: 'Copy PIX code' };
+  },
+  '/merchant/coupons': async () => {
+    const { owner, business } = await createShop(server);
+    await owner.api.post(`/businesses/${business.id}/coupons`, { code: 'PIZZA10', percentOff: 10 });
+    return { actor: owner, expectedText: '10% off' };
   },
   '/notifications': async () => ({ actor: await createUser(server), expectedText: 'No notifications yet' }),
   '/merchant/orders': async () => ({

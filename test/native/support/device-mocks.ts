@@ -11,10 +11,11 @@ timeoutManager.setTimeoutProvider({
 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated/mock');
+  // The mock's makeMutable returns a bare value, but the bottom sheet calls get() on the result.
+  return { ...reanimated, makeMutable: reanimated.useSharedValue, useReducedMotion: () => true };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
