@@ -33,6 +33,8 @@ async function activateSession(session: Session): Promise<void> {
 
 /** Reads only the device, so that a cold start works offline. */
 export async function restoreSession(): Promise<void> {
+  // Android mounts the app again in the same process when it recreates the activity.
+  if (sessionStore.get().session) return;
   const [token, userJson] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
   if (token && userJson) await activateSession({ token, user: JSON.parse(userJson) as User });
 }

@@ -15,7 +15,6 @@ declare const testServer: TestServer;
 /** This file's own server and database. */
 export const server = testServer;
 
-const routeContext = requireContext(path.join(__dirname, '../../../mobile/app'));
 export const notifier = {
   requestPermission: jest.fn(),
   show: jest.fn(),
@@ -40,5 +39,7 @@ export async function renderApp(
   const url = `freguesia:/${routePath}`;
   jest.mocked(getLinkingURL).mockReturnValue(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  // On Android the router restores its last state when it is given the same context again.
+  const routeContext = requireContext(path.join(__dirname, '../../../mobile/app'));
   await renderAsync(<AppRoot apiUrl={server.url} gateways={{ push }} routeContext={routeContext} />);
 }
