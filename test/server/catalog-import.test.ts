@@ -58,6 +58,12 @@ test('rows match by code, else by name, and a new code is a new item', async () 
   ]);
 });
 
+test('a repeated code is a problem when its row matches an item by name', async () => {
+  const shop = await createShop(server, {}, { name: 'Pão' });
+  const reply = await importFile(shop, 'Código;Nome;Preço\n1;Bolo;9\n1;Pão;2');
+  expect(reply.body.error.problems).toMatchObject([{ row: 3, code: 'duplicate', field: 'code' }]);
+});
+
 test('a name shared by two items is a problem', async () => {
   const shop = await createShop(server, {}, { name: 'Calabresa' });
   await createItem(shop, { name: 'Calabresa' });

@@ -91,7 +91,9 @@ export function matchItems(
     const item = itemsByRow.get(row);
     const key = row.code ? `code ${row.code}` : `name ${getSectionAndName(row) ?? getName(row)}`;
     const mayCostZero = item !== undefined && (item.priceCents === 0 || item.hasRequiredOptions);
-    if (!item && seenKeys.has(key))
+    // An item that has no code takes the row's, so it needs a code that no earlier row used.
+    const needsUniqueKey = row.code ? !item?.code : !item;
+    if (needsUniqueKey && seenKeys.has(key))
       problems.push(createProblem(row.row, 'duplicate', row.code ? 'code' : 'name', row.code ?? row.name));
     else if (ambiguousRows.has(row))
       problems.push(createProblem(row.row, 'ambiguous_name', 'name', row.name));
