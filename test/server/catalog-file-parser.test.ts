@@ -81,8 +81,18 @@ test.each([
 });
 
 test('a mapping reads a file that has no header', async () => {
-  const { rows } = await parseFile('Pão;4,20\nCesta;1234,56', { mapping: { name: 0, price: 1 } });
+  const { rows } = await parseFile('4,20;Pão\n1234,56;Cesta', { mapping: { name: 1, price: 0 } });
   expect(rows).toMatchObject(CLEAN_ROWS);
+});
+
+test('a name beside a price needs no header', async () => {
+  const { rows, problems } = await parseFile(Buffer.from('Pão;4,20\nCesta;R$ 1.234,56\nSal;', 'latin1'));
+  expect(rows).toMatchObject(CLEAN_ROWS);
+  expect(problems).toMatchObject([{ row: 3, code: 'blank' }]);
+});
+
+test('whole numbers with no header are not taken for prices', async () => {
+  expect((await parseFile('Pão;30\nCesta;2')).problems).toMatchObject([{ code: 'missing_column' }]);
 });
 
 test('asks which sheet to read when several hold items', async () => {

@@ -114,6 +114,14 @@ function containsAmount(row: TableRow): boolean {
   return row.cells.some((cell) => parseMoney(String(cell)).ok);
 }
 
+/** Maps a file that has no header if it is a name beside a price. Whole numbers could be stock counts. */
+function mapPriceList(rows: readonly TableRow[]): ColumnMapping {
+  const isPriceList =
+    rows.every(({ cells }) => cells.length <= 2 && /\p{L}/u.test(String(cells[0]))) &&
+    rows.some(({ cells }) => /\d[.,]\d\d?$/.test(String(cells[1])));
+  return isPriceList ? { name: 0, price: 1 } : {};
+}
+
 /** Finds the header below any title rows. Unrecognised titles give an empty mapping. */
 export function findHeader(rows: readonly TableRow[]): Header {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).filter((row) => countFilledCells(row) >= 2);
@@ -123,7 +131,10 @@ export function findHeader(rows: readonly TableRow[]): Header {
   if (!row) return { cells: [], mapping: {}, dataRows: [] };
 
   const rowIndex = rows.indexOf(row);
-  if (bestScore < 2 && containsAmount(row)) return { cells: [], mapping: {}, dataRows: rows.slice(rowIndex) };
+  if (bestScore < 2 && containsAmount(row)) {
+    const itemRows = rows.slice(rowIndex);
+    return { cells: [], mapping: mapPriceList(itemRows), dataRows: itemRows };
+  }
   const dataRows = rows.slice(rowIndex + 1);
   return { cells: row.cells, mapping: mapColumns(row, dataRows), dataRows };
 }
