@@ -67,7 +67,7 @@ describe('charges', () => {
     expect(charge).toMatchObject({ status: 'needs_review', payments: [] });
   });
 
-  it('counts only lost and accepted disputes as reversals', async () => {
+  it('counts lost and accepted disputes as reversals', async () => {
     const { getChargeWithFields } = await setUpCharge();
     const disputes = ['opened', 'won', 'lost', 'accepted'].map((name) => ({
       dispute_id: name,
@@ -76,6 +76,18 @@ describe('charges', () => {
     }));
     const { reversals } = await getChargeWithFields({ status: 'succeeded', disputes });
     expect(reversals.map((reversal) => reversal.reference)).toEqual(['lost', 'accepted']);
+  });
+
+  it('counts an expired chargeback as a reversal, and not an expired inquiry', async () => {
+    const { getChargeWithFields } = await setUpCharge();
+    const disputes = ['pre_dispute', 'dispute'].map((stage) => ({
+      dispute_id: stage,
+      dispute_stage: stage,
+      dispute_status: 'dispute_expired',
+      amount: '1000',
+    }));
+    const { reversals } = await getChargeWithFields({ status: 'succeeded', disputes });
+    expect(reversals.map((reversal) => reversal.reference)).toEqual(['dispute']);
   });
 
   it('reports a timeout as unknown_outcome', async () => {

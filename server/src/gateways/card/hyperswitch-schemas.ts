@@ -3,6 +3,7 @@ import type { Charge, ChargeStatus, Refund, RefundStatus } from '../payment-gate
 
 const disputeSchema = z.object({
   dispute_id: z.string(),
+  dispute_stage: z.string().nullish(),
   dispute_status: z.string(),
   amount: z.string().regex(/^\d+$/).transform(Number),
 });
@@ -62,6 +63,12 @@ const REFUND_STATUSES: Record<string, RefundStatus> = {
 /** Accepting a dispute concedes the money, as losing it does. */
 const LOST_DISPUTE_STATUSES = new Set(['dispute_lost', 'dispute_accepted']);
 
+/** A chargeback that expires uncontested is lost too. A `pre_dispute` is an inquiry, which moves no money. */
+function isDisputeLost(dispute: z.output<typeof disputeSchema>): boolean {
+  if (dispute.dispute_status === 'dispute_expired') return dispute.dispute_stage !== 'pre_dispute';
+  return LOST_DISPUTE_STATUSES.has(dispute.dispute_status);
+}
+
 /** `now` is the payment time if the response has none. */
 export function toCharge(response: PaymentResponse, now: Date): Charge {
   const { payment_id: id, currency } = response;
@@ -76,14 +83,12 @@ export function toCharge(response: PaymentResponse, now: Date): Charge {
     status,
     providerStatus: currency === 'BRL' ? response.status : `${response.status} in ${currency}`,
     payments: status === 'paid' ? [payment] : [],
-    reversals: (response.disputes ?? [])
-      .filter((dispute) => LOST_DISPUTE_STATUSES.has(dispute.dispute_status))
-      .map((dispute) => ({
-        reference: dispute.dispute_id,
-        paymentReference: id,
-        amountCents: dispute.amount,
-        reason: dispute.dispute_status,
-      })),
+    reversals: (response.disputes ?? []).filter(isDisputeLost).map((dispute) => ({
+      reference: dispute.dispute_id,
+      paymentReference: id,
+      amountCents: dispute.amount,
+      reason: dispute.dispute_status,
+    })),
     declineCode: status === 'declined' ? (response.error_code ?? null) : null,
   };
 }
