@@ -1,6 +1,8 @@
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@freguesia/core/durations';
-import { payOrderByPix, placeOrder } from '../support/order-factories';
+import { GatewayError } from '@freguesia/server/gateways/gateway-error';
+import { CircuitBreaker } from '@freguesia/server/payments/circuit-breaker';
+import { advanceOrder, payOrderByPix, placeOrder } from '../support/order-factories';
 import {
   createChargedScenario,
   createPaidScenario,
@@ -81,6 +83,15 @@ describe.each(['pix', 'card'] as const)('%s', (paymentMethod) => {
     expect(await waitForRefunds()).toMatchObject([{ amountCents: 4000, reason: 'late_payment' }]);
     expect(await listNotificationKinds()).toEqual(['payment_failed', 'refund']);
     expect((await shop.owner.api.request('GET', `/orders/${order.id}`)).status).toBe(404);
+  });
+
+  test('money paid a minute late with no webhook is found within 15 seconds', async () => {
+    const { provider, chargeId, getOrder } = await createChargedScenario(server, { paymentMethod });
+    await server.advanceClock(15 * MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
+    await provider.pay(chargeId, { webhooks: 0 });
+    await server.advanceClock(15 * SECOND_MS);
+    expect((await getOrder()).refunds).toMatchObject([{ reason: 'late_payment' }]);
   });
 
   test('a wrong amount is refunded and pays for nothing', async () => {
@@ -291,6 +302,21 @@ describe('backoff', () => {
     await advanceInSteps(12);
     expect(reads.length).toBeGreaterThan(1);
     expect(reads.length).toBeLessThan(7);
+  });
+
+  test('a paid charge that the bank no longer has is retried only three times', async () => {
+    const { shop, order, chargeId } = await createPaidScenario(server);
+    await advanceOrder(shop, order);
+    const reads = recordChargeReads(chargeId);
+    bank.requests.failAll({ chargeId }, { status: 404 });
+    for (let hour = 0; hour < 6; hour += 1) await server.advanceClock(HOUR_MS);
+    expect(reads).toHaveLength(4);
+  });
+
+  test('the circuit breaker closes when the clock moves back', () => {
+    const circuitBreaker = new CircuitBreaker();
+    circuitBreaker.recordFailure(new GatewayError('rate_limited', 'HTTP 429'), new Date(HOUR_MS));
+    expect([HOUR_MS, 0].map((nowMs) => circuitBreaker.isOpen(new Date(nowMs)))).toEqual([true, false]);
   });
 
   test("nothing is read until the bank's Retry-After has passed", async () => {

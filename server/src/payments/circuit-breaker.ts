@@ -9,10 +9,11 @@ const MAX_COOLDOWN_MS = 5 * MINUTE_MS;
 /** Stops the reconciler from calling a provider that is down or has limited our rate. */
 export class CircuitBreaker {
   private consecutiveFailureCount = 0;
+  private openedAtMs = 0;
   private openUntilMs = 0;
 
   isOpen(now: Date): boolean {
-    return now.getTime() < this.openUntilMs;
+    return this.openedAtMs <= now.getTime() && now.getTime() < this.openUntilMs;
   }
 
   recordSuccess(): void {
@@ -23,7 +24,8 @@ export class CircuitBreaker {
     this.consecutiveFailureCount += 1;
     if (error.kind !== 'rate_limited' && this.consecutiveFailureCount < FAILURE_THRESHOLD) return;
     const cooldownMs = Math.min(error.retryAfterMs ?? DEFAULT_COOLDOWN_MS, MAX_COOLDOWN_MS);
-    this.openUntilMs = Math.max(this.openUntilMs, now.getTime() + cooldownMs);
+    this.openUntilMs = Math.max(this.isOpen(now) ? this.openUntilMs : 0, now.getTime() + cooldownMs);
+    this.openedAtMs = now.getTime();
   }
 }
 

@@ -13,7 +13,12 @@ const MAX_DELAY_MS = 15 * MINUTE_MS;
  * twice or reversed; a closed or declined one may receive a payment that was in flight.
  */
 const PAID_FOLLOW_UP_DELAYS_MS = [HOUR_MS, 6 * DAY_MS, 90 * DAY_MS];
-const UNPAID_FOLLOW_UP_DELAYS_MS = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS, HOUR_MS, DAY_MS];
+const UNPAID_FOLLOW_UP_DELAYS_MS = [
+  // Every 10 seconds for 5 minutes.
+  ...Array.from({ length: 30 }, (_, index) => (index + 1) * 10 * SECOND_MS),
+  HOUR_MS,
+  DAY_MS,
+];
 
 /** When to read the charge next, given both rows as updated by the read made at `requestedAt`. */
 export function scheduleReconciliation({ order, payment }: OrderWithPayment, requestedAt: Date): Date | null {

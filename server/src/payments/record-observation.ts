@@ -12,6 +12,7 @@ import { recordCapture, recordReversal } from './record-money';
 import { type PaymentFlagReason, type PaymentRow, payments } from './tables';
 
 const RETRIES_BEFORE_FLAG = 12;
+const MAX_NOT_FOUND_RETRIES = 3;
 
 const updatePaymentQuery = prepareQuery((executor) =>
   executor
@@ -38,6 +39,9 @@ function mergeCharge(payment: PaymentRow, { charge, requestedAt }: ChargeObserva
 
 /** A charge that outlives its order is inconclusive until the provider says that it is closed. */
 function isConclusive({ order, payment }: OrderWithPayment, observation: ChargeObservation): boolean {
+  // After a change of bank, or once the provider purges old charges, every follow-up read would retry forever.
+  if (observation.result === 'not_found' && isSettledStatus(payment.status))
+    return payment.retryCount >= MAX_NOT_FOUND_RETRIES;
   if (!isAnswered(payment, observation)) return false;
   return (
     order.status === 'pending_payment' || payment.status === 'not_created' || isSettledStatus(payment.status)
