@@ -19,6 +19,7 @@ export const LIMITS = {
   businessesPerOwner: 50,
   sectionsPerBusiness: 1000,
   itemsPerBusiness: 30_000,
+  itemPosition: 1_000_000,
   choicesPerBusiness: 50_000,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 40_000_000,

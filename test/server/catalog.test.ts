@@ -292,3 +292,18 @@ describe('reading a catalog', () => {
     expect((await replicaApi.get(path)).sections[0].items[0].priceCents).toBe(4500);
   });
 });
+
+describe('position', () => {
+  test('inserts a new item before the one that holds it', async () => {
+    const target = await createShop(server);
+    await createItem(target, { name: 'Atum', position: 0 });
+    expect(await readOutline(target)).toEqual([['Pizzas', 'Atum', 'Pizza Margherita']]);
+  });
+
+  test('moves an item within its section', async () => {
+    const target = await createShop(server);
+    await createItem(target, { name: 'Atum' });
+    await target.owner.api.patch(`/items/${target.item.id}`, { position: 5 });
+    expect(await readOutline(target)).toEqual([['Pizzas', 'Atum', 'Pizza Margherita']]);
+  });
+});

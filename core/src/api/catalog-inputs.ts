@@ -72,6 +72,8 @@ export const itemInputSchema = z.object({
   available: z.boolean().optional(),
   /** Units left to sell, not counting those that orders have reserved. Null stops counting. */
   stock: stockSchema.nullish(),
+  /** Within the section. A new or moved item goes last by default. */
+  position: z.int().min(0).max(LIMITS.itemPosition).optional(),
   /** Replaces all of the item's groups. */
   optionGroups: optionGroupsInputSchema.optional(),
 });

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Item } from '@freguesia/core/api/catalog';
 import type { ItemInput, OptionGroupInput } from '@freguesia/core/api/catalog-inputs';
 import type { Language } from '@freguesia/core/languages';
@@ -11,7 +11,7 @@ import { ApiError } from '../http/errors';
 import { requireOwnPhoto } from '../photos/require-own-photo';
 import { lockCatalog, lockItem } from './catalog-access';
 import { rethrowCodeConflict } from './item-code';
-import { findEndPosition } from './item-position';
+import { findEndPosition, vacatePosition } from './item-position';
 import { loadItemsById } from './load-items';
 import { saveOptionGroups } from './save-option-groups';
 import { items } from './tables';
@@ -51,7 +51,11 @@ export function createItem(
   return runTransaction(db, async (tx) => {
     await lockCatalog(tx, userId, businessId, 'edit_catalog');
     await requireOwnPhoto(tx, userId, input.photoId);
-    return insertItem(tx, businessId, await findEndPosition(tx, businessId, input.sectionId), input);
+    const position =
+      input.position === undefined
+        ? await findEndPosition(tx, businessId, input.sectionId)
+        : await vacatePosition(tx, businessId, input.sectionId, input.position);
+    return insertItem(tx, businessId, position, input);
   });
 }
 
@@ -59,16 +63,11 @@ export function createItem(
 export function duplicateItem(db: Database, user: SessionUser, itemId: string): Promise<Item> {
   return runTransaction(db, async (tx) => {
     const original = await lockItem(tx, user.id, itemId, 'edit_catalog');
-    const { businessId, sectionId, position } = original;
-    await tx
-      .update(items)
-      .set({ position: sql`${items.position} + 1` })
-      .where(
-        and(eq(items.businessId, businessId), eq(items.sectionId, sectionId), gt(items.position, position)),
-      );
+    const { businessId, sectionId } = original;
+    const position = await vacatePosition(tx, businessId, sectionId, original.position + 1);
 
     const copyName = original.name + COPY_SUFFIXES[user.language];
-    return insertItem(tx, businessId, position + 1, {
+    return insertItem(tx, businessId, position, {
       sectionId,
       name: copyName.length <= LIMITS.nameLength ? copyName : original.name,
       description: original.description,

@@ -2,16 +2,22 @@ import { eq } from 'drizzle-orm';
 import type { Item } from '@freguesia/core/api/catalog';
 import type { ItemPatch } from '@freguesia/core/api/catalog-inputs';
 import { normalizeSearchText } from '@freguesia/core/search-text';
-import { type Database, runTransaction } from '../database/connection';
+import { type Database, runTransaction, type Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/queries';
 import { requireFound } from '../http/errors';
 import { requireOwnPhoto } from '../photos/require-own-photo';
 import { lockItem } from './catalog-access';
 import { rethrowCodeConflict } from './item-code';
-import { findEndPosition } from './item-position';
+import { findEndPosition, vacatePosition } from './item-position';
 import { loadItemsById } from './load-items';
 import { saveOptionGroups } from './save-option-groups';
 import { items, optionChoices, optionGroups } from './tables';
+
+async function choosePosition(tx: Transaction, item: Item, patch: ItemPatch): Promise<number> {
+  const { sectionId = item.sectionId, position } = patch;
+  if (position !== undefined) return vacatePosition(tx, item.businessId, sectionId, position);
+  return sectionId === item.sectionId ? item.position : findEndPosition(tx, item.businessId, sectionId);
+}
 
 /** Writes only the fields in `patch`. Staff may send `available` alone; any other field requires the owner. */
 export function updateItem(db: Database, userId: string, itemId: string, patch: ItemPatch): Promise<Item> {
@@ -21,9 +27,8 @@ export function updateItem(db: Database, userId: string, itemId: string, patch: 
     const item = await lockItem(tx, userId, itemId, isAvailabilityOnly ? 'set_availability' : 'edit_catalog');
     await requireOwnPhoto(tx, userId, fields.photoId);
 
-    const { name = item.name, sectionId = item.sectionId } = fields;
-    const position =
-      sectionId === item.sectionId ? item.position : await findEndPosition(tx, item.businessId, sectionId);
+    const { name = item.name } = fields;
+    const position = await choosePosition(tx, item, patch);
     await tx
       .update(items)
       .set({ ...fields, position, searchName: normalizeSearchText(name) })
