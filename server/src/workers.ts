@@ -1,4 +1,4 @@
-import { accountCleanupWorker } from './accounts/cleanup-worker';
+import { accountCleanupWorker, codeCleanupWorker } from './accounts/cleanup-worker';
 import { preparationWorker } from './counter/preparation-worker';
 import { rateLimitCleanupWorker } from './http/rate-limit';
 import type { Worker } from './jobs/scheduler';
@@ -18,6 +18,7 @@ export const workers: Worker[] = [
   // Each runs on its own timer, in every process.
   rateLimitCleanupWorker,
   accountCleanupWorker,
+  codeCleanupWorker,
   invitationCleanupWorker,
   erasureWorker,
   deviceListenerWorker,

@@ -150,6 +150,23 @@ describe('erasure', () => {
     expect(await listOrderTotals(shop.business.id)).toEqual(totals);
   });
 
+  test("removes the words of a merchant's items from the search vocabulary, except shared ones", async () => {
+    const shop = await createShop(server, {}, { name: 'Quindim Mariazinha' });
+    await createShop(server, {}, { name: 'Quindim' });
+    await shop.owner.api.delete('/me');
+    await server.runWorkers();
+    expect(await server.query("select word from search_words where word ~ 'quindim|mariazinha'")).toEqual([
+      { word: 'quindim' },
+    ]);
+  });
+
+  test("an unused sign-in code's phone is deleted as soon as the code expires", async () => {
+    const { user } = await createUser(server);
+    await server.api.post('/auth/phone/request', { phone: user.phone });
+    await server.standIns.clock.advance(HOUR_MS);
+    await expect.poll(() => server.query('select from one_time_codes')).toEqual([]);
+  });
+
   test('waits until a live order is completed', async () => {
     const [shop, customer] = await Promise.all([createShop(server), createUser(server)]);
     const order = await advanceOrder(shop, await createPaidOrder(server, customer, shop), 'preparing');

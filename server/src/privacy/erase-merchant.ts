@@ -1,8 +1,9 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { addresses } from '../addresses/tables';
 import { businesses } from '../businesses/tables';
-import { sections } from '../catalog/tables';
+import { items, sections } from '../catalog/tables';
 import type { Executor } from '../database/connection';
+import { searchWords } from '../discovery/tables';
 import { operatorActions } from '../operator/tables';
 import { orders } from '../orders/tables';
 import { merchantBalances, payoutKeys, payouts } from '../payouts/tables';
@@ -14,9 +15,18 @@ import { eraseActionReasons, eraseOrderTexts } from './erase-texts';
 const ERASED_BUSINESS_NAME = 'Loja encerrada';
 const ERASED_POSITION = { lat: 0, lng: 0 };
 
+/** The search vocabulary keeps the words of deleted items, such as the name in "Bolo da Mariazinha". */
+async function deleteUnusedSearchWords(executor: Executor): Promise<void> {
+  await executor.execute(sql`
+    delete from ${searchWords} where word in (
+      select word from ${searchWords} except select unnest(tsvector_to_array(search_vector)) from ${items}
+    )`);
+}
+
 /** A small shop's name, phone and address are often its owner's own. */
 export async function eraseMerchantData(executor: Executor, ownerId: string): Promise<void> {
   const isOwnBusiness = eq(businesses.ownerId, ownerId);
+  const ownsBusiness = (await executor.$count(businesses, isOwnBusiness)) > 0;
   await executor
     .update(businesses)
     .set({
@@ -47,6 +57,7 @@ export async function eraseMerchantData(executor: Executor, ownerId: string): Pr
       ),
     );
   await executor.delete(sections).where(isBusinessOf(ownerId, sections.businessId));
+  if (ownsBusiness) await deleteUnusedSearchWords(executor);
   await executor.delete(photos).where(eq(photos.ownerId, ownerId));
 
   await eraseOrderTexts(executor, isBusinessOf(ownerId, orders.businessId));
