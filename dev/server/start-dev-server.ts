@@ -7,6 +7,7 @@ import { findFreePort } from '../../test/support/free-port';
 import { claimDevDatabase, markSeedCompleted } from './dev-database';
 import { createDevSettings } from './dev-settings';
 import { createDatabaseIfMissing, findDatabaseUrl, SetupError } from './local-postgres';
+import { rescheduleJobs } from './reschedule-jobs';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample-town/logins';
 import { seedSampleTown } from './sample-town/seed-sample-town';
 import { SAMPLE_CITY, SECOND_CITY } from './sample-town/streets';
@@ -85,6 +86,7 @@ export async function startDevServer({
   };
   standIns.setApiUrl(defaults.publicUrl);
   const server = await startServer(settings, standIns.gateways, logger);
+  standIns.clock.onRewind = (now) => rescheduleJobs(pool, now);
   printSummary(port, standInsPort);
 
   return {

@@ -1,11 +1,14 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { CATEGORIES } from '@freguesia/core/categories';
+import { MINUTE_MS } from '@freguesia/core/durations';
 import { runStatement } from '../../dev/server/local-postgres';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/server/sample-town/logins';
 import { SAMPLE_CITY, SECOND_CITY } from '../../dev/server/sample-town/streets';
 import { ApiClient } from '../support/api-client';
+import { createShop, createUser } from '../support/factories';
 import { findFreePort } from '../support/free-port';
 import { runOperatorCommand, spawnNpmScript } from '../support/npm-script';
+import { placeOrder, waitForOrderStatus } from '../support/order-factories';
 import { createTestDatabase, dropDatabase } from '../support/test-database';
 
 const databaseUrl = await createTestDatabase();
@@ -58,6 +61,19 @@ test('a restart does not seed again', async () => {
   devApi = await startDevApi();
   expect(businesses).toHaveLength(2);
   expect(await listBusinesses(SECOND_CITY.id)).toEqual(businesses);
+});
+
+test('a payment with no webhook is found after the clock moves back', async () => {
+  const standIns = new ApiClient(`http://127.0.0.1:${environment.STANDINS_PORT}`);
+  const server = { url: api.baseUrl };
+  const [customer, shop] = await Promise.all([createUser(server), createShop(server)]);
+  const order = await placeOrder(customer, shop);
+  await standIns.post('/clock', { now: Date.parse(order.createdAt) + 14 * MINUTE_MS });
+  const { code } = await customer.api.post(`/orders/${order.id}/pix`);
+
+  await standIns.post('/clock', { now: order.createdAt });
+  await standIns.post('/bank/pay', { code, webhooks: 0 });
+  expect(await waitForOrderStatus(customer, order.id, 'paid')).toMatchObject({ status: 'paid' });
 });
 
 test('refuses an unmarked database that holds data', async () => {

@@ -5,6 +5,8 @@ const STORE_KEY = 'clock-offset-ms';
 
 /** System time plus an offset. A change applies at once; its promise resolves when the offset is stored. */
 export class SettableClock implements Clock {
+  /** Called after the clock moves back. */
+  onRewind: ((now: Date) => Promise<void>) | null = null;
   private offsetMs = 0;
 
   constructor(private readonly store: Store) {}
@@ -21,8 +23,9 @@ export class SettableClock implements Clock {
     return this.advance(date.getTime() - this.now().getTime());
   }
 
-  advance(durationMs: number): Promise<void> {
+  async advance(durationMs: number): Promise<void> {
     this.offsetMs += durationMs;
-    return this.store.set(STORE_KEY, this.offsetMs);
+    await this.store.set(STORE_KEY, this.offsetMs);
+    if (durationMs < 0) await this.onRewind?.(this.now());
   }
 }
