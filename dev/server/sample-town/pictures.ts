@@ -9,57 +9,80 @@ interface IconSet {
 interface Placement {
   icon: string;
   left: number;
+  side: number;
 }
 
 const ICON_SIDE = 200;
+/** The logo overlaps the left third of a cover, so its icons stay to the right. */
+const COVER_SLOTS = [
+  { left: 520, side: 230 },
+  { left: 365, side: 140 },
+  { left: 770, side: 140 },
+];
+
+function drawFill(color: string): string {
+  return `<rect width="100%" height="100%" fill="${color}"/>`;
+}
+
+function drawCoverBackground(hue: number): string {
+  const rings = [150, 310, 470].map(
+    (radius) => `<circle cx="635" cy="220" r="${radius}" fill="white" fill-opacity="0.22"/>`,
+  );
+  return drawFill(`hsl(${hue}, 75%, 64%)`) + rings.join('');
+}
 
 /** Draws sample pictures from Microsoft's Fluent Emoji (MIT). */
 export class PictureRenderer {
   private readonly iconSet = JSON.parse(
     readFileSync(createRequire(import.meta.url).resolve('@iconify-json/fluent-emoji/icons.json'), 'utf8'),
   ) as IconSet;
-  private readonly pixelsByIcon = new Map<string, Promise<Buffer>>();
+  private readonly pixelsBySvg = new Map<string, Promise<Buffer>>();
 
   renderLogo(icon: string, hue: number): Promise<Buffer> {
-    return this.render(288, 288, `hsl(${hue}, 90%, 95%)`, [{ icon, left: 44 }]);
+    return this.render(288, 288, drawFill(`hsl(${hue}, 90%, 95%)`), [{ icon, left: 44, side: ICON_SIDE }]);
   }
 
   renderItem(icon: string, hue: number): Promise<Buffer> {
-    return this.render(400, 320, `hsl(${hue}, 80%, 92%)`, [{ icon, left: 100 }]);
+    return this.render(400, 320, drawFill(`hsl(${hue}, 80%, 92%)`), [{ icon, left: 100, side: ICON_SIDE }]);
   }
 
   renderCover(icons: string[], hue: number): Promise<Buffer> {
-    const placements = icons.slice(0, 3).map((icon, index) => ({ icon, left: 130 + index * 250 }));
-    return this.render(960, 440, `hsl(${hue}, 75%, 78%)`, placements);
+    const distinctIcons = [...new Set(icons)];
+    const placements = COVER_SLOTS.flatMap((slot, index) => {
+      const icon = distinctIcons[index];
+      return icon ? { icon, ...slot } : [];
+    });
+    return this.render(960, 440, drawCoverBackground(hue), placements);
   }
 
   private async render(
     width: number,
     height: number,
-    background: string,
+    backgroundMarkup: string,
     placements: Placement[],
   ): Promise<Buffer> {
     const overlays = await Promise.all(
-      placements.map(async ({ icon, left }) => ({
-        input: await this.rasterizeIcon(icon),
-        raw: { width: ICON_SIDE, height: ICON_SIDE, channels: 4 as const },
+      placements.map(async ({ icon, left, side }) => ({
+        input: await this.rasterizeIcon(icon, side),
+        raw: { width: side, height: side, channels: 4 as const },
         left,
-        top: (height - ICON_SIDE) / 2,
+        top: (height - side) / 2,
       })),
     );
-    return sharp({ create: { width, height, channels: 3, background } })
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${backgroundMarkup}</svg>`;
+    return sharp(Buffer.from(svg))
       .composite(overlays)
       .removeAlpha()
       .webp({ effort: 0, quality: 90 })
       .toBuffer();
   }
 
-  private rasterizeIcon(icon: string): Promise<Buffer> {
+  private rasterizeIcon(icon: string, side: number): Promise<Buffer> {
     const body = this.iconSet.icons[icon]?.body;
     if (!body) throw new Error(`Fluent Emoji has no icon named ${icon}`);
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${ICON_SIDE}" height="${ICON_SIDE}" viewBox="0 0 32 32">${body}</svg>`;
-    const pixels = this.pixelsByIcon.get(icon) ?? sharp(Buffer.from(svg)).raw().toBuffer();
-    this.pixelsByIcon.set(icon, pixels);
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="0 0 32 32">${body}</svg>`;
+    const pixels = this.pixelsBySvg.get(svg) ?? sharp(Buffer.from(svg)).raw().toBuffer();
+    this.pixelsBySvg.set(svg, pixels);
     return pixels;
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Address } from '@freguesia/core/api/addresses';
+import type { Item } from '@freguesia/core/api/catalog';
 import type { Order } from '@freguesia/core/api/orders';
 import { calculateDistanceKm } from '@freguesia/core/distance';
 import { calculateSelectionCents } from '@freguesia/core/options';
@@ -14,30 +15,41 @@ export interface SampleCustomer extends SampleAccount {
   address: Address;
 }
 
+export interface SampleLine {
+  item: Item;
+  qty: number;
+  note?: string;
+}
+
+interface SampleOrderOptions {
+  mode?: Order['mode'];
+  paymentMethod?: Order['paymentMethod'];
+  scheduledFor?: string;
+}
+
 const POPULAR_ITEM_COUNT = 3;
 
-function placeOrder(
-  { business, items }: SeededBusiness,
-  customer: SampleCustomer,
-  orderIndex: number,
-): Promise<Order> {
-  const item = items[orderIndex % POPULAR_ITEM_COUNT];
-  if (!item) throw new Error(`${business.name} needs at least ${POPULAR_ITEM_COUNT} items`);
-  const choices = item.optionGroups.flatMap((group) => group.choices.slice(0, group.min));
-  const unitTotalCents = calculateSelectionCents(
-    item,
-    choices.map((choice) => choice.id),
-    1,
-  );
-  const qty = Math.max(1 + (orderIndex % 2), Math.ceil(business.minOrderCents / unitTotalCents));
+function listRequiredChoices({ optionGroups }: Item): Item['optionGroups'][number]['choices'] {
+  return optionGroups.flatMap((group) => group.choices.slice(0, group.min));
+}
 
+function calculateLineCents({ item, qty }: SampleLine): number {
+  const choiceIds = listRequiredChoices(item).map((choice) => choice.id);
+  return calculateSelectionCents(item, choiceIds, qty);
+}
+
+/** By default a PIX order, for delivery if the business delivers to the customer's address. */
+export function placeSampleOrder(
+  { business }: SeededBusiness,
+  customer: SampleCustomer,
+  lines: SampleLine[],
+  options: SampleOrderOptions = {},
+): Promise<Order> {
   const distanceKm = calculateDistanceKm(business, customer.address);
-  const mode =
-    business.modes.includes('delivery') && isWithinDeliveryRadius(business, distanceKm)
-      ? 'delivery'
-      : 'pickup';
+  const canDeliver = business.modes.includes('delivery') && isWithinDeliveryRadius(business, distanceKm);
+  const { mode = canDeliver ? 'delivery' : 'pickup', paymentMethod = 'pix', scheduledFor } = options;
   const { totalCents } = calculateOrderTotals({
-    lineTotalsCents: [unitTotalCents * qty],
+    lineTotalsCents: lines.map(calculateLineCents),
     mode,
     deliveryPolicy: business,
     distanceKm,
@@ -49,12 +61,25 @@ function placeOrder(
       businessId: business.id,
       mode,
       addressId: customer.address.id,
-      paymentMethod: 'pix',
+      paymentMethod,
+      scheduledFor,
       totalCents,
-      lines: [{ itemId: item.id, qty, unitCents: item.priceCents, choices }],
+      lines: lines.map(({ item, ...line }) => ({
+        ...line,
+        itemId: item.id,
+        unitCents: item.priceCents,
+        choices: listRequiredChoices(item),
+      })),
     },
     { 'idempotency-key': randomUUID() },
   );
+}
+
+function buildPopularLine({ business, items }: SeededBusiness, orderIndex: number): SampleLine {
+  const item = items[orderIndex % POPULAR_ITEM_COUNT];
+  if (!item) throw new Error(`${business.name} needs at least ${POPULAR_ITEM_COUNT} items`);
+  const minQty = Math.ceil(business.minOrderCents / calculateLineCents({ item, qty: 1 }));
+  return { item, qty: Math.max(1 + (orderIndex % 2), minQty) };
 }
 
 /** Places, pays and completes one order, and gives it the business's review at `orderIndex`, if there is one. */
@@ -64,7 +89,7 @@ export async function seedCompletedOrder(
   customer: SampleCustomer,
   orderIndex: number,
 ): Promise<void> {
-  const order = await placeOrder(shop, customer, orderIndex);
+  const order = await placeSampleOrder(shop, customer, [buildPopularLine(shop, orderIndex)]);
   const { code } = await customer.api.post(`/orders/${order.id}/pix`);
   await standIns.bank.pay(code);
   await waitUntil(

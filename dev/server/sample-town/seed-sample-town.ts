@@ -12,6 +12,11 @@ import { type SampleCustomer, seedCompletedOrder } from './seed-order';
 import { STORES } from './stores';
 import { createSampleAddress, STREET_LENGTH_METRES, STREETS } from './streets';
 
+interface SampleTown {
+  shops: SeededBusiness[];
+  customers: SampleCustomer[];
+}
+
 const HISTORY_DAY_COUNT = 14;
 const HOUSE_SPACING_METRES = 10;
 const FAVORITE_COUNT = 3;
@@ -95,8 +100,13 @@ async function seedOrderHistory(
   }
 }
 
+async function markNotificationsRead({ api }: SampleAccount): Promise<void> {
+  const [newestNotification] = (await api.get('/notifications')).items;
+  if (newestNotification) await api.post('/notifications/read', { throughId: newestNotification.id });
+}
+
 /** Builds the sample town through the running server's own API, so that its books pass the audit. */
-export async function seedSampleTown(context: AppContext, standIns: StandIns): Promise<void> {
+export async function seedSampleTown(context: AppContext, standIns: StandIns): Promise<SampleTown> {
   await standIns.clock.advance(-HISTORY_DAY_COUNT * DAY_MS);
   const pictures = new PictureRenderer();
   const [shops, customers, staffMember] = await Promise.all([
@@ -117,6 +127,7 @@ export async function seedSampleTown(context: AppContext, standIns: StandIns): P
     await customer.api.put(`/favorites/${business.id}`);
   await customer.api.post('/me/addresses', createSampleAddress('Avenida das Minas', 2300, 'Trabalho'));
   await seedOrderHistory(standIns, shops, pizzeria, customers);
+  await Promise.all([...customers, ...shops.map((shop) => shop.owner)].map(markNotificationsRead));
 
   const {
     items: [lastOrder],
@@ -125,4 +136,5 @@ export async function seedSampleTown(context: AppContext, standIns: StandIns): P
     category: 'wrong_items',
     message: 'Pedi sem cebola e a pizza veio com cebola.',
   });
+  return { shops, customers };
 }
