@@ -15,7 +15,7 @@ test('a card shows every fact, with the distance from the city centre', async ({
 
   const page = await openApp(await city.addCustomer());
 
-  await expect(getCards(page)).toHaveText(/Open.*Cantina.*4\.5.*2\.0 km.*R\$ 7,00.*Min\. R\$ 20,00/);
+  await expect(getCards(page)).toHaveText(/Open.*Cantina.*4\.5.*2\.0 km.*R\$ 7,00.*Min\. R\$\s20,00/);
   await expect(page.getByText('Distances from the city centre')).toBeVisible();
   await captureScreen(page, 'home');
 });

@@ -41,14 +41,28 @@ export interface TextProps extends NativeTextProps {
   weight?: keyof typeof WEIGHTS;
 }
 
+/** Keeps a sentence from wrapping between "R$" and its amount. */
+function joinCurrencySigns(children: ReactNode): ReactNode {
+  return typeof children === 'string' ? children.replace(/( R\$) /g, '$1\u00a0') : children;
+}
+
 /** Size, colour and weight are props; `className` is for layout and decoration. */
-export function Text({ variant = 'body', tone, weight, className = '', ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  className = '',
+  children,
+  ...props
+}: TextProps): ReactNode {
   const defaults = VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={`${defaults.size} ${WEIGHTS[weight ?? defaults.weight]} ${TONES[tone ?? defaults.tone]} ${className}`}
       {...props}
-    />
+    >
+      {joinCurrencySigns(children)}
+    </NativeText>
   );
 }

@@ -41,7 +41,7 @@ export const addresses: typeof en = {
     required: 'Marque o local: busque a rua, toque no mapa ou use sua localização.',
     requiredWithoutMap: 'Marque o local: busque a rua ou use sua localização.',
     useMyLocation: 'Usar minha localização',
-    useCityCenter: 'Usar o centro da cidade como estimativa',
+    useCityCenter: 'Usar o centro da cidade como local aproximado',
   },
   map: {
     label: 'Mapa do endereço',

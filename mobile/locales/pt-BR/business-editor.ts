@@ -66,7 +66,7 @@ export const businessEditor: typeof en = {
     addBand: 'Adicionar faixa',
   },
   legal: {
-    title: 'Dados legais',
+    title: 'Dados cadastrais',
     hint: 'Obrigatórios antes do primeiro repasse. Ficam visíveis para os clientes na sua página.',
     name: 'Razão social ou nome completo',
     taxId: 'CPF ou CNPJ',
@@ -95,7 +95,7 @@ export const businessEditor: typeof en = {
   },
   share: {
     title: 'Divulgue sua loja',
-    hint: 'Mande o link para a freguesia ou imprima um cartaz com QR code.',
+    hint: 'Mande o link para a freguesia ou imprima um cartaz com QR Code.',
     send: 'Enviar link',
     print: 'Imprimir',
   },

@@ -79,7 +79,7 @@ export const cart: typeof en = {
     lines_blocked: 'Revise os itens destacados para continuar.',
     below_minimum: 'Faltam {{shortfall}} para o pedido mínimo de {{minimum}}.',
     address_missing: 'Adicione um endereço de entrega para continuar.',
-    outside_delivery_area: 'Fora da área de entrega — escolha retirada.',
+    outside_delivery_area: 'Fora da área de entrega — escolha a retirada.',
     slot_unavailable: 'O horário escolhido não está mais disponível. Escolha outro.',
     total_zero: 'Adicione um item com preço para continuar.',
     total_too_high: 'Um pedido não pode passar de {{maximum}}.',
@@ -87,11 +87,11 @@ export const cart: typeof en = {
   refusals: {
     title: 'Seu pedido não foi feito',
     lines_changed: 'Alguns itens mudaram. Confira os que estão destacados e continue.',
-    total_changed: 'O total não é mais {{total}}. Confira os novos valores e continue.',
+    total_changed: 'O total mudou: era {{total}}. Confira os novos valores e continue.',
     business_closed: 'A loja acabou de fechar. Você poderá pedir quando ela reabrir.',
-    mode_unavailable: 'A loja mudou as opções de retirada e entrega. Confira a sua e continue.',
+    mode_unavailable: 'A loja mudou as opções de retirada e entrega. Confira sua escolha e continue.',
     outside_delivery_area: 'A loja mudou a área de entrega. Escolha retirada ou outro endereço.',
-    below_minimum: 'A loja aumentou o pedido mínimo. Adicione itens para chegar lá.',
+    below_minimum: 'A loja aumentou o pedido mínimo. Adicione mais itens para continuar.',
     slot_unavailable: 'O horário escolhido não está mais disponível. Escolha outro.',
     coupon_unavailable: '{{reason}} Ele foi removido: confira o total e continue.',
     not_found: 'A loja ou o endereço não está mais disponível. Confira o carrinho.',
@@ -99,7 +99,7 @@ export const cart: typeof en = {
   reorder: {
     title: 'Nem tudo está disponível hoje',
     skipped: 'Ficou de fora: {{names}}.',
-    reduced: 'Com menos unidades em estoque: {{names}}.',
+    reduced: 'Diminuímos a quantidade por falta de estoque: {{names}}.',
     nothingAvailable: 'Nenhum item deste pedido está disponível hoje.',
   },
 };

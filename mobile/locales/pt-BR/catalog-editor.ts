@@ -22,7 +22,7 @@ export const catalogEditor: typeof en = {
   empty: {
     title: 'Seu catálogo está vazio',
     message: 'Adicione o que você vende. Cada item aparece para os clientes assim que você salva.',
-    staffMessage: 'Os itens aparecem aqui quando o responsável pela loja cadastrar.',
+    staffMessage: 'Os itens aparecem aqui assim que o responsável pela loja os cadastrar.',
     action: 'Adicionar o primeiro item',
     import: 'Importar uma planilha',
   },

@@ -13,7 +13,7 @@ export const catalogImport: typeof en = {
   exportTitle: 'Exporte seu catálogo',
   exportHint: 'Ajuste preços e estoque na planilha e depois importe de novo.',
   exportXlsx: 'Exportar para Excel',
-  exportCsv: 'Exportar em CSV',
+  exportCsv: 'Exportar para CSV',
   exportFileName: 'catalogo',
   created: 'Novos',
   changed: 'Alterados',

@@ -33,8 +33,8 @@ export const checkout: typeof en = {
     expired: { title: 'O prazo para pagar acabou', message: 'O pedido não foi enviado à loja.' },
     declined: { title: 'Seu cartão foi recusado', message: 'O banco do cartão não aprovou o pagamento.' },
     wrong_amount: {
-      title: 'O valor pago veio diferente',
-      message: 'O pagamento não bate com o total do pedido.',
+      title: 'O valor pago não confere',
+      message: 'Você pagou um valor diferente do total do pedido.',
     },
     replaced: {
       title: 'Este pedido foi substituído',
@@ -47,5 +47,5 @@ export const checkout: typeof en = {
     incorrectDetails: 'Algum dado do cartão está incorreto.',
   },
   notCharged: 'Nada foi cobrado.',
-  moneyReturned: 'O que você pagou volta integralmente para você.',
+  moneyReturned: 'Devolvemos tudo o que você pagou.',
 };

@@ -1,17 +1,17 @@
 import type { errors as en } from '../en/errors';
 
 export const errors: typeof en = {
-  invalid_input: 'Algum dado não está válido. Confira e tente de novo.',
+  invalid_input: 'Algum dado está incorreto. Confira e tente de novo.',
   unauthenticated: 'Sua sessão expirou. Entre de novo para continuar.',
   forbidden: 'Sua conta não tem permissão para isso.',
   not_found: 'Não encontramos o que você procura. Pode ter sido removido.',
-  limit_reached: 'O limite foi atingido. Remova um antes de adicionar outro.',
+  limit_reached: 'Você chegou ao limite. Remova um para adicionar outro.',
   payload_too_large: 'O conteúdo é grande demais para enviar.',
   rate_limited: 'Muitas tentativas. Espere alguns minutos e tente de novo.',
   internal_error: 'Algo deu errado. Tente de novo em instantes.',
   service_unavailable: 'O serviço está indisponível. Tente de novo em instantes.',
   invalid_credentials: 'E-mail ou senha incorretos.',
-  account_suspended: 'Esta conta está suspensa. Fale com o atendimento.',
+  account_suspended: 'Esta conta está suspensa. Fale com o suporte.',
   email_taken: 'Já existe uma conta com este e-mail.',
   phone_taken: 'Outra conta já usa este número. Saia e entre com ele pelo código por SMS.',
   email_released:

@@ -8,6 +8,6 @@ export const favorites: typeof en = {
   empty: {
     title: 'Nenhum favorito ainda',
     message: 'Toque no coração de uma loja para guardá-la aqui e pedir de novo em segundos.',
-    action: 'Explorar lojas',
+    action: 'Ver lojas',
   },
 };

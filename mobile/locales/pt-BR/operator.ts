@@ -116,7 +116,7 @@ export const operator: typeof en = {
     search: 'Nome, telefone, CPF ou CNPJ',
     empty: 'Nenhuma loja encontrada',
     emptyHint: 'Tente parte do nome, ou o telefone, CPF ou CNPJ completo.',
-    closed: 'Encerrada pelo dono',
+    closed: 'Encerrada pelo responsável',
     contacts: 'Loja e responsável',
     payoutDetails: 'Dados para repasse',
     missing: 'Não informado',
@@ -131,9 +131,9 @@ export const operator: typeof en = {
     since: 'Desde {{date}}',
     operator: 'Operação',
     phone: 'Telefone',
-    unverifiedPhone: 'Telefone (não verificado)',
+    unverifiedPhone: 'Telefone (não confirmado)',
     email: 'E-mail',
-    unverifiedEmail: 'E-mail (não verificado)',
+    unverifiedEmail: 'E-mail (não confirmado)',
     orders: 'Ver pedidos',
   },
   payouts: {
@@ -148,7 +148,7 @@ export const operator: typeof en = {
     search: 'Nome da loja',
     ready: 'No próximo lote',
     blockers: {
-      missing_legal_details: 'Sem dados legais',
+      missing_legal_details: 'Sem dados cadastrais',
       missing_key: 'Sem chave PIX',
       suspended: 'Suspensa',
       payout_pending: 'Em lote aberto',
@@ -168,7 +168,7 @@ export const operator: typeof en = {
       'Faça cada PIX no seu banco, confira o nome do favorecido e marque como pago aqui. O arquivo lista só o que falta enviar.',
     fileName: 'lote-de-repasse-{{number}}.csv',
     empty: 'Nenhum lote ainda',
-    emptyHint: 'Um lote congela a chave e o valor de cada loja que já pode receber.',
+    emptyHint: 'O lote registra a chave e o valor de cada loja que já pode receber.',
     openBalances: 'Ver saldos das lojas',
   },
   log: {
@@ -234,7 +234,7 @@ export const operator: typeof en = {
     suspend_business: {
       label: 'Suspender loja',
       effect:
-        'A loja some para os clientes e fica fora dos lotes. Ela ainda pode concluir os pedidos abertos.',
+        'A loja deixa de aparecer para os clientes e fica fora dos lotes. Ela ainda pode concluir os pedidos abertos.',
       done: 'Loja suspensa',
     },
     restore_business: {
@@ -255,7 +255,8 @@ export const operator: typeof en = {
     },
     create_payout_batch: {
       label: 'Criar lote de repasse',
-      effect: 'Congela cada chave PIX e valor. O dinheiro só sai quando você enviar pelo seu banco.',
+      effect:
+        'Registra a chave PIX e o valor de cada loja. O dinheiro só sai quando você enviar pelo seu banco.',
       done: 'Lote de repasse criado',
     },
     mark_payout_paid: {

@@ -19,12 +19,12 @@ export const payouts: typeof en = {
     paidOut: 'Já repassado',
     paidOutHint: 'Desde a primeira venda',
     carriedForward:
-      'Houve {{amount}} em devoluções depois do repasse. O valor será descontado das próximas vendas.',
+      'Houve {{amount}} em reembolsos depois do repasse. O valor será descontado das próximas vendas.',
   },
   setup: {
     title: 'Complete o cadastro para receber',
     message: 'Seu dinheiro fica guardado até você informar estes dados.',
-    addLegalDetails: 'Informar dados legais',
+    addLegalDetails: 'Informar dados cadastrais',
     suspended: 'Os repasses ficam pausados enquanto a loja estiver suspensa. Fale com o suporte.',
   },
   key: {
@@ -66,7 +66,7 @@ export const payouts: typeof en = {
     unitCount_other: '{{count, number}} vendidos',
     empty: 'Nenhuma venda neste período',
     emptyHint: 'Pedidos pagos aparecem aqui na hora. Você também pode escolher outro período.',
-    noOrders: 'Nenhum pedido compõe este valor',
+    noOrders: 'Nenhum pedido entra neste valor',
     fileName: 'vendas-{{from}}-a-{{to}}.csv',
   },
   statement: {
@@ -90,7 +90,7 @@ export const payouts: typeof en = {
     bankReference: 'ID da transação',
     paidAt: 'Confirmação',
     keyOutdated:
-      'A chave PIX foi trocada depois que este repasse foi criado. Ele continua indo para a chave mostrada aqui.',
+      'A chave PIX foi trocada depois que este repasse foi criado. Ele será enviado para a chave que aparece aqui.',
     empty: 'Nenhum repasse ainda',
     emptyHint: 'Cada transferência aparece aqui com o ID da transação.',
   },

@@ -8,7 +8,7 @@ export const photos: typeof en = {
   pickerFailed: 'Não conseguimos abrir essa imagem. Tente outra.',
   cameraBlocked: {
     title: 'O acesso à câmera está desativado',
-    message: 'Libere a câmera nos ajustes do celular ou escolha uma imagem da galeria.',
-    confirm: 'Abrir ajustes',
+    message: 'Libere a câmera nas configurações do celular ou escolha uma imagem da galeria.',
+    confirm: 'Abrir configurações',
   },
 };

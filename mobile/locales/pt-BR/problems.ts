@@ -7,7 +7,7 @@ export const problems: typeof en = {
   categories: {
     not_received: 'Pedido não chegou',
     wrong_items: 'Item errado ou faltando',
-    poor_quality: 'Qualidade ruim',
+    poor_quality: 'Problema de qualidade',
     wrong_charge: 'Problema no pagamento',
     other: 'Outro motivo',
   },

@@ -13,7 +13,7 @@ export const staff: typeof en = {
     orders: 'Ouve o alarme e cuida dos pedidos',
     availability: 'Marca itens esgotados e pausa a loja',
     payouts: 'Não vê os repasses',
-    settings: 'Não altera preços, dados legais nem a equipe',
+    settings: 'Não altera preços, dados cadastrais nem a equipe',
   },
   invite: 'Convidar pessoa',
   inviteBy: 'Convidar por',

@@ -23,7 +23,7 @@ export const validation: typeof en = {
     required: 'Preencha este campo.',
     phone: 'Digite um telefone válido, com DDD.',
     mobilePhone: 'Informe um celular. Telefone fixo não recebe SMS.',
-    code: 'Digite os 6 números do código.',
+    code: 'Digite os 6 dígitos do código.',
     postalCode: 'Digite os 8 dígitos do CEP.',
     taxId: 'Digite um CPF ou CNPJ válido.',
     minAboveMax: 'O mínimo não pode ser maior que o máximo.',

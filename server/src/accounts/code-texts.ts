@@ -23,7 +23,7 @@ export function formatCodeMessage(
   return {
     'pt-BR': {
       subject: `Freguesia: código para ${action}`,
-      text: `Freguesia: use o código ${code} para ${action}. Ele vale por ${LIFETIME_MINUTES} minutos. Nunca o compartilhe.`,
+      text: `Freguesia: use o código ${code} para ${action}. Ele vale por ${LIFETIME_MINUTES} minutos. Não passe para ninguém.`,
     },
     en: {
       subject: `Freguesia: code to ${action}`,

@@ -34,7 +34,7 @@ export const portugueseOrderTexts: OrderTexts = {
       ? { title: 'Pronto para retirada', body: `O pedido ${code} já pode ser retirado em ${businessName}.` }
       : {
           title: 'Pedido pronto',
-          body: `${businessName} finalizou o pedido ${code}. Ele já vai sair para entrega.`,
+          body: `${businessName} terminou de preparar o pedido ${code}, que já vai sair para entrega.`,
         },
   out_for_delivery: ({ code, businessName }) => ({
     title: 'Saiu para entrega',
@@ -73,7 +73,7 @@ export const portugueseOrderTexts: OrderTexts = {
 
   new_order: ({ code, businessName, total, scheduledTime }) => ({
     title: scheduledTime ? `Novo pedido para ${scheduledTime}` : 'Novo pedido',
-    body: `O pedido ${code} (${total}) está esperando ser aceito em ${businessName}.`,
+    body: `${businessName} recebeu o pedido ${code} (${total}). Falta aceitar.`,
   }),
   order_cancelled: ({ code, businessName, rejectReason }) => ({
     title: 'Pedido cancelado',
