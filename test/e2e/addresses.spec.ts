@@ -118,6 +118,7 @@ test("dragging a saved address's pin moves it", async ({ server, openApp }) => {
   await map
     .locator('.leaflet-marker-draggable')
     .dragTo(map, { targetPosition: { x: 100, y: 100 }, steps: 3 });
+  await captureScreen(page, 'address-editor-saved');
 
   expect((await saveAddress(page, customer)).lng).toBeLessThan(address.lng);
 });

@@ -187,6 +187,17 @@ test('the role switch offers the console to an operator', async ({ server, openA
   await expect(page).toHaveURL('/app/operator');
 });
 
+test("the role switch leads from the console's Profile back to Home", async ({ server, openApp }) => {
+  const page = await openApp(await createOperator(server), '/operator/profile');
+  const customerTab = page.getByRole('tab', { name: 'Customer' });
+  await expect(customerTab).toBeVisible();
+  await captureScreen(page, 'console-profile');
+
+  await customerTab.click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test("staff are kept out of the owner's screens", async ({ server, openApp }) => {
   const member = await createStaffMember(server, await createShop(server));
 

@@ -204,3 +204,13 @@ test('Back leads to the first screen after a link with no history', async ({ ope
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
+
+test('an unknown link offers a way to the first screen', async ({ openApp }) => {
+  const page = await openApp(null, '/missing');
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await captureScreen(page, 'not-found');
+
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

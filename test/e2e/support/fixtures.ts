@@ -37,7 +37,7 @@ export async function createStorageState(origin: string, actor: SignedInActor) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
-function collectErrors(context: BrowserContext, errors: string[]) {
+export function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (webError) => errors.push(webError.error().stack ?? webError.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text()))

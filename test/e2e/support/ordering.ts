@@ -6,9 +6,14 @@ import { createUser, type Actor, type Shop } from '../../support/factories';
 import { test as base, createStorageState, expect } from './fixtures';
 import { decodeQrCode } from './qr-code';
 
+interface LineOptions {
+  item: Item;
+  qty?: number;
+}
+
 interface CartOptions extends BrowserContextOptions {
   /** Defaults to one unit of the shop's item. A line has every choice of its item. */
-  lines?: { item: Item; qty?: number }[];
+  lines?: LineOptions[];
   path?: '/cart' | '/checkout';
 }
 
@@ -21,24 +26,29 @@ function buildCartLine({ id, name, thumbnailUrl, priceCents, optionGroups }: Ite
   return { key, itemId: id, name, thumbnailUrl, unitCents: priceCents, groups: optionGroups, qty, note: '' };
 }
 
+/** The localStorage entry of a saved cart. */
+export function buildCartEntry(userId: string, business: { id: string; name: string }, lines: LineOptions[]) {
+  const cart: Cart = {
+    businessId: business.id,
+    businessName: business.name,
+    lines: lines.map(({ item, qty }) => buildCartLine(item, qty)),
+    mode: null,
+    coupon: null,
+    scheduledFor: null,
+  };
+  return {
+    name: `freguesia.account.${userId}.cart`,
+    value: JSON.stringify({ cart, attempt: null, unpaidOrder: null }),
+  };
+}
+
 export const test = base.extend<{ customer: Actor; openCart: OpenCart }>({
   customer: async ({ server }, use) => use(await createUser(server)),
 
   openCart: ({ server, openApp, customer }, use) =>
     use(async (shop, { lines = [{ item: shop.item }], path = '/cart', ...options } = {}) => {
-      const cart: Cart = {
-        businessId: shop.business.id,
-        businessName: shop.business.name,
-        lines: lines.map(({ item, qty }) => buildCartLine(item, qty)),
-        mode: null,
-        coupon: null,
-        scheduledFor: null,
-      };
       const storageState = await createStorageState(server.url, customer);
-      storageState.origins[0]?.localStorage.push({
-        name: `freguesia.account.${customer.user.id}.cart`,
-        value: JSON.stringify({ cart, attempt: null, unpaidOrder: null }),
-      });
+      storageState.origins[0]?.localStorage.push(buildCartEntry(customer.user.id, shop.business, lines));
       return openApp(customer, path, { storageState, ...options });
     }),
 });

@@ -1,0 +1,185 @@
+import { click, type ScreenRow, scrollDown, searchFor, selectTab } from './screen-row';
+
+export const ENTRY_ROWS: ScreenRow[] = [
+  {
+    name: 'sign-in',
+    route: '/sign-in',
+    device: 'visitor',
+    hasLargeText: true,
+    hasCachedState: true,
+    views: { phone: [selectTab((texts) => texts.auth.methods.phone)] },
+  },
+  {
+    name: 'sign-up',
+    route: '/sign-up',
+    device: 'visitor',
+    views: { invalid: [click((texts) => texts.auth.signUp)] },
+  },
+  { name: 'reset-password', route: '/reset-password', device: 'visitor' },
+  {
+    name: 'legal',
+    route: '/legal/[document]',
+    device: 'visitor',
+    getParameter: () => 'contact',
+    hasQueryStates: true,
+  },
+  { name: 'not-found', route: '/+not-found', device: 'visitor' },
+  {
+    name: 'city',
+    route: '/city',
+    device: 'customer',
+    views: { search: [click((texts) => texts.city.search), searchFor('ouro')] },
+  },
+  { name: 'city-first-run', route: '/city', device: 'newUser' },
+];
+
+export const BROWSING_ROWS: ScreenRow[] = [
+  {
+    name: 'home',
+    route: '/',
+    device: 'customer',
+    hasQueryStates: true,
+    hasCachedState: true,
+    hasLargeText: true,
+    views: {
+      addresses: [click((texts) => texts.home.deliverTo)],
+      scrolled: [scrollDown],
+      search: [searchFor('queijo')],
+      'no-results': [searchFor('xyzw')],
+    },
+  },
+  { name: 'home-empty', route: '/', device: 'newCustomer' },
+  {
+    name: 'business',
+    route: '/business/[id]',
+    device: 'customer',
+    getParameter: ({ pizzeria }) => pizzeria.business.id,
+    hasQueryStates: true,
+    hasCachedState: true,
+    hasLargeText: true,
+    views: {
+      about: [click((texts) => texts.business.about.title)],
+      item: [click('Margherita')],
+      reviews: [selectTab((texts) => texts.business.tabs.reviews), scrollDown],
+      'review-actions': [click((texts) => texts.reviews.actions.open)],
+    },
+  },
+  {
+    name: 'business-market',
+    route: '/business/[id]',
+    device: 'customerWithCart',
+    getParameter: ({ marketId }) => marketId,
+    views: { scrolled: [scrollDown] },
+  },
+  {
+    name: 'business-empty',
+    route: '/business/[id]',
+    device: 'newOwner',
+    getParameter: ({ emptyBusiness }) => emptyBusiness.id,
+  },
+  { name: 'favorites', route: '/favorites', device: 'customer', hasQueryStates: true, hasLargeText: true },
+  { name: 'favorites-empty', route: '/favorites', device: 'newCustomer' },
+];
+
+export const ORDERING_ROWS: ScreenRow[] = [
+  {
+    name: 'cart',
+    route: '/cart',
+    device: 'customerWithCart',
+    hasQueryStates: true,
+    hasCachedState: true,
+    hasLargeText: true,
+    views: { scrolled: [scrollDown], clear: [click((texts) => texts.cart.clear.action)] },
+  },
+  {
+    name: 'cart-bakery',
+    route: '/cart',
+    device: 'bakeryCustomer',
+    views: { schedule: [click((texts) => texts.cart.schedule.change)] },
+  },
+  { name: 'cart-empty', route: '/cart', device: 'newCustomer' },
+  {
+    name: 'checkout',
+    route: '/checkout',
+    device: 'customerWithCart',
+    hasQueryStates: true,
+    hasCachedState: true,
+    hasLargeText: true,
+  },
+  {
+    name: 'order-pix',
+    route: '/order/[id]',
+    device: 'payingCustomer',
+    getParameter: ({ orders }) => orders.unpaidPix.id,
+    hasLargeText: true,
+  },
+  {
+    name: 'order-card',
+    route: '/order/[id]',
+    device: 'payingCustomer',
+    getParameter: ({ orders }) => orders.unpaidCard.id,
+  },
+  {
+    name: 'order-declined',
+    route: '/order/[id]',
+    device: 'payingCustomer',
+    getParameter: ({ orders }) => orders.declined.id,
+  },
+  {
+    name: 'order-rejected',
+    route: '/order/[id]',
+    device: 'payingCustomer',
+    getParameter: ({ orders }) => orders.rejected.id,
+  },
+  {
+    name: 'order-tracking',
+    route: '/order/[id]',
+    device: 'customer',
+    getParameter: ({ orders }) => orders.preparing.id,
+    hasQueryStates: true,
+    hasCachedState: true,
+    hasLargeText: true,
+    views: { scrolled: [scrollDown] },
+  },
+  {
+    name: 'order-completed',
+    route: '/order/[id]',
+    device: 'customer',
+    getParameter: ({ orders }) => orders.completed.id,
+    views: { review: [click((texts) => texts.orders.rate.action)] },
+  },
+  { name: 'orders', route: '/orders', device: 'customer', hasQueryStates: true, hasLargeText: true },
+  { name: 'orders-empty', route: '/orders', device: 'newCustomer' },
+];
+
+export const ACCOUNT_ROWS: ScreenRow[] = [
+  {
+    name: 'profile',
+    route: '/profile',
+    device: 'customer',
+    hasLargeText: true,
+    views: {
+      password: [click((texts) => texts.profile.changePassword)],
+      scrolled: [scrollDown],
+      delete: [click((texts) => texts.profile.delete)],
+    },
+  },
+  { name: 'addresses', route: '/addresses', device: 'customer', hasQueryStates: true },
+  { name: 'addresses-empty', route: '/addresses', device: 'newCustomer' },
+  {
+    name: 'address-new',
+    route: '/addresses/new',
+    device: 'customer',
+    views: { search: [searchFor('rua direita 300')] },
+  },
+  {
+    name: 'address',
+    route: '/addresses/[id]',
+    device: 'customer',
+    getParameter: ({ address }) => address.id,
+    hasQueryStates: true,
+    views: { scrolled: [scrollDown] },
+  },
+  { name: 'notifications', route: '/notifications', device: 'payingCustomer', hasQueryStates: true },
+  { name: 'notifications-empty', route: '/notifications', device: 'newCustomer' },
+];
