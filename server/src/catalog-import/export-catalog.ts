@@ -1,9 +1,10 @@
-import writeWorkbook, { type Cell } from 'write-excel-file/node';
+import { setImmediate } from 'node:timers/promises';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import type { Language } from '@freguesia/core/languages';
 import type { SessionUser } from '../accounts/sessions';
 import { requirePermission } from '../businesses/access';
 import type { AppContext } from '../context';
+import { ApiError } from '../http/errors';
 import { enforceRateLimit } from '../http/rate-limit';
 import {
   createCsvResponse,
@@ -11,10 +12,12 @@ import {
   formatCsvRows,
   type OutputCell,
 } from '../spreadsheets/write-csv';
+import { runChildProcess } from './run-child-process';
 import { loadStoredItems } from './stored-items';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const EXPORT_RATE_LIMIT = { name: 'catalog-export', maxCount: 10, windowMs: MINUTE_MS };
+const CSV_PAGE_SIZE = 1000;
 
 const TEXTS: Record<Language, { header: string[]; yes: string; no: string }> = {
   'pt-BR': {
@@ -29,10 +32,14 @@ const TEXTS: Record<Language, { header: string[]; yes: string; no: string }> = {
   },
 };
 
-function convertToXlsxCell(cell: OutputCell): Cell {
-  return cell !== null && typeof cell === 'object'
-    ? { value: cell.cents / 100, type: Number, format: '#,##0.00' }
-    : cell;
+/** Formats a page at a time, which lets other requests run during a large export. */
+async function formatCsvPages(rows: OutputCell[][]): Promise<string> {
+  let content = '';
+  for (let startIndex = 0; startIndex < rows.length; startIndex += CSV_PAGE_SIZE) {
+    await setImmediate();
+    content += formatCsvRows(rows.slice(startIndex, startIndex + CSV_PAGE_SIZE));
+  }
+  return content;
 }
 
 export async function exportCatalog(
@@ -57,12 +64,9 @@ export async function exportCatalog(
       item.available ? yes : no,
     ]),
   ];
-  if (format === 'csv') return createCsvResponse('catalog.csv', formatCsvRows(rows));
+  if (format === 'csv') return createCsvResponse('catalog.csv', await formatCsvPages(rows));
 
-  const columns = [16, 40, 50, 20, 12, 10, 12].map((width) => ({ width }));
-  const workbook = await writeWorkbook(
-    rows.map((row) => row.map(convertToXlsxCell)),
-    { columns, stickyRowsCount: 1 },
-  ).toBuffer();
+  const workbook = await runChildProcess<Buffer>(context, 'catalog-import/xlsx-writer-process.ts', rows);
+  if (!workbook) throw new ApiError('limit_reached', 'The catalog is too large for format xlsx; use csv');
   return createDownloadResponse('catalog.xlsx', XLSX_MEDIA_TYPE, workbook);
 }
