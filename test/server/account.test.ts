@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { receiveCode, requestSignInCode, signInByPhone, verifyContact } from '../support/account-factories';
-import { createUser, generateEmail, generatePhone, PASSWORD } from '../support/factories';
+import { createShop, createUser, generateEmail, generatePhone, PASSWORD } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
@@ -40,6 +40,12 @@ describe('profile', () => {
   test('does not let an account lose its only way to sign in', async () => {
     const { api } = await signInByPhone(server);
     const { body } = await api.request('PATCH', '/me', { phone: generatePhone() });
+    expect(body.error.code).toBe('phone_verification_required');
+  });
+
+  test("a session alone cannot replace a business owner's phone", async () => {
+    const { owner } = await createShop(server);
+    const { body } = await owner.api.request('PATCH', '/me', { phone: generatePhone() });
     expect(body.error.code).toBe('phone_verification_required');
   });
 });
