@@ -83,7 +83,7 @@ test("Share copies the business's link", async ({ server, openApp }) => {
 });
 
 test('the jump bar reaches a distant section of a 3,000-item catalog', async ({ server, openApp }) => {
-  const business = await createLargeMarket(server);
+  const { business } = await createLargeMarket(server);
   const page = await openApp(await createUser(server), `/business/${business.id}`);
 
   await page.getByRole('button', { name: 'Corredor 25' }).click();
@@ -94,7 +94,7 @@ test('the jump bar reaches a distant section of a 3,000-item catalog', async ({ 
 });
 
 test("the catalog's search ignores accents", async ({ server, openApp }) => {
-  const business = await createLargeMarket(server);
+  const { business } = await createLargeMarket(server);
   const page = await openApp(await createUser(server), `/business/${business.id}`);
 
   await page.getByRole('searchbox', { name: 'Search this catalog' }).fill('SABAO 2987');
