@@ -51,7 +51,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: WEB_BASE_PATH },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: getAssetPath('splash.png'), imageWidth: 180, backgroundColor: colors.brand },

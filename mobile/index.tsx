@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
 import { AppRoot } from '@/components/AppRoot';
+import { routeContext } from '@/components/navigation/route-context';
 import { resolveApiUrl } from '@/lib/api-url';
 import { longPollSource } from '@/lib/push/long-poll-source';
 import { createPushGateway } from '@/lib/push/push-gateway';
@@ -12,7 +12,7 @@ const apiUrl = resolveApiUrl(process.env.EXPO_PUBLIC_API_URL || globalThis.locat
 const gateways = { push: createPushGateway(longPollSource, systemNotifier) };
 
 function App(): ReactNode {
-  return <AppRoot apiUrl={apiUrl} gateways={gateways} routeContext={ctx} />;
+  return <AppRoot apiUrl={apiUrl} gateways={gateways} routeContext={routeContext} />;
 }
 
 registerRootComponent(App);

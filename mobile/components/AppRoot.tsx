@@ -3,7 +3,6 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { GatewaysContext, type Gateways } from '@/context/gateways';
-import { scheduleRoutePreload } from '@/lib/preload-routes';
 import { startApp } from '@/lib/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -23,10 +22,8 @@ export function AppRoot({ apiUrl, gateways, routeContext }: AppRootProps): React
   }, [apiUrl]);
 
   useEffect(() => {
-    if (!isStarted) return;
-    SplashScreen.hide();
-    scheduleRoutePreload(routeContext);
-  }, [isStarted, routeContext]);
+    if (isStarted) SplashScreen.hide();
+  }, [isStarted]);
 
   if (!isStarted) return null;
   return (

@@ -1,18 +1,55 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import type { Page } from '@playwright/test';
+import { createUser } from '../support/factories';
 import { expect, test, WEB_ROOT } from './support/fixtures';
+import { readScript, sumGzippedBytes } from './support/script-size';
 
-/** Gzipped. The layouts' and Home's own scripts come on top of this. */
-const MAX_INITIAL_SCRIPT_BYTES = 700 * 1024;
+const MAX_INITIAL_SCRIPT_BYTES = 700_000;
+const APP_DIRECTORY = new URL('../../mobile/app', import.meta.url);
 
-// Metro moves whatever two routes share into these scripts, so one static import can add a whole library.
-test('the scripts that load before any screen stay under 700 KiB', () => {
+function listInitialScripts() {
   const html = readFileSync(path.join(WEB_ROOT, 'index.html'), 'utf8');
-  const byteCounts = [...html.matchAll(/<script src="\/app\/([^"]+)"/g)].map(
-    ([, filePath]) => gzipSync(readFileSync(path.join(WEB_ROOT, filePath)), { level: 9 }).length,
+  return [...html.matchAll(/<script src="([^"]+)"/g)].map(([, urlPath]) => urlPath);
+}
+
+async function reloadWithInitialScriptsOnly(page: Page) {
+  const initialScripts = listInitialScripts();
+  await page.route(
+    ({ pathname }) => pathname.endsWith('.js') && !initialScripts.includes(pathname),
+    (route) => route.abort(),
+  );
+  await page.reload();
+}
+
+test('the initial scripts stay under 700 KB gzipped', () => {
+  expect(sumGzippedBytes(listInitialScripts())).toBeLessThan(MAX_INITIAL_SCRIPT_BYTES);
+});
+
+test('Home needs only the initial scripts', async ({ server, openApp }) => {
+  const page = await openApp(await createUser(server), '/', { locale: 'pt-BR' });
+
+  await reloadWithInitialScriptsOnly(page);
+
+  await expect(page.getByRole('searchbox', { name: 'Buscar lojas e produtos' })).toBeVisible();
+});
+
+test('a deferred screen whose download failed opens on retry', async ({ server, openApp }) => {
+  const page = await openApp(await createUser(server), '/profile', { locale: 'pt-BR' });
+  await reloadWithInitialScriptsOnly(page);
+  await expect(page.getByRole('button', { name: 'Tentar de novo' })).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Tentar de novo' }).click();
+
+  await expect(page.getByText('Ana Souza').first()).toBeVisible();
+});
+
+test('every route file is either in the initial scripts or in DEFERRED_ROUTE_FILES', () => {
+  const code = listInitialScripts().map(readScript).join();
+  const routeFiles = readdirSync(APP_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    file.endsWith('.tsx'),
   );
 
-  expect(byteCounts).not.toEqual([]);
-  expect(byteCounts.reduce((total, count) => total + count)).toBeLessThan(MAX_INITIAL_SCRIPT_BYTES);
+  expect(routeFiles.filter((file) => !code.includes(`./${file}`))).toEqual([]);
 });

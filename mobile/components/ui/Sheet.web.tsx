@@ -1,7 +1,7 @@
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useStore } from '@/hooks/useStore';
 import { i18n } from '@/lib/i18n';
-import { PRELOAD_DELAY_MS } from '@/lib/preload-routes';
+import { schedulePreload } from '@/lib/preload';
 import { createStore } from '@/lib/store';
 import { showToast } from '@/lib/toast';
 import type { SheetProps } from './SheetModal';
@@ -13,8 +13,7 @@ async function loadSheetModal(): Promise<void> {
   componentStore.set((await import('./SheetModal')).SheetModal);
 }
 
-// A failed preload is repeated when a sheet opens.
-setTimeout(() => loadSheetModal().catch(() => undefined), PRELOAD_DELAY_MS);
+schedulePreload(loadSheetModal);
 
 /** Loads the sheet after the first screen: its animation libraries are a quarter of the app's script. */
 export function Sheet(props: SheetProps): ReactNode {
