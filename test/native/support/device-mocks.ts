@@ -61,6 +61,7 @@ jest.mock('expo-audio', () => ({
     play: jest.fn(),
     pause: jest.fn(),
     seekTo: jest.fn(),
+    remove: jest.fn(),
     release: jest.fn(),
   })),
 }));
