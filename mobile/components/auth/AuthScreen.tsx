@@ -1,11 +1,12 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { BrandGradient } from '@/components/ui/BrandGradient';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { Logo } from '@/components/ui/Logo';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -25,7 +26,7 @@ export function AuthScreen({ title, onBack, children }: AuthScreenProps): ReactN
   return (
     <BrandGradient className="flex-1" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardSafeView className="flex-1">
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
@@ -68,7 +69,7 @@ export function AuthScreen({ title, onBack, children }: AuthScreenProps): ReactN
             </View>
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </BrandGradient>
   );
 }

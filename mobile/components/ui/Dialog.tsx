@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -13,7 +14,7 @@ interface DialogProps {
 /** Rendered by `OverlayHost`, whose parent covers the window. */
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
   const content = (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/50">
+    <KeyboardSafeView className="flex-1 bg-ink/50">
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow items-center justify-center px-6 py-12"
@@ -26,7 +27,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           <View className="mt-4 gap-2">{children}</View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
   // iOS cannot present or dismiss a sheet while another native modal is being dismissed.
   if (Platform.OS === 'ios') {

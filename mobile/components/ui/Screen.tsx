@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useRef, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { OfflineBanner } from './OfflineBanner';
 
 const BACKGROUNDS = { page: 'bg-page', white: 'bg-white', pink: 'bg-pink' } as const;
@@ -39,7 +40,7 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(onRefresh);
   const columnClasses = `w-full self-center ${WIDTHS[width]}`;
-  // KeyboardAvoidingView needs its distance from the top of the window, as under a drawer's bar.
+  // KeyboardSafeView needs its distance from the top of the window, as under a drawer's bar.
   const rootRef = useRef<View>(null);
   const [topOffset, setTopOffset] = useState(0);
 
@@ -52,8 +53,7 @@ export function Screen({
       className={`flex-1 ${BACKGROUNDS[background]}`}
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={topOffset} className="flex-1">
+      <KeyboardSafeView keyboardVerticalOffset={topOffset} className="flex-1">
         {header}
         {showOfflineBanner && (
           <View className={columnClasses}>
@@ -78,7 +78,7 @@ export function Screen({
             <View className={`gap-2 px-4 py-3 ${columnClasses}`}>{footer}</View>
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
       <View className={footer ? 'bg-white' : 'bg-transparent'} style={{ height: bottomInset }} />
     </View>
   );

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
 import { confirmDiscard } from '@/lib/confirm';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { OverlayHost } from './OverlayHost';
 import { SheetBackdrop, SheetBackground, SheetContext, SheetFooter, SheetHeader } from './SheetParts';
 
@@ -64,7 +65,7 @@ export function SheetModal({
       {/* The modal covers the whole window, so its insets may differ from the screen's. */}
       <SafeAreaProvider>
         <SheetContext value={{ title, footer, requestClose, setFooterHeight }}>
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <KeyboardSafeView className="flex-1">
             <GestureHandlerRootView>
               <BottomSheet
                 ref={sheetRef}
@@ -100,7 +101,7 @@ export function SheetModal({
                 </BottomSheetScrollView>
               </BottomSheet>
             </GestureHandlerRootView>
-          </KeyboardAvoidingView>
+          </KeyboardSafeView>
         </SheetContext>
       </SafeAreaProvider>
       <OverlayHost />

@@ -66,6 +66,8 @@ export function TextField({
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.brand}
           maxFontSizeMultiplier={2}
+          // iOS scrolls a focused multiline input into view only if the input does not scroll itself.
+          scrollEnabled={false}
           textAlignVertical={multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);
