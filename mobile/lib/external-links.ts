@@ -1,7 +1,7 @@
 import type { Coordinates } from '@freguesia/core/distance';
 import { formatPhone } from '@freguesia/core/phone';
 import { openURL } from 'expo-linking';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { i18n } from './i18n';
 import { showToast } from './toast';
 
@@ -14,16 +14,14 @@ export async function callPhone(phone: string): Promise<void> {
   }
 }
 
-/** Shows a pin in the phone's own maps app or, from a browser, on OpenStreetMap's site. */
-export async function openMap({ lat, lng }: Coordinates, label: string): Promise<void> {
-  const url = Platform.select({
-    ios: `maps:?ll=${lat},${lng}&q=${encodeURIComponent(label)}`,
-    android: `geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(label)})`,
-    default: `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=18/${lat}/${lng}`,
-  });
+/** Shows a pin in the phone's own maps app. */
+export async function openMapsApp({ lat, lng }: Coordinates, label: string): Promise<void> {
+  const url =
+    Platform.OS === 'ios'
+      ? `maps:?ll=${lat},${lng}&q=${encodeURIComponent(label)}`
+      : `geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(label)})`;
   try {
-    // In a browser, React Native's Linking opens a new tab; expo-linking would leave the app.
-    await Linking.openURL(url);
+    await openURL(url);
   } catch {
     showToast(i18n.t('counter.noMapsApp'), 'info');
   }

@@ -54,9 +54,9 @@ test('a new order shows everything that the counter needs', async ({ server, ope
   ];
   for (const text of expectedTexts) await expect(card).toContainText(text);
   await expect(card).toContainText(/Accept within \d+:\d\d/);
-  await expect(card.getByRole('link', { name: 'Call, (41) 91234-5678' })).toBeVisible();
+  await expect(card.getByRole('button', { name: 'Call, (41) 91234-5678' })).toBeVisible();
   await expect(
-    card.getByRole('link', { name: /Map, Rua das Flores, 100, ap\. 12.*Portão azul/ }),
+    card.getByRole('button', { name: /Map, Rua das Flores, 100, ap\. 12.*Portão azul/ }),
   ).toBeVisible();
   await captureScreen(page, 'incoming-orders');
 });
@@ -78,17 +78,22 @@ test('an order moves across the columns of a wide screen, one button a step', as
   await expect(page.getByRole('region', { name: 'In progress' })).toContainText('Nothing in progress');
 });
 
-test('the map link opens the delivery pin in another tab', async ({ server, openApp }) => {
+test('Map shows the delivery pin in a sheet, with its coordinates to copy', async ({ server, openApp }) => {
   const { owner, order } = await createDetailedOrder(server);
-  const page = await openApp(owner, `/merchant/order/${order.id}`);
-  const openedUrls: string[] = [];
-  await page.exposeFunction('recordUrl', (url: string) => openedUrls.push(url));
-  await page.evaluate('void (window.open = window.recordUrl)');
+  const page = await openApp(owner, '/merchant/orders', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
 
-  await page.getByRole('link', { name: /^Map/ }).click();
+  await page.getByRole('button', { name: /^Map/ }).click();
+  await expect(page.getByRole('dialog').getByRole('group', { name: 'Map of the address' })).toBeVisible();
+  await captureScreen(page, 'counter-map');
+  await page.getByRole('button', { name: 'Copy coordinates' }).click();
 
+  await expect(page.getByText('Coordinates copied')).toBeVisible();
   const { lat, lng } = order.addressSnapshot;
-  await expect.poll(() => openedUrls).toEqual([expect.stringContaining(`mlat=${lat}&mlon=${lng}`)]);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    `${lat.toFixed(6)}, ${lng.toFixed(6)}`,
+  );
 });
 
 test('a busy counter finds an order by its code', async ({ server, openApp }) => {

@@ -7,7 +7,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { LocationMap } from '@/components/map/LocationMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
-import { callPhone, openMap } from '@/lib/external-links';
+import { callPhone, openMapsApp } from '@/lib/external-links';
 import { formatWeekday } from '@/lib/format';
 
 interface AboutSheetProps {
@@ -118,13 +118,15 @@ export function AboutSheet({ business, today, onClose }: AboutSheetProps): React
           tone="ink"
         >{`${formatAddress(address)}\nCEP ${formatPostalCode(address.postalCode)}`}</Text>
         <LocationMap pin={business} accessibilityLabel={t('business.about.map', { name: business.name })} />
-        <Button
-          variant="soft"
-          size="small"
-          icon={Navigation}
-          label={t('business.about.openMap')}
-          onPress={() => openMap(business, business.name)}
-        />
+        {Platform.OS !== 'web' && (
+          <Button
+            variant="soft"
+            size="small"
+            icon={Navigation}
+            label={t('business.about.openMap')}
+            onPress={() => openMapsApp(business, business.name)}
+          />
+        )}
       </Card>
       <SellerCard business={business} />
     </Sheet>

@@ -6,11 +6,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MapOpener } from '@/components/map/MapOpener';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 import { formatAddress, formatStreetLine } from '@/lib/address-format';
-import { callPhone, openMap } from '@/lib/external-links';
+import { callPhone } from '@/lib/external-links';
 
 interface ContactRowProps {
   icon: LucideIcon;
@@ -23,7 +24,6 @@ interface ContactRowProps {
 function ContactRow({ icon: Icon, text, detail, actionLabel, onPress }: ContactRowProps): ReactNode {
   return (
     <Touchable
-      role="link"
       accessibilityLabel={[actionLabel, text, detail].filter(Boolean).join(', ')}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-3 py-2"
@@ -49,13 +49,18 @@ export function CustomerContact({ order }: { order: Order }): ReactNode {
   return (
     <View>
       {address && (
-        <ContactRow
-          icon={MapPin}
-          text={formatAddress(address)}
-          detail={address.reference && t('counter.reference', { reference: address.reference })}
-          actionLabel={t('counter.map')}
-          onPress={() => openMap(address, formatStreetLine(address))}
-        />
+        // The list recycles cards; the key keeps one order's open map from showing another's.
+        <MapOpener key={order.id} position={address} label={formatStreetLine(address)}>
+          {(openMap) => (
+            <ContactRow
+              icon={MapPin}
+              text={formatAddress(address)}
+              detail={address.reference && t('counter.reference', { reference: address.reference })}
+              actionLabel={t('counter.map')}
+              onPress={openMap}
+            />
+          )}
+        </MapOpener>
       )}
       <ContactRow
         icon={Phone}

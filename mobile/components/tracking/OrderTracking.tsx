@@ -4,13 +4,14 @@ import { formatPhone } from '@freguesia/core/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MapOpener } from '@/components/map/MapOpener';
 import { FulfilmentAddressRow } from '@/components/orders/FulfilmentAddressRow';
 import { ReorderButton } from '@/components/orders/ReorderButton';
 import { AnsweredProblems, ReportProblem } from '@/components/problems/OrderProblems';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBusiness } from '@/hooks/useBusiness';
-import { callPhone, openMap } from '@/lib/external-links';
+import { callPhone } from '@/lib/external-links';
 import { CancelOrderButton } from './CancelOrderButton';
 import { OrderProgress } from './OrderProgress';
 import { OrderReceipt } from './OrderReceipt';
@@ -21,11 +22,9 @@ function PickupAddressRow({ businessId }: { businessId: string }): ReactNode {
   const business = useBusiness(businessId).data;
   return (
     business && (
-      <FulfilmentAddressRow
-        mode="pickup"
-        address={business.address}
-        onPress={() => openMap(business, business.name)}
-      />
+      <MapOpener position={business} label={business.name}>
+        {(openMap) => <FulfilmentAddressRow mode="pickup" address={business.address} onPress={openMap} />}
+      </MapOpener>
     )
   );
 }

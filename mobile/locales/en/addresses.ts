@@ -45,6 +45,10 @@ export const addresses = {
     label: 'Map of the address',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    coordinates: 'Coordinates',
+    copy: 'Copy coordinates',
+    copied: 'Coordinates copied',
+    copyFailed: 'Couldn’t copy. Select the coordinates and copy them.',
     unavailable: 'The map didn’t load. Reload the page when you’re back online.',
   },
 };

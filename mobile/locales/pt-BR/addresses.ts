@@ -47,6 +47,10 @@ export const addresses: typeof en = {
     label: 'Mapa do endereço',
     zoomIn: 'Aproximar',
     zoomOut: 'Afastar',
+    coordinates: 'Coordenadas',
+    copy: 'Copiar coordenadas',
+    copied: 'Coordenadas copiadas',
+    copyFailed: 'Não foi possível copiar. Selecione as coordenadas e copie.',
     unavailable: 'O mapa não carregou. Recarregue a página quando a conexão voltar.',
   },
 };
