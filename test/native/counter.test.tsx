@@ -4,6 +4,7 @@ import { createAudioPlayer } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
 import { printAsync } from 'expo-print';
 import { OrderLines } from '@/components/orders/OrderLines';
+import { savePreferences } from '@/lib/preferences';
 import { longPollSource } from '@/lib/push/long-poll-source';
 import { createPushGateway } from '@/lib/push/push-gateway';
 import { systemNotifier } from '@/lib/push/system-notifier';
@@ -19,7 +20,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   dismissAllNotificationsAsync: jest.fn(),
@@ -44,7 +45,8 @@ test('Silent shop: the alarm rings on return to the app, until the order is acce
   await waitFor(() => expect(getAlarmPlayer().play).toHaveBeenCalled());
   fireEvent.press(await screen.findByText('Accept'));
 
-  await waitFor(() => expect(getAlarmPlayer().pause).toHaveBeenCalled());
+  // expo-audio could resume a player that was only paused.
+  await waitFor(() => expect(getAlarmPlayer().release).toHaveBeenCalled());
 });
 
 test('the arrival of an order redraws no other card', async () => {
@@ -81,6 +83,20 @@ test('a message raises a local notification, and tapping it opens the order', as
   act(() => handleTap?.({ notification: { request } } as Notifications.NotificationResponse));
 
   expect(await screen.findByText(`Order ${order.code}`)).toBeOnTheScreen();
+});
+
+test('a notification that launches the app in the merchant role opens its order', async () => {
+  const { owner, payOrder } = await createCounter(server);
+  const order = await payOrder();
+  await savePreferences(owner.user.id, { role: 'merchant' });
+  const data = { kind: 'new_order', orderId: order.id, businessId: order.businessId };
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({
+    notification: { request: { content: { data } } },
+  } as unknown as Notifications.NotificationResponse);
+
+  await renderApp(owner, '/', createPushGateway(longPollSource, systemNotifier));
+
+  expect(await screen.findByRole('heading', { name: `Order ${order.code}` })).toBeOnTheScreen();
 });
 
 test('the polling gateway has no token and notifies of a status change that it sees', async () => {

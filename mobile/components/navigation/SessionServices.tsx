@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { usePush } from '@/hooks/usePush';
+import { useRoleRestoration } from '@/hooks/useRoleRestoration';
 import { usePaymentResumption, usePaymentWatcher } from '@/hooks/useUnpaidOrder';
 import { useMembershipSync } from '@/hooks/useMembershipSync';
 import { useOptionalUser, useUserSync } from '@/hooks/useUser';
@@ -11,6 +12,8 @@ const OrderAlarm = lazy(() => import('@/components/alarm/OrderAlarm'));
 export function SessionServices(): ReactNode {
   useUserSync();
   useMembershipSync();
+  // Runs before the hooks that open an order at launch, which its redirect would otherwise replace.
+  useRoleRestoration();
   usePush();
   usePaymentWatcher();
   usePaymentResumption();
