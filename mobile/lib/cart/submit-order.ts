@@ -87,7 +87,9 @@ export async function submitOrder(request: OrderInput): Promise<Order> {
   const isRepeat = unpaidOrder !== null && isSameRequest(unpaidOrder.request, request);
   if (earlierOrder && (isPaid(earlierOrder) || (isRepeat && isPayable(earlierOrder)))) return earlierOrder;
 
-  const replacesOrderId = unpaidOrder?.request.businessId === request.businessId ? unpaidOrder.id : null;
+  const unpaidOrderId = unpaidOrder?.request.businessId === request.businessId ? unpaidOrder.id : null;
+  // A poll clears `unpaidOrder` if the payment arrives while `earlierOrder` is being read.
+  const replacesOrderId = earlierOrder?.id ?? unpaidOrderId;
   const attempt = {
     idempotencyKey: randomUUID(),
     request: { ...request, replacesOrderId },
