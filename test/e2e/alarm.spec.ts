@@ -41,6 +41,20 @@ test('it rings for staff on a customer screen and leads to the order', async ({ 
   await expect(getOrderCard(page, order)).toBeVisible();
 });
 
+test("View closes an order's screen instead of covering it", async ({ server, openApp }) => {
+  const { owner, payOrder } = await createCounter(server);
+  const order = await payOrder();
+  const page = await openApp(owner, '/merchant/orders', { initScripts });
+  const orderHeading = page.getByRole('heading', { name: `Order ${order.code}`, includeHidden: true });
+  await page.getByRole('button', { name: `Order ${order.code}` }).click();
+  await expect(orderHeading).toBeVisible();
+
+  await page.getByRole('button', { name: 'View waiting orders' }).click();
+
+  await expect(orderHeading).toHaveCount(0);
+  await expect(getOrderCard(page, order)).toBeVisible();
+});
+
 test('a removed staff member stops hearing the alarm and seeing orders', async ({ server, openApp }) => {
   const { shop, owner, payOrder } = await createCounter(server);
   const staff = await createStaffMember(server, shop);

@@ -1,3 +1,5 @@
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { usePathname } from 'expo-router';
 import type { TFunction } from 'i18next';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -18,11 +20,13 @@ const MAX_BAR_COUNT = 2;
 
 function AcceptCountdown({ deadline, businessName }: { deadline: string; businessName?: string }): ReactNode {
   const { t } = useTranslation();
-  const time = formatCountdown(Date.parse(deadline) - useServerNow().getTime());
+  const time = formatCountdown(differenceInMilliseconds(deadline, useServerNow()));
   return [t('counter.alarm.timeLeft', { time }), businessName].filter(Boolean).join(' · ');
 }
 
-function describeWaitingOrders({ waitingOrders, businesses }: Alarm, t: TFunction): AlarmBarContent | null {
+function useWaitingOrdersContent({ waitingOrders, businesses }: Alarm): AlarmBarContent | null {
+  const { t } = useTranslation();
+  const pathname = usePathname();
   const [order] = waitingOrders;
   if (!order) return null;
   const business = businesses.length > 1 ? businesses.find(({ id }) => id === order.businessId) : undefined;
@@ -34,7 +38,7 @@ function describeWaitingOrders({ waitingOrders, businesses }: Alarm, t: TFunctio
     action: {
       label: t('counter.alarm.view'),
       accessibilityLabel: t('counter.alarm.viewWaiting'),
-      onPress: () => openIncomingOrders(order.businessId),
+      onPress: () => openIncomingOrders(order.businessId, pathname),
     },
   };
 }
@@ -107,9 +111,10 @@ function useAutoPauseContent({ businesses }: Alarm): AlarmBarContent | null {
 export default function OrderAlarm(): ReactNode {
   const { t } = useTranslation();
   const alarm = useAlarm();
+  const waitingOrdersContent = useWaitingOrdersContent(alarm);
   const autoPauseContent = useAutoPauseContent(alarm);
   const contents = [
-    describeWaitingOrders(alarm, t),
+    waitingOrdersContent,
     describeFault(alarm, t),
     autoPauseContent,
     describeDueOrders(alarm, t),

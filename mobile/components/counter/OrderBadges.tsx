@@ -1,6 +1,7 @@
 import type { Order } from '@freguesia/core/api/orders';
 import { MINUTE_MS, SECOND_MS } from '@freguesia/core/durations';
 import { IN_PROGRESS_STATUSES } from '@freguesia/core/order-states';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import Bike from 'lucide-react-native/icons/bike';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
@@ -20,7 +21,7 @@ const MODE_ICONS = { pickup: Store, delivery: Bike };
 /** A component of its own, so that each tick redraws only the badge. */
 function AcceptCountdownBadge({ deadline }: { deadline: string }): ReactNode {
   const { t } = useTranslation();
-  const remainingMs = Date.parse(deadline) - useServerNow().getTime();
+  const remainingMs = differenceInMilliseconds(deadline, useServerNow());
   return (
     <Badge
       icon={Timer}

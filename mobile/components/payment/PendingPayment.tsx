@@ -1,6 +1,7 @@
 import type { Order } from '@freguesia/core/api/orders';
 import { PAYMENT_TIMEOUT_MS } from '@freguesia/core/durations';
 import { formatMoney } from '@freguesia/core/money';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { PixCode } from './PixCode';
 export function PendingPayment({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
-  const remainingMs = Math.min(Date.parse(order.paymentExpiresAt) - now.getTime(), PAYMENT_TIMEOUT_MS);
+  const remainingMs = Math.min(differenceInMilliseconds(order.paymentExpiresAt, now), PAYMENT_TIMEOUT_MS);
 
   // The server asks the provider before it fails the order, because money paid in time still counts.
   if (remainingMs <= 0) {

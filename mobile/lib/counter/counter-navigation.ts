@@ -15,10 +15,12 @@ function selectBusiness(businessId: string | null): boolean {
   return true;
 }
 
-export function openIncomingOrders(businessId: string | null): void {
+export function openIncomingOrders(businessId: string | null, currentPathname?: string): void {
   if (!selectBusiness(businessId)) return;
   boardResetStore.set(boardResetStore.get() + 1);
-  router.navigate('/merchant/orders');
+  // From an order's screen, `navigate` would stack a second drawer on the first at every alarm.
+  if (currentPathname?.startsWith('/merchant/order/')) router.dismissTo('/merchant/orders');
+  else router.navigate('/merchant/orders');
 }
 
 export function openMerchantOrder(businessId: string | null, orderId: string): void {
