@@ -22,7 +22,7 @@ import { OrderReviewCard } from './OrderReviewCard';
 import { QueueCard } from './QueueCard';
 import { Quote } from './Quote';
 
-const FOOTER_BUTTON_CLASSES = 'flex-1 wide:w-56 wide:flex-none';
+const FOOTER_BUTTON_CLASSES = 'flex-1 wide:max-w-56';
 
 function OrderRecord({ details }: { details: OrderDetails }): ReactNode {
   const { t } = useTranslation();
