@@ -35,7 +35,11 @@ const config: ExpoConfig = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: colors.brand,
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: linkHost
       ? [
           {
