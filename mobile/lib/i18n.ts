@@ -34,6 +34,21 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const numberFormatters = new Map<string, Intl.NumberFormat>();
+
+// The built-in format constructs a formatter for each distinct value, and lists format numbers in every row.
+i18n.services.formatter?.add(
+  'number',
+  (value, language, { minimumFractionDigits, maximumFractionDigits }) => {
+    const key = [language, minimumFractionDigits, maximumFractionDigits].join();
+    const formatter =
+      numberFormatters.get(key) ??
+      new Intl.NumberFormat(language, { minimumFractionDigits, maximumFractionDigits });
+    numberFormatters.set(key, formatter);
+    return formatter.format(value);
+  },
+);
+
 export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'pt-BR';
 }

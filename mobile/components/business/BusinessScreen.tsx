@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ItemSheet } from '@/components/item/ItemSheet';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -25,17 +25,19 @@ function BusinessPage({
 }): ReactNode {
   const isFocused = useIsFocused();
   const businessQuery = useBusiness(businessId, { refetchInterval: isFocused ? MINUTE_MS : undefined });
-  const catalogQuery = useCatalog(businessId);
+  const { data: catalog, error, refetch } = useCatalog(businessId);
+  const catalogStatus = useMemo(() => ({ error, refetch }), [error, refetch]);
   const cart = useCart();
   const [typedText, setTypedText] = useState('');
   const [openItemId, setOpenItemId] = useState(initialItemId);
   const searchText = useDeferredValue(typedText.trim());
+  const clearSearch = useCallback(() => setTypedText(''), []);
 
   // A cached copy can outlive the business.
   const isUnavailable = getApiError(businessQuery.error)?.code === 'not_found';
   const business = isUnavailable ? undefined : businessQuery.data;
   const openItem = openItemId
-    ? catalogQuery.data?.sections.flatMap((section) => section.items).find((item) => item.id === openItemId)
+    ? catalog?.sections.flatMap((section) => section.items).find((item) => item.id === openItemId)
     : undefined;
 
   return (
@@ -49,9 +51,10 @@ function BusinessPage({
       {business && (
         <BusinessTabs
           business={business}
-          catalogQuery={catalogQuery}
+          catalog={catalog}
+          catalogStatus={catalogStatus}
           searchText={searchText}
-          onClearSearch={() => setTypedText('')}
+          onClearSearch={clearSearch}
           onOpenItem={setOpenItemId}
         />
       )}

@@ -2,9 +2,9 @@ import type { Business } from '@freguesia/core/api/businesses';
 import type { Catalog } from '@freguesia/core/api/catalog';
 import type { Review } from '@freguesia/core/api/reviews';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import PackageOpen from 'lucide-react-native/icons/package-open';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoReviews } from '@/components/reviews/NoReviews';
@@ -12,7 +12,7 @@ import { PublicReviewCard } from '@/components/reviews/PublicReviewCard';
 import { ReviewActionsSheet } from '@/components/reviews/ReviewActionsSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NextPageStatus } from '@/components/ui/PagedList';
-import { QueryFallback } from '@/components/ui/QueryState';
+import { QueryFallback, type QueryStatus } from '@/components/ui/QueryState';
 import { getBusinessQueryKey } from '@/hooks/useBusiness';
 import { useBusinessRows, type BusinessListRow, type BusinessTab } from '@/hooks/useBusinessRows';
 import { BusinessListHeader } from './BusinessListHeader';
@@ -23,7 +23,8 @@ import { SectionedList } from './SectionedList';
 
 interface BusinessTabsProps {
   business: Business;
-  catalogQuery: UseQueryResult<Catalog>;
+  catalog: Catalog | undefined;
+  catalogStatus: QueryStatus;
   /** When not empty, the matching items replace the summary and the tabs. */
   searchText: string;
   onClearSearch: () => void;
@@ -41,9 +42,11 @@ function EmptyCatalog(): ReactNode {
   );
 }
 
-export function BusinessTabs({
+/** Memoized, so that typing, opening an item and changing the cart do not render the list again. */
+export const BusinessTabs = memo(function BusinessTabs({
   business,
-  catalogQuery,
+  catalog,
+  catalogStatus,
   searchText,
   onClearSearch,
   onOpenItem,
@@ -53,8 +56,8 @@ export function BusinessTabs({
   const [selectedReview, setSelectedReview] = useState<Review>();
   const tab = searchText ? 'catalog' : selectedTab;
   const isCatalog = tab === 'catalog';
-  const { rows, anchors, reviewsQuery } = useBusinessRows(business.id, catalogQuery.data, tab, searchText);
-  const tabQuery = isCatalog ? catalogQuery : reviewsQuery;
+  const { rows, anchors, reviewsQuery } = useBusinessRows(business.id, catalog, tab, searchText);
+  const tabQuery = isCatalog ? catalogStatus : reviewsQuery;
 
   const renderItem = useCallback<ListRenderItem<BusinessListRow>>(
     ({ item: row }) =>
@@ -104,4 +107,4 @@ export function BusinessTabs({
       )}
     </>
   );
-}
+});

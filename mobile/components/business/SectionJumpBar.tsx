@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { GUTTER } from '@/constants/theme';
@@ -18,12 +18,14 @@ export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): Re
   const { activeSectionId = '', isBarPinned, jumpToSection, handleBarLayout } = navigation;
   const isWide = useIsWide();
   const scrollRef = useRef<ScrollView>(null);
-  const [chipOffsetsById, setChipOffsetsById] = useState<Record<string, number>>({});
-  const activeOffset = chipOffsetsById[activeSectionId] ?? 0;
+  // Not state: each chip reports its layout separately, and each report would render every chip.
+  const chipOffsetsById = useRef(new Map<string, number>());
 
-  useEffect(() => {
+  const scrollToActiveChip = useCallback(() => {
+    const activeOffset = chipOffsetsById.current.get(activeSectionId) ?? 0;
     scrollRef.current?.scrollTo({ x: Math.max(0, activeOffset - ACTIVE_CHIP_INSET) });
-  }, [activeOffset]);
+  }, [activeSectionId]);
+  useEffect(scrollToActiveChip, [scrollToActiveChip]);
 
   return (
     <View
@@ -41,9 +43,10 @@ export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): Re
         {anchors.map((anchor) => (
           <View
             key={anchor.id}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setChipOffsetsById((offsets) => ({ ...offsets, [anchor.id]: layout.x }))
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              chipOffsetsById.current.set(anchor.id, layout.x);
+              if (anchor.id === activeSectionId) scrollToActiveChip();
+            }}
           >
             <Chip
               label={anchor.name}

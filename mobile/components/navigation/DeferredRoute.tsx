@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createElement, type ComponentType, type ReactNode } from 'react';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { DEFERRED_ROUTE_FILES } from '@/constants/deferred-routes';
 import { useStore } from '@/hooks/useStore';
 import { schedulePreload } from '@/lib/preload';
 import { createStore } from '@/lib/store';
@@ -16,7 +17,15 @@ async function downloadRoutes(): Promise<RouteLoader> {
   return ctx;
 }
 
-schedulePreload(downloadRoutes);
+/** Evaluates the customer's routes ahead of the first tap, each in a task of its own. */
+async function preloadRoutes(): Promise<void> {
+  const loadRoute = await downloadRoutes();
+  for (const filePath of DEFERRED_ROUTE_FILES) {
+    if (filePath.startsWith('./(customer)/')) setTimeout(() => loadRoute(filePath));
+  }
+}
+
+schedulePreload(preloadRoutes);
 
 function RouteDownload(): ReactNode {
   const query = useQuery({ queryKey: ['routes'], queryFn: downloadRoutes, networkMode: 'offlineFirst' });
