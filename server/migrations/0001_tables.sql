@@ -28,6 +28,7 @@ CREATE TABLE "users" (
 	"name" text NOT NULL,
 	"phone" text NOT NULL,
 	"is_phone_verified" boolean DEFAULT false NOT NULL,
+	"is_phone_change_unconfirmed" boolean DEFAULT false NOT NULL,
 	"email" text,
 	"is_email_verified" boolean DEFAULT false NOT NULL,
 	"password_hash" text,

@@ -10,6 +10,8 @@ export const users = pgTable(
     name: text().notNull(),
     phone: text().notNull(),
     isPhoneVerified: boolean().notNull().default(false),
+    /** A session alone set `phone`. A verified phone signs in, so verifying this one takes the password. */
+    isPhoneChangeUnconfirmed: boolean().notNull().default(false),
     email: text(),
     isEmailVerified: boolean().notNull().default(false),
     passwordHash: text(),

@@ -16,7 +16,10 @@ import type { SessionUser } from './sessions';
 import { type UserRow, users } from './tables';
 
 async function saveVerifiedPhone(tx: Transaction, user: UserRow, phone: string): Promise<void> {
-  await tx.update(users).set({ phone, isPhoneVerified: true }).where(eq(users.id, user.id));
+  await tx
+    .update(users)
+    .set({ phone, isPhoneVerified: true, isPhoneChangeUnconfirmed: false })
+    .where(eq(users.id, user.id));
 }
 
 async function saveVerifiedEmail(tx: Transaction, user: UserRow, email: string): Promise<void> {
@@ -53,7 +56,8 @@ export async function requestVerificationCode(
   const user = await getUser(context.db, userId);
   const recipient = input[kind] ?? user[kind];
   if (!recipient) throw createFieldError(kind, `Required, because the account has no ${kind}`);
-  if (recipient !== user[kind]) await confirmIdentity(context, userId, input);
+  const isNewContact = recipient !== user[kind] || (kind === 'phone' && user.isPhoneChangeUnconfirmed);
+  if (isNewContact) await confirmIdentity(context, userId, input);
 
   await enforceRateLimit(context, VERIFICATIONS_PER_USER, userId);
   await enforceCodeLimits(context, purpose, recipient);

@@ -1,7 +1,7 @@
 import type { ImportOptions, ImportProblem, ImportReport } from '@freguesia/core/api/catalog-import';
 import { IMPORT_LIMITS } from '@freguesia/core/catalog-import';
 import { findHeader, type Header, scoreTable } from './headers';
-import { type ImportRow, parseRows } from './parse-rows';
+import { parseRows } from './parse-rows';
 import { createUnparsedFile, type ParsedFile } from './parsed-file';
 import { createProblem, FileProblemError } from './problems';
 import { readCsv } from './read-csv';

@@ -5,13 +5,7 @@ import { IMPORT_LIMITS } from '@freguesia/core/catalog-import';
 import { unescapeFormula } from '../spreadsheets/write-csv';
 import { scoreTable } from './headers';
 import { FileProblemError } from './problems';
-import {
-  cleanText,
-  countFilledCells,
-  HEADER_SEARCH_ROW_COUNT,
-  MAX_COLUMN_COUNT,
-  type TableRow,
-} from './table';
+import { cleanText, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, type TableRow } from './table';
 
 /** In order of preference: a comma is also the decimal separator. */
 const DELIMITERS = [';', '\t', '|', ','];
