@@ -1,21 +1,39 @@
 // `npm test`: lint, types, the production builds and every suite.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { findDatabaseUrl } from '../dev/server/local-postgres';
 import { findChromium } from './e2e/support/chromium';
 
 /** The release tests read the source maps to see which modules each bundle holds. */
-const STEPS = [
-  'lint',
-  'typecheck',
-  'test:node',
+const BUILD_SCRIPTS = [
   'build:server',
   'build:web -- --source-maps',
   'build:compress',
   'build:native -- --source-maps',
-  'test:release',
-  'test:native',
-  'test:e2e',
 ];
+
+/** Stages run in order. Within one, the sequences of scripts run in parallel. */
+const STAGES = [
+  [
+    [...BUILD_SCRIPTS, 'test:release'],
+    ['lint', 'typecheck', 'test:node', 'test:native'],
+  ],
+  [['test:e2e']],
+];
+
+const failedScripts: string[] = [];
+const summaryLines: string[] = [];
+
+async function runScripts(scripts: string[]) {
+  for (const script of scripts) {
+    if (failedScripts.length > 0) return;
+    const startedAt = performance.now();
+    const [exitCode] = await once(spawn('npm', ['run', ...script.split(' ')], { stdio: 'inherit' }), 'exit');
+    const seconds = Math.round((performance.now() - startedAt) / 1000);
+    summaryLines.push(`npm run ${script}: ${exitCode === 0 ? 'passed' : 'FAILED'} in ${seconds} s`);
+    if (exitCode !== 0) failedScripts.push(script);
+  }
+}
 
 try {
   await findDatabaseUrl();
@@ -25,11 +43,6 @@ try {
   process.exit(1);
 }
 
-for (const step of STEPS) {
-  const startedAt = performance.now();
-  const { status } = spawnSync('npm', ['run', ...step.split(' ')], { stdio: 'inherit' });
-  console.log(
-    `npm run ${step}: ${status === 0 ? 'passed' : 'failed'} in ${Math.round((performance.now() - startedAt) / 1000)} s`,
-  );
-  if (status !== 0) process.exit(1);
-}
+for (const stage of STAGES) await Promise.all(stage.map(runScripts));
+console.log(`\n${summaryLines.join('\n')}`);
+process.exitCode = failedScripts.length > 0 ? 1 : 0;
