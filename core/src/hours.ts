@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
+import { addMinutes } from 'date-fns/addMinutes';
 import { MINUTE_MS } from './durations';
 
 /** Sunday is 0. */
@@ -31,16 +31,33 @@ const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 function parseTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  const [hour, minute] = time.split(':');
+  return Number(hour) * 60 + Number(minute);
 }
 
 function formatTime(dayMinute: number): string {
   return [Math.floor(dayMinute / 60), dayMinute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
+const timeFormatsByZone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Compares times of day, because Hermes formats zone offsets unreliably. That is exact for
+ * any zone less than 12 hours from UTC, and also when Android writes midnight as 24:00.
+ */
+function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
+  const timeFormat =
+    timeFormatsByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('pt-BR', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  timeFormatsByZone.set(timeZone, timeFormat);
+  const difference =
+    parseTime(timeFormat.format(instant)) - (instant.getUTCHours() * 60 + instant.getUTCMinutes());
+  return difference - DAY_MINUTES * Math.round(difference / DAY_MINUTES);
+}
+
 /** Returns a Date whose UTC fields are the local date and time of `instant` in `timeZone`. */
 export function shiftToTimeZone(instant: Date, timeZone: string): Date {
-  return new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS);
+  return addMinutes(instant, getUtcOffsetMinutes(instant, timeZone));
 }
 
 export function getWeekMinute(instant: Date, timeZone: string): number {
