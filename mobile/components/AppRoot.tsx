@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { GatewaysContext, type Gateways } from '@/context/gateways';
+import { prefetchAddresses } from '@/hooks/useAddresses';
 import { startApp } from '@/lib/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,7 +19,10 @@ export function AppRoot({ apiUrl, gateways, routeContext }: AppRootProps): React
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    void startApp(apiUrl).then(() => setIsStarted(true));
+    void startApp(apiUrl).then(() => {
+      prefetchAddresses();
+      setIsStarted(true);
+    });
   }, [apiUrl]);
 
   useEffect(() => {

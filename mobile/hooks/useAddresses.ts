@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { api, fetchJson } from '@/lib/api';
 import { preferencesStore, savePreferences } from '@/lib/preferences';
+import { sessionStore } from '@/lib/session';
 import { showErrorToast } from '@/lib/toast';
 import { useStore } from './useStore';
 import { useUser } from './useUser';
@@ -27,6 +28,12 @@ interface DeliveryAddress {
   addresses: Address[];
   isPending: boolean;
   selectAddress: (addressId: string) => void;
+}
+
+/** Home's list waits for the addresses, so this requests them while the first screen renders. */
+export function prefetchAddresses(): void {
+  const { session, queryClient } = sessionStore.get();
+  if (session) void queryClient.prefetchQuery({ ...addressesQuery, staleTime: Infinity });
 }
 
 /** Newest first. */
