@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@freguesia/core/categories';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressPickerSheet } from '@/components/addresses/AddressPickerSheet';
@@ -67,7 +67,7 @@ function LocationButton({ label, value, onPress, className }: LocationButtonProp
   );
 }
 
-function LocationBar(): ReactNode {
+const LocationBar = memo(function LocationBar(): ReactNode {
   const { t } = useTranslation();
   const { city } = useUser();
   const { address, addresses, isPending } = useDeliveryAddress();
@@ -94,7 +94,7 @@ function LocationBar(): ReactNode {
       <AddressPickerSheet visible={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </View>
   );
-}
+});
 
 export function HomeHeader({
   searchText,

@@ -2,7 +2,7 @@ import type { Item } from '@freguesia/core/api/catalog';
 import { LIMITS } from '@freguesia/core/limits';
 import { formatMoney } from '@freguesia/core/money';
 import { calculateSelectionCents, findSelectionProblem, isItemOrderable } from '@freguesia/core/options';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +38,7 @@ function describeBlocker(item: Item, { choiceIds }: ItemSelection, maxQty: numbe
   return i18n.t(`business.item.${problem.reason}`, { name: group?.name, min: group?.min, max: group?.max });
 }
 
-function ItemOverview({ item }: { item: Item }): ReactNode {
+const ItemOverview = memo(function ItemOverview({ item }: { item: Item }): ReactNode {
   return (
     <View className="gap-3">
       {item.photoUrl && (
@@ -51,7 +51,7 @@ function ItemOverview({ item }: { item: Item }): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 /** Render it only while it is open: its state starts from `initialSelection`. */
 export function ItemSheet({

@@ -2,7 +2,7 @@ import type { Choice, OptionGroup } from '@freguesia/core/api/catalog';
 import { formatMoney } from '@freguesia/core/money';
 import { calculateGroupExtraCents } from '@freguesia/core/pricing';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -18,6 +18,13 @@ interface OptionGroupPickerProps {
   onToggle: (group: OptionGroup, choiceId: string) => void;
 }
 
+interface OptionRowProps
+  extends
+    Omit<ComponentProps<typeof ChoiceRow>, 'onPress'>,
+    Pick<OptionGroupPickerProps, 'group' | 'onToggle'> {
+  choiceId: string;
+}
+
 function describeLimits({ min, max }: OptionGroup): string {
   if (min === max) return i18n.t('business.item.chooseExactly', { max });
   return min === 0
@@ -25,7 +32,13 @@ function describeLimits({ min, max }: OptionGroup): string {
     : i18n.t('business.item.chooseRange', { min, max });
 }
 
-function GroupHeading({ group, selectedCount }: { group: OptionGroup; selectedCount: number }): ReactNode {
+const GroupHeading = memo(function GroupHeading({
+  group,
+  selectedCount,
+}: {
+  group: OptionGroup;
+  selectedCount: number;
+}): ReactNode {
   const { t } = useTranslation();
   const countLabel = `${selectedCount}/${group.max}`;
   return (
@@ -50,9 +63,18 @@ function GroupHeading({ group, selectedCount }: { group: OptionGroup; selectedCo
       )}
     </View>
   );
-}
+});
 
-export function OptionGroupPicker({
+const OptionRow = memo(function OptionRow({
+  group,
+  choiceId,
+  onToggle,
+  ...props
+}: OptionRowProps): ReactNode {
+  return <ChoiceRow {...props} onPress={() => onToggle(group, choiceId)} />;
+});
+
+export const OptionGroupPicker = memo(function OptionGroupPicker({
   group,
   choiceIds,
   hasBasePrice,
@@ -76,14 +98,16 @@ export function OptionGroupPicker({
         {group.choices.map((choice, index) => {
           const isSelected = selectedChoices.includes(choice);
           return (
-            <ChoiceRow
+            <OptionRow
               key={choice.id}
               role={isRadioGroup ? 'radio' : 'checkbox'}
               label={choice.name}
               detail={describePrice(choice)}
               selected={isSelected}
               disabled={!choice.available || (isFull && !isSelected)}
-              onPress={() => onToggle(group, choice.id)}
+              group={group}
+              choiceId={choice.id}
+              onToggle={onToggle}
               className={index > 0 ? 'border-t border-divider' : ''}
             />
           );
@@ -100,4 +124,4 @@ export function OptionGroupPicker({
       )}
     </View>
   );
-}
+});

@@ -7,6 +7,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
+import { useCartUnitCount } from '@/hooks/useCart';
 
 export interface TabEntry {
   /** The route file's or group's name. */
@@ -15,7 +16,7 @@ export interface TabEntry {
   icon: LucideIcon;
   /** For a tab that holds a stack: where pressing the tab again leads. */
   rootHref?: Href;
-  badgeCount?: number;
+  hasCartBadge?: boolean;
 }
 
 export function TabBar({
@@ -24,11 +25,14 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps & { entries: TabEntry[] }): ReactNode {
+  // Read here and not in the layout, where each change would render every open tab again.
+  const cartUnitCount = useCartUnitCount();
   const currentName = state.routes[state.index]?.name;
   return (
     <View className="border-t border-divider bg-white" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-readable flex-row self-center">
-        {entries.map(({ name, title, icon: Icon, rootHref, badgeCount = 0 }) => {
+        {entries.map(({ name, title, icon: Icon, rootHref, hasCartBadge }) => {
+          const badgeCount = hasCartBadge ? cartUnitCount : 0;
           const isSelected = name === currentName;
           return (
             <Touchable

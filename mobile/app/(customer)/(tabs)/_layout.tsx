@@ -7,16 +7,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabEntry } from '@/components/navigation/TabBar';
-import { useCartUnitCount } from '@/hooks/useCart';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
-  const cartUnitCount = useCartUnitCount();
   const entries: TabEntry[] = [
     { name: '(home)', title: t('navigation.home'), icon: House, rootHref: '/' },
     { name: '(saved)', title: t('navigation.favorites'), icon: Heart, rootHref: '/favorites' },
     { name: 'orders', title: t('navigation.orders'), icon: ReceiptText },
-    { name: 'cart', title: t('navigation.cart'), icon: ShoppingBag, badgeCount: cartUnitCount },
+    { name: 'cart', title: t('navigation.cart'), icon: ShoppingBag, hasCartBadge: true },
     { name: 'profile', title: t('navigation.profile'), icon: UserRound },
   ];
   return (
