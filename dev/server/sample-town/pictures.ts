@@ -12,12 +12,14 @@ interface Placement {
   side: number;
 }
 
+export type ItemIcons = [icon: string] | [icon: string, flavorIcon: string];
+
 const ICON_SIDE = 200;
 /** The logo overlaps the left third of a cover, so its icons stay to the right. */
 const COVER_SLOTS = [
-  { left: 520, side: 230 },
-  { left: 365, side: 140 },
-  { left: 770, side: 140 },
+  { left: 480, side: 220 },
+  { left: 350, side: 120 },
+  { left: 700, side: 120 },
 ];
 
 function drawFill(color: string): string {
@@ -26,9 +28,9 @@ function drawFill(color: string): string {
 
 function drawCoverBackground(hue: number): string {
   const rings = [150, 310, 470].map(
-    (radius) => `<circle cx="635" cy="220" r="${radius}" fill="white" fill-opacity="0.22"/>`,
+    (radius) => `<circle cx="590" cy="220" r="${radius}" fill="white" fill-opacity="0.22"/>`,
   );
-  return drawFill(`hsl(${hue}, 75%, 64%)`) + rings.join('');
+  return drawFill(`hsl(${hue}, 58%, 62%)`) + rings.join('');
 }
 
 /** Draws sample pictures from Microsoft's Fluent Emoji (MIT). */
@@ -42,8 +44,14 @@ export class PictureRenderer {
     return this.render(288, 288, drawFill(`hsl(${hue}, 90%, 95%)`), [{ icon, left: 44, side: ICON_SIDE }]);
   }
 
-  renderItem(icon: string, hue: number): Promise<Buffer> {
-    return this.render(400, 320, drawFill(`hsl(${hue}, 80%, 92%)`), [{ icon, left: 100, side: ICON_SIDE }]);
+  renderItem([icon, flavorIcon]: ItemIcons, hue: number): Promise<Buffer> {
+    const placements = flavorIcon
+      ? [
+          { icon, left: 50, side: ICON_SIDE },
+          { icon: flavorIcon, left: 250, side: 100 },
+        ]
+      : [{ icon, left: 100, side: ICON_SIDE }];
+    return this.render(400, 320, drawFill(`hsl(${hue}, 80%, 92%)`), placements);
   }
 
   renderCover(icons: string[], hue: number): Promise<Buffer> {

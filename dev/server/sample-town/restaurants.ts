@@ -64,20 +64,50 @@ export const RESTAURANTS: SampleBusiness[] = [
           'Pizza grande com dois sabores. Vale o preço do mais caro.',
           { optionGroups: [{ ...FLAVOURS, pricing: 'highest' }, CRUST] },
         ],
-        ['Margherita', 4200, 'tomato', 'Molho de tomate, muçarela, tomate fresco e manjericão.', PIZZA],
-        ['Calabresa', 4400, 'onion', 'Calabresa artesanal, cebola roxa e azeitona preta.', PIZZA],
-        ['Frango com catupiry', 4700, 'poultry-leg', 'Frango desfiado, catupiry e milho verde.', PIZZA],
-        ['Quatro queijos', 5000, 'cheese-wedge', 'Muçarela, canastra, gorgonzola e parmesão.', PIZZA],
-        ['Banana com canela', 3800, 'banana', 'Banana caramelizada, canela e doce de leite.', PIZZA],
+        [
+          'Margherita',
+          4200,
+          ['pizza', 'tomato'],
+          'Molho de tomate, muçarela, tomate fresco e manjericão.',
+          PIZZA,
+        ],
+        ['Calabresa', 4400, ['pizza', 'onion'], 'Calabresa artesanal, cebola roxa e azeitona preta.', PIZZA],
+        [
+          'Frango com catupiry',
+          4700,
+          ['pizza', 'poultry-leg'],
+          'Frango desfiado, catupiry e milho verde.',
+          PIZZA,
+        ],
+        [
+          'Quatro queijos',
+          5000,
+          ['pizza', 'cheese-wedge'],
+          'Muçarela, canastra, gorgonzola e parmesão.',
+          PIZZA,
+        ],
+        [
+          'Banana com canela',
+          3800,
+          ['pizza', 'banana'],
+          'Banana caramelizada, canela e doce de leite.',
+          PIZZA,
+        ],
       ],
       Entradas: [
-        ['Pão de alho', 1600, 'garlic', 'Quatro unidades, direto do forno.'],
+        ['Pão de alho', 1600, ['baguette-bread', 'garlic'], 'Quatro unidades, direto do forno.'],
         ['Salada da casa', 2200, 'green-salad', 'Folhas, tomate-cereja e lascas de parmesão.'],
       ],
       Bebidas: [
         ['Guaraná 2 L', 1200, 'cup-with-straw', 'Bem gelado.'],
-        ['Suco de laranja 500 ml', 950, 'tangerine', 'Espremido na hora.'],
-        ['Limonada suíça 500 ml', 900, 'lemon', 'Com leite condensado.', { available: false }],
+        ['Suco de laranja 500 ml', 950, ['tropical-drink', 'tangerine'], 'Espremido na hora.'],
+        [
+          'Limonada suíça 500 ml',
+          900,
+          ['glass-of-milk', 'lemon'],
+          'Com leite condensado.',
+          { available: false },
+        ],
       ],
     },
     coupons: [
@@ -114,12 +144,12 @@ export const RESTAURANTS: SampleBusiness[] = [
     sections: {
       Lanches: [
         ['X-Mineiro', 3290, 'hamburger', 'Blend de 160 g, queijo canastra e cebola caramelizada.', BURGER],
-        ['X-Bacon', 3490, 'bacon', 'Blend de 160 g, cheddar e bacon crocante.', BURGER],
+        ['X-Bacon', 3490, ['hamburger', 'bacon'], 'Blend de 160 g, cheddar e bacon crocante.', BURGER],
         ['Dogão completo', 2190, 'hot-dog', 'Duas salsichas, purê, milho e batata palha.'],
         ['Batata frita', 1690, 'french-fries', 'Porção de 300 g com maionese da casa.'],
       ],
       Bebidas: [
-        ['Milk-shake de morango', 1890, 'strawberry', 'Copo de 400 ml.'],
+        ['Milk-shake de morango', 1890, ['cup-with-straw', 'strawberry'], 'Copo de 400 ml.'],
         ['Refrigerante lata', 650, 'cup-with-straw', '350 ml.'],
       ],
     },
@@ -229,7 +259,7 @@ export const RESTAURANTS: SampleBusiness[] = [
     sections: {
       Pastéis: [
         ['Pastel de carne', 1100, 'dumpling', 'Carne moída, ovo e azeitona.'],
-        ['Pastel de angu', 1200, 'ear-of-corn', 'Massa de fubá com queijo.'],
+        ['Pastel de angu', 1200, ['dumpling', 'ear-of-corn'], 'Massa de fubá com queijo.'],
       ],
       Bebidas: [['Caldo de cana', 800, 'tropical-drink', 'Copo de 500 ml, com limão.']],
     },

@@ -2,16 +2,17 @@ import type { z } from 'zod';
 import type { businessInputSchema } from '@freguesia/core/api/business-inputs';
 import type { itemInputSchema } from '@freguesia/core/api/catalog-inputs';
 import type { couponInputSchema } from '@freguesia/core/api/coupons';
+import type { ItemIcons } from './pictures';
 
 type BusinessInput = z.input<typeof businessInputSchema>;
 type ItemInput = z.input<typeof itemInputSchema>;
 export type SampleOptionGroup = NonNullable<ItemInput['optionGroups']>[number];
 
-/** `icon` names a Fluent Emoji picture. */
+/** `icon` names a Fluent Emoji picture, or one for the dish and one for its flavor. */
 export type SampleItem = [
   name: string,
   priceCents: number,
-  icon: string,
+  icon: string | ItemIcons,
   description: string,
   extras?: Partial<ItemInput>,
 ];

@@ -40,7 +40,7 @@ export async function seedBusiness(
   }
 
   const itemIcons = Object.values(sample.sections).flatMap((sampleItems) =>
-    sampleItems.map(([, , icon]) => icon),
+    sampleItems.flatMap(([, , icon]) => icon),
   );
   const business: Business = await owner.api.post('/businesses', {
     phone: `31${35_510_000 + index}`,
@@ -62,7 +62,7 @@ export async function seedBusiness(
       name: sectionName,
     });
     for (const [itemName, priceCents, icon, description, extras] of sampleItems) {
-      const photoId = await storePhoto(pictures.renderItem(icon, hue));
+      const photoId = await storePhoto(pictures.renderItem(typeof icon === 'string' ? [icon] : icon, hue));
       const item = { sectionId: section.id, name: itemName, priceCents, description, photoId, ...extras };
       items.push(await owner.api.post(`/businesses/${business.id}/items`, item));
     }

@@ -25,6 +25,7 @@ const CUSTOMERS = [
   {
     ...SAMPLE_LOGINS.customer,
     address: { ...createSampleAddress('Rua das Flores', 1260, 'Casa'), reference: 'Portão azul' },
+    workAddress: createSampleAddress('Avenida das Minas', 2300, 'Trabalho'),
   },
   {
     name: 'Rafael Costa',
@@ -63,8 +64,10 @@ async function seedStreets(context: AppContext): Promise<void> {
 
 function seedCustomers(context: AppContext): Promise<SampleCustomer[]> {
   return Promise.all(
-    CUSTOMERS.map(async ({ address, ...profile }) => {
+    CUSTOMERS.map(async ({ address, workAddress, ...profile }) => {
       const account = await seedAccount(context, profile);
+      // The app delivers to the newest address until the customer chooses one.
+      if (workAddress) await account.api.post('/me/addresses', workAddress);
       return { ...account, address: await account.api.post('/me/addresses', address) };
     }),
   );
@@ -125,7 +128,6 @@ export async function seedSampleTown(context: AppContext, standIns: StandIns): P
   await seedStaffMember(pizzeria, staffMember);
   for (const { business } of shops.slice(0, FAVORITE_COUNT))
     await customer.api.put(`/favorites/${business.id}`);
-  await customer.api.post('/me/addresses', createSampleAddress('Avenida das Minas', 2300, 'Trabalho'));
   await seedOrderHistory(standIns, shops, pizzeria, customers);
   await Promise.all([...customers, ...shops.map((shop) => shop.owner)].map(markNotificationsRead));
 
