@@ -6,17 +6,16 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FiguresSkeleton } from '@/components/payouts/BalanceFigures';
 import { DownloadCsvButton } from '@/components/payouts/DownloadCsvButton';
 import { PayoutCard } from '@/components/payouts/PayoutCard';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { FigureCard, FigureRow } from '@/components/ui/FigureCard';
-import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { useBatch, useBatchPayouts } from '@/hooks/useConsole';
 import { formatDateTime } from '@/lib/format';
 import { ActionButton, ButtonRow } from './ActionButton';
 import { ConsoleList } from './ConsoleList';
+import { ListSummary } from './ListSummary';
 
 function BatchSummary({ batch }: { batch: PayoutBatch }): ReactNode {
   const { t } = useTranslation();
@@ -86,9 +85,9 @@ export function BatchScreen(): ReactNode {
       keyExtractor={(payout) => payout.id}
       empty={null}
       header={
-        <QueryState query={batchQuery} skeleton={<FiguresSkeleton />}>
+        <ListSummary query={batchQuery} listQuery={payoutsQuery}>
           {(data) => <BatchSummary batch={data} />}
-        </QueryState>
+        </ListSummary>
       }
     />
   );

@@ -9,18 +9,18 @@ import Store from 'lucide-react-native/icons/store';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceFigures, FiguresSkeleton } from '@/components/payouts/BalanceFigures';
+import { BalanceFigures } from '@/components/payouts/BalanceFigures';
 import { ReviewCard, ReviewReply } from '@/components/reviews/ReviewCard';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { useBusinessDetails, useBusinessReviews } from '@/hooks/useConsole';
 import { formatDateTime } from '@/lib/format';
 import { ActionButton, ButtonRow } from './ActionButton';
 import { ConsoleList } from './ConsoleList';
+import { ListSummary } from './ListSummary';
 import { AccountRow, ContactRow } from './ContactRow';
 
 function ContactsCard({ business }: { business: BusinessDetails }): ReactNode {
@@ -103,7 +103,7 @@ export function BusinessDetailsScreen(): ReactNode {
       keyExtractor={(review) => review.id}
       empty={businessQuery.data && <Text variant="small">{t('operator.businesses.noReviews')}</Text>}
       header={
-        <QueryState query={businessQuery} skeleton={<FiguresSkeleton />}>
+        <ListSummary query={businessQuery} listQuery={reviewsQuery}>
           {(business) => (
             <>
               <BalanceFigures balance={business.balance} />
@@ -116,7 +116,7 @@ export function BusinessDetailsScreen(): ReactNode {
               </Text>
             </>
           )}
-        </QueryState>
+        </ListSummary>
       }
     />
   );

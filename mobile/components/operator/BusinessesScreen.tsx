@@ -22,7 +22,7 @@ function BusinessRow({ business }: { business: BusinessRecord }): ReactNode {
   const { t } = useTranslation();
   const description = business.isClosed
     ? t('operator.businesses.closed')
-    : `${business.ownerName} · ${formatPhone(business.phone)}`;
+    : `${business.ownerName}\n${formatPhone(business.phone)}`;
   const status = business.isSuspended ? t('operator.suspended') : null;
   return (
     <Touchable

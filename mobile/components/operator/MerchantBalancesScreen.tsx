@@ -9,10 +9,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FiguresSkeleton } from '@/components/payouts/BalanceFigures';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureCard, FigureRow } from '@/components/ui/FigureCard';
-import { QueryState } from '@/components/ui/QueryState';
 import { RecordRow, type RecordBadge } from '@/components/ui/RecordRow';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { useBalances, useBalanceTotals } from '@/hooks/useConsole';
@@ -20,6 +18,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useSearchParam } from '@/hooks/useSearchParam';
 import { ActionButton } from './ActionButton';
 import { ConsoleList } from './ConsoleList';
+import { ListSummary } from './ListSummary';
 
 const BALANCE_PARTS = ['available', 'held', 'disputed', 'pending'] as const;
 
@@ -119,9 +118,9 @@ export function MerchantBalancesScreen(): ReactNode {
       }
       header={
         <>
-          <QueryState query={totalsQuery} skeleton={<FiguresSkeleton />}>
+          <ListSummary query={totalsQuery} listQuery={balancesQuery}>
             {(totals) => <TotalFigures totals={totals} />}
-          </QueryState>
+          </ListSummary>
           <View className="gap-3 wide:flex-row-reverse">
             {totalsQuery.data && <CreateBatchButton totals={totalsQuery.data} />}
             <SearchPill

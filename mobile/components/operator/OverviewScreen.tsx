@@ -7,15 +7,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FiguresSkeleton } from '@/components/payouts/BalanceFigures';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureCard, FigureRow } from '@/components/ui/FigureCard';
-import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { useOverview, useQueue } from '@/hooks/useConsole';
 import { formatNumber } from '@/lib/format';
 import { ConsoleList } from './ConsoleList';
+import { ListSummary } from './ListSummary';
 import { QueueCard } from './QueueCard';
 
 function TodayFigures({ overview: { today, activeOrderCount } }: { overview: Overview }): ReactNode {
@@ -77,9 +76,9 @@ export function OverviewScreen(): ReactNode {
       }
       header={
         <>
-          <QueryState query={overviewQuery} skeleton={<FiguresSkeleton />}>
+          <ListSummary query={overviewQuery} listQuery={queueQuery}>
             {(overview) => <TodayFigures overview={overview} />}
-          </QueryState>
+          </ListSummary>
           <Text role="heading" aria-level={2} variant="heading" className="mt-3">
             {t('operator.queue.title')}
           </Text>

@@ -23,7 +23,7 @@ interface PagedListProps<Item> {
   footer?: ReactNode;
   skeleton?: ReactNode;
   columnCount?: number;
-  /** Defaults to refetching `query`. */
+  /** Also retries after an error. Defaults to refetching `query`. */
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -71,7 +71,11 @@ export function PagedList<Item>({
       ListHeaderComponent={header ? <View className="gap-3 p-1.5">{header}</View> : null}
       ListEmptyComponent={
         <View className="p-1.5">
-          {query.items ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+          {query.items ? (
+            empty
+          ) : (
+            <QueryFallback query={{ error: query.error, refetch: onRefresh }} skeleton={skeleton} />
+          )}
         </View>
       }
       ListFooterComponent={
