@@ -1,5 +1,5 @@
 import { DAY_MS } from '@freguesia/core/durations';
-import { chooseFile, click, type ScreenRow, scrollDown, selectTab } from './screen-row';
+import { chooseFile, click, fillField, type ScreenRow, scrollDown, selectTab } from './screen-row';
 
 const IMPORT_FILE = 'Nome;Preço\nMargherita;45,00\nPortuguesa;48,00\nÁgua com gás;';
 
@@ -36,7 +36,18 @@ export const COUNTER_ROWS: ScreenRow[] = [
 ];
 
 export const EDITOR_ROWS: ScreenRow[] = [
-  { name: 'merchant-setup', route: '/merchant/setup', device: 'newCustomer' },
+  {
+    name: 'merchant-setup',
+    route: '/merchant/setup',
+    device: 'newCustomer',
+    views: {
+      location: [
+        fillField((texts) => texts.businessEditor.identity.name, 'Farmácia do Beco'),
+        click((texts) => texts.common.categories.pharmacy),
+        click((texts) => texts.common.continue),
+      ],
+    },
+  },
   {
     name: 'merchant-business',
     route: '/merchant/business',

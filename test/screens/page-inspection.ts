@@ -57,7 +57,7 @@ export async function findSmallTargets(page: Page) {
  */
 export function scaleText(page: Page, fontScale: number) {
   return page.evaluate((scale) => {
-    const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
+    const selector = ':is([dir="auto"], span, input, textarea):not([data-scaled])';
     const updates = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
       let fiber: Json = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;

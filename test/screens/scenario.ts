@@ -36,7 +36,7 @@ function placeOrder(shop: SeededBusiness, customer: SampleCustomer, tuples: Line
 function addCart(customer: SampleCustomer, { business, items }: SeededBusiness, tuples: LineTuple[]): Device {
   const lines = tuples.map(([itemIndex, qty]) => {
     const item = items[itemIndex];
-    const optionGroups = item.optionGroups.map((group) => ({ ...group, choices: group.choices.slice(-1) }));
+    const optionGroups = item.optionGroups.map((group) => ({ ...group, choices: group.choices.slice(0, 1) }));
     return { item: { ...item, optionGroups }, qty };
   });
   return { api: customer.api, storageEntries: [buildCartEntry(customer.id, business, lines)] };

@@ -42,6 +42,10 @@ export function selectTab(name: AccessibleName): Step {
   return click(name, 'tab');
 }
 
+export function fillField(name: AccessibleName, text: string): Step {
+  return (page, texts) => locate(page, texts, 'textbox', name).fill(text);
+}
+
 export function searchFor(text: string): Step {
   return (page) => page.getByRole('searchbox').fill(text);
 }

@@ -11,7 +11,7 @@ export function BusinessSkeleton(): ReactNode {
   return (
     <SkeletonGroup className="px-4 pt-3">
       <Card padded={false}>
-        <Skeleton className="h-28 wide:h-48" />
+        <Skeleton className="h-24 wide:h-44" />
         <View className="gap-4 p-4">
           <Skeleton className="h-5 w-3/5 rounded-full" />
           <Skeleton className="h-3 w-2/5 rounded-full" />

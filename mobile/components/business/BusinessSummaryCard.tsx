@@ -88,7 +88,7 @@ export const BusinessSummaryCard = memo(function BusinessSummaryCard({
 
   return (
     <Card padded={false} className="mx-4 mt-3">
-      <BusinessCover business={business} url={business.coverUrl} className="h-28 wide:h-48" />
+      <BusinessCover business={business} url={business.coverUrl} className="h-24 wide:h-44" />
       <FavoriteButton business={business} isSaved={isSaved} />
       <View className="flex-row gap-3 px-4">
         <BusinessLogo

@@ -21,13 +21,11 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
         <Icon size={20} color={colors.white} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start justify-between gap-2">
-          <Text variant="subheading" numberOfLines={2} className="shrink">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="subheading" numberOfLines={2} className="grow basis-28">
             {order.customer?.name ?? t('counter.erasedCustomer')}
           </Text>
-          <Text variant="subheading" className="shrink-0">
-            {formatMoney(order.totalCents)}
-          </Text>
+          <Text variant="subheading">{formatMoney(order.totalCents)}</Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="small">

@@ -17,7 +17,7 @@ interface LineOptions {
 const HIGHLIGHTED_NOTE_PROPS = {
   tone: 'ink',
   weight: 'medium',
-  className: 'mt-1 self-start rounded-md bg-warning-soft px-1.5 py-0.5',
+  className: 'mt-1 max-w-full self-start rounded-md bg-warning-soft px-1.5 py-0.5',
 } as const;
 
 function OrderLineRow({
@@ -37,9 +37,16 @@ function OrderLineRow({
         >{`${isPackingList ? line.qty - line.removedQty : line.qty}×`}</Text>
       </View>
       <View className="flex-1">
-        <Text weight="medium" className={decoration}>
-          {line.name}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text weight="medium" className={`min-w-0 grow basis-36 ${decoration}`}>
+            {line.name}
+          </Text>
+          {!isPackingList && (
+            <Text tone="body" className={decoration}>
+              {formatMoney(line.totalCents)}
+            </Text>
+          )}
+        </View>
         {line.options.length > 0 && <Text variant="small">{line.options.join(', ')}</Text>}
         {line.note ? (
           <Text variant="small" {...(highlightsNotes && HIGHLIGHTED_NOTE_PROPS)}>
@@ -52,11 +59,6 @@ function OrderLineRow({
           </Text>
         )}
       </View>
-      {!isPackingList && (
-        <Text tone="body" className={decoration}>
-          {formatMoney(line.totalCents)}
-        </Text>
-      )}
     </View>
   );
 }

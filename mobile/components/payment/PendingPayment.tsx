@@ -36,7 +36,7 @@ export function PendingPayment({ order }: { order: Order }): ReactNode {
     <>
       <Card>
         <View className="items-center">
-          <Text role="heading" aria-level={2} variant="label">
+          <Text role="heading" aria-level={2} variant="label" className="text-center">
             {t('orders.headlines.pending_payment')}
           </Text>
           <Text variant="figure">{formatMoney(order.totalCents)}</Text>

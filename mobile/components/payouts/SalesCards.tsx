@@ -44,19 +44,21 @@ export function FigureLink({
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 py-1"
     >
-      <View className="flex-1">
-        <Text variant={isTotal ? 'subheading' : 'label'} numberOfLines={2}>
-          {label}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="grow basis-32">
+          <Text variant={isTotal ? 'subheading' : 'label'} numberOfLines={2}>
+            {label}
+          </Text>
+          {description ? <Text variant="caption">{description}</Text> : null}
+        </View>
+        <Text
+          variant={isTotal ? 'title' : 'label'}
+          weight={isTotal ? 'bold' : 'semibold'}
+          tone={isTotal ? 'brand' : 'ink'}
+        >
+          {amount}
         </Text>
-        {description ? <Text variant="caption">{description}</Text> : null}
       </View>
-      <Text
-        variant={isTotal ? 'title' : 'label'}
-        weight={isTotal ? 'bold' : 'semibold'}
-        tone={isTotal ? 'brand' : 'ink'}
-      >
-        {amount}
-      </Text>
       <ChevronRight size={16} color={colors.outline} />
     </Touchable>
   );

@@ -25,6 +25,9 @@ const SIZES = {
   small: { container: 'min-h-11 px-4', text: 'label', iconSize: 18 },
 } as const;
 
+/** Beyond this, a label and its detail no longer fit side by side. */
+const MAX_FONT_SCALE_WITH_DETAIL = 1.5;
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
@@ -69,12 +72,19 @@ export function Button({
         variant={metrics.text}
         weight="semibold"
         tone={tone}
+        maxFontSizeMultiplier={detail ? MAX_FONT_SCALE_WITH_DETAIL : undefined}
         className={detail ? 'shrink grow' : 'shrink text-center'}
       >
         {label}
       </Text>
       {detail ? (
-        <Text variant={metrics.text} weight="bold" tone={tone}>
+        <Text
+          variant={metrics.text}
+          weight="bold"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_FONT_SCALE_WITH_DETAIL}
+          className="shrink-0"
+        >
           {detail}
         </Text>
       ) : null}

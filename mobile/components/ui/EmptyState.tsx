@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="w-full max-w-form grow items-center justify-center gap-2 self-center px-6 py-10">
+    <View className="w-full max-w-form grow items-center justify-center gap-2 self-center p-6">
       <IconDisc icon={icon} tone={tone} size={88} />
       <Text role="heading" aria-level={2} variant="heading" className="mt-3 text-center">
         {title}

@@ -26,7 +26,7 @@ export function FigureCard({
     <View
       role="group"
       aria-label={label}
-      className={`min-w-40 grow gap-1 overflow-hidden rounded-panel border border-divider bg-white p-4 ${className}`}
+      className={`min-w-48 grow gap-1 overflow-hidden rounded-panel border border-divider bg-white p-4 wide:min-w-40 ${className}`}
     >
       <View
         className="absolute right-0 top-0 h-12 w-12 items-end rounded-bl-[48px] p-2.5"

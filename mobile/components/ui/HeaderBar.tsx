@@ -22,7 +22,7 @@ export function HeaderBar({ title, subtitle, leading, trailing }: HeaderBarProps
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}

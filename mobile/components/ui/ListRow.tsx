@@ -31,7 +31,12 @@ export function RowContent({
       {icon && <IconDisc icon={icon} tone={destructive ? 'danger' : 'neutral'} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text weight="medium" tone={destructive ? 'danger' : 'ink'} className="max-w-full">
+          <Text
+            weight="medium"
+            tone={destructive ? 'danger' : 'ink'}
+            maxFontSizeMultiplier={1.8}
+            className="max-w-full"
+          >
             {label}
           </Text>
           {warning ? <Badge tone="warning" label={warning} /> : null}

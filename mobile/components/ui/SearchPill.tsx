@@ -37,8 +37,8 @@ export function SearchPill({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={LIMITS.searchQueryLength}
-        maxFontSizeMultiplier={2}
-        className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-ink web:outline-none"
+        maxFontSizeMultiplier={1.5}
+        className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-ink web:text-ellipsis web:outline-none"
         {...props}
       />
       {props.value !== '' && (

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   pill: {
-    track: 'rounded-full bg-divider/60',
+    track: 'rounded-sheet bg-divider/60',
     segment: 'rounded-full border',
     selected: 'border-brand bg-white',
   },
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const classes = VARIANTS[variant];
   return (
-    <View role="tablist" aria-label={accessibilityLabel} className={`flex-row ${classes.track}`}>
+    <View role="tablist" aria-label={accessibilityLabel} className={`flex-row flex-wrap ${classes.track}`}>
       {options.map(({ icon: Icon, ...option }) => {
         const isSelected = option.value === value;
         const tone = isSelected ? 'brand' : 'muted';
@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-row items-center justify-center gap-1.5 px-3 py-1 ${options.length > 2 ? 'flex-auto' : 'flex-1'} ${classes.segment} ${isSelected ? classes.selected : 'border-transparent'} ${option.disabled ? 'opacity-40' : ''}`}
+            className={`min-h-11 grow flex-row items-center justify-center gap-1.5 px-2 py-1 ${options.length > 2 ? 'min-w-11' : 'min-w-[49%]'} ${classes.segment} ${isSelected ? classes.selected : 'border-transparent'} ${option.disabled ? 'opacity-40' : ''}`}
           >
             {Icon && <Icon size={16} color={colors[tone]} />}
             <Text variant="label" weight="semibold" tone={tone} className="shrink text-center">

@@ -59,7 +59,14 @@ export function SheetHeader(): ReactNode {
     <View className="pb-1 pl-4 pr-2 pt-2">
       <View className="mr-2 h-1 w-10 self-center rounded-full bg-divider" />
       <View className="flex-row items-center gap-2 pt-1">
-        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} className="flex-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.5}
+          className="flex-1"
+        >
           {title}
         </Text>
         <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={requestClose} />

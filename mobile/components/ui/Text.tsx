@@ -51,6 +51,7 @@ export function Text({
   variant = 'body',
   tone,
   weight,
+  maxFontSizeMultiplier = 2,
   className = '',
   children,
   ...props
@@ -58,7 +59,7 @@ export function Text({
   const defaults = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={`${defaults.size} ${WEIGHTS[weight ?? defaults.weight]} ${TONES[tone ?? defaults.tone]} ${className}`}
       {...props}
     >

@@ -28,7 +28,7 @@ export const catalogImport: typeof en = {
   problems_one: '{{count}} linha com problema',
   problems_other: '{{count}} linhas com problema',
   row: 'Linha {{number}}',
-  skipInvalidRows: 'Deixar essas linhas de fora',
+  skipInvalidRows: 'Importar só as linhas certas',
   separatorQuestion: 'Como os números estão escritos neste arquivo?',
   decimalComma: '1.234,56 (vírgula nos centavos)',
   decimalPoint: '1,234.56 (ponto nos centavos)',

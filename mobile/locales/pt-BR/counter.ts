@@ -27,7 +27,7 @@ export const counter: typeof en = {
   },
   search: { label: 'Buscar por código ou nome', empty: 'Nenhum pedido encontrado em andamento' },
   erasedCustomer: 'Conta excluída',
-  acceptWithin: 'Aceite em até {{time}}',
+  acceptWithin: 'Aceite em até {{time}} min',
   dueAt: 'Previsão: {{time}}',
   lateSince: 'Atrasado desde {{time}}',
   scheduledFor: 'Agendado: {{time}}',
@@ -37,7 +37,12 @@ export const counter: typeof en = {
   call: 'Ligar',
   moreActions: 'Detalhes e mais ações',
   movedToAgenda: 'O pedido {{code}} está na agenda. Avisamos na hora de preparar.',
-  estimate: { label: 'previsão', pickup: 'Pronto em', delivery: 'Entregar em', minutes: '{{minutes}} min' },
+  estimate: {
+    label: 'previsão',
+    pickup: 'Tempo de preparo',
+    delivery: 'Tempo de entrega',
+    minutes: '{{minutes}} min',
+  },
   steps: {
     accepted: 'Aceitar',
     preparing: 'Iniciar preparo',
@@ -99,7 +104,7 @@ export const counter: typeof en = {
   alarm: {
     waiting_one: '{{count}} pedido esperando',
     waiting_other: '{{count}} pedidos esperando',
-    timeLeft: 'Responda em até {{time}}',
+    timeLeft: 'Responda em até {{time}} min',
     view: 'Ver',
     viewWaiting: 'Ver pedidos esperando',
     viewDue: 'Ver pedido agendado',
