@@ -60,7 +60,7 @@ export function shiftToTimeZone(instant: Date, timeZone: string): Date {
   return addMinutes(instant, getUtcOffsetMinutes(instant, timeZone));
 }
 
-export function getWeekMinute(instant: Date, timeZone: string): number {
+function getWeekMinute(instant: Date, timeZone: string): number {
   const local = shiftToTimeZone(instant, timeZone);
   return local.getUTCDay() * DAY_MINUTES + local.getUTCHours() * 60 + local.getUTCMinutes();
 }
@@ -70,7 +70,7 @@ export function getWeekday(instant: Date, timeZone: string): Weekday {
 }
 
 /** A slot that runs from Saturday into Sunday gives two ranges. */
-export function listOpenRanges(hours: Hours): WeekMinuteRange[] {
+function listOpenRanges(hours: Hours): WeekMinuteRange[] {
   const ranges: WeekMinuteRange[] = [];
   for (const weekday of WEEKDAYS) {
     for (const [open, close] of hours[weekday]) {
@@ -83,7 +83,7 @@ export function listOpenRanges(hours: Hours): WeekMinuteRange[] {
   return ranges;
 }
 
-export function containsWeekMinute(ranges: readonly WeekMinuteRange[], weekMinute: number): boolean {
+function containsWeekMinute(ranges: readonly WeekMinuteRange[], weekMinute: number): boolean {
   return ranges.some(([start, end]) => start <= weekMinute && weekMinute < end);
 }
 

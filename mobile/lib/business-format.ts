@@ -49,7 +49,7 @@ export function describeDayHours(slots: readonly HoursSlot[]): string {
     .join(', ');
 }
 
-export function describeRating({ ratingAvg, ratingCount }: BusinessSummary): string {
+function describeRating({ ratingAvg, ratingCount }: BusinessSummary): string {
   return i18n.t('business.ratingLabel', { average: formatNumber(ratingAvg, 1), count: ratingCount });
 }
 

@@ -1,7 +1,6 @@
 import type { Page, Request, Route } from '@playwright/test';
 
 export type NetworkMode = 'online' | 'stalled' | 'failing' | 'offline';
-export type NetworkControl = Awaited<ReturnType<typeof controlNetwork>>;
 
 const SERVER_ERROR = {
   status: 500,

@@ -2,13 +2,10 @@ import { saveStreetAddresses, type StreetAddress } from '@freguesia/server/stree
 import type { TestServer } from './test-server';
 
 /** A house number is its distance in metres from the start of the street. */
-export const DEGREES_PER_NUMBER = 0.00001;
+const DEGREES_PER_NUMBER = 0.00001;
 
 /** Numbers 10 to 600, running east or north from the given position. */
-export function buildStreet(
-  start: Omit<StreetAddress, 'number'>,
-  axis: 'lat' | 'lng' = 'lng',
-): StreetAddress[] {
+function buildStreet(start: Omit<StreetAddress, 'number'>, axis: 'lat' | 'lng' = 'lng'): StreetAddress[] {
   return Array.from({ length: 60 }, (_, index) => {
     const number = (index + 1) * 10;
     return { ...start, number, [axis]: start[axis] + number * DEGREES_PER_NUMBER };

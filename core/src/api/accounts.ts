@@ -13,7 +13,7 @@ import {
 } from './fields';
 
 /** Accepts "123 456" or "123-456" and gives the digits. */
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(20)
   .overwrite((text) => text.replace(/\D/g, ''))

@@ -60,7 +60,7 @@ const optionGroupsInputSchema = z
     describeRule('duplicate', 'Each group or choice id may appear only once'),
   );
 
-export const stockSchema = z.int().min(0).max(LIMITS.stockCount);
+const stockSchema = z.int().min(0).max(LIMITS.stockCount);
 
 export const itemInputSchema = z.object({
   sectionId: idSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { GROUP_PRICINGS } from '../pricing';
 
-export const choiceSchema = z.object({
+const choiceSchema = z.object({
   id: z.string(),
   name: z.string(),
   extraCents: z.number(),
@@ -9,7 +9,7 @@ export const choiceSchema = z.object({
 });
 export type Choice = z.output<typeof choiceSchema>;
 
-export const optionGroupSchema = z.object({
+const optionGroupSchema = z.object({
   id: z.string(),
   itemId: z.string(),
   name: z.string(),

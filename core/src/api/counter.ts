@@ -17,7 +17,6 @@ const orderAlertSchema = z.object({
   /** The accept deadline of a waiting order; the scheduled time of a due one. */
   deadline: instantSchema,
 });
-export type OrderAlert = z.output<typeof orderAlertSchema>;
 
 /** What needs attention in all the businesses that the user owns or works at. Orders come most urgent first. */
 export const alarmStateSchema = z.object({

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { NOTIFICATION_KINDS } from '../notification-kinds';
 import { idSchema, instantSchema } from './fields';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
   orderId: z.string().nullable(),
@@ -37,7 +37,7 @@ export const pushQuerySchema = z.object({
 });
 export type PushQuery = z.output<typeof pushQuerySchema>;
 
-export const pushMessageSchema = notificationSchema.extend({
+const pushMessageSchema = notificationSchema.extend({
   /** The app refreshes its data but shows nothing: notifications are off, or this one is read or stale. */
   isSilent: z.boolean(),
 });

@@ -17,7 +17,7 @@ export const REFUND_REASONS = [
 export type RefundReason = (typeof REFUND_REASONS)[number];
 
 /** A line as it was placed. It never changes, whatever happens to the catalog. */
-export const placedLineSchema = z.object({
+const placedLineSchema = z.object({
   itemId: z.string(),
   name: z.string(),
   unitCents: z.number(),
@@ -30,7 +30,7 @@ export const placedLineSchema = z.object({
 });
 export type PlacedLine = z.output<typeof placedLineSchema>;
 
-export const orderLineSchema = placedLineSchema.extend({
+const orderLineSchema = placedLineSchema.extend({
   /** The names of `choices`. */
   options: z.array(z.string()),
   /** Units that the merchant removed as missing. */
@@ -38,7 +38,7 @@ export const orderLineSchema = placedLineSchema.extend({
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
 
-export const refundSchema = z.object({
+const refundSchema = z.object({
   id: z.string(),
   amountCents: z.number(),
   reason: z.enum(REFUND_REASONS),

@@ -2,7 +2,7 @@ import type { Item } from '@freguesia/core/api/catalog';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
 import type { CatalogSection } from './catalog-updates';
 
-export const LOW_STOCK_COUNT = 5;
+const LOW_STOCK_COUNT = 5;
 
 export function isLowOnStock(item: Item): boolean {
   return item.stock !== null && item.stock <= LOW_STOCK_COUNT;

@@ -26,4 +26,3 @@ export const addresses = pgTable(
     check('addresses_coordinates', sql`abs(${table.lat}) <= 90 and abs(${table.lng}) <= 180`),
   ],
 );
-export type AddressRow = typeof addresses.$inferSelect;

@@ -3,7 +3,7 @@ import { findNextOpening, isBusinessOpen } from '@freguesia/core/hours';
 import { getPhotoUrl } from '../photos/photo-url';
 import type { BusinessRow } from './tables';
 
-export function calculateRatingAverage({
+function calculateRatingAverage({
   ratingSum,
   ratingCount,
 }: Pick<BusinessRow, 'ratingSum' | 'ratingCount'>): number {

@@ -85,7 +85,7 @@ function normalizeTitles(row: TableRow): string[] {
 }
 
 /** The number of fields that have a recognised title in `row`. */
-export function countKnownFields(row: TableRow): number {
+function countKnownFields(row: TableRow): number {
   const titles = normalizeTitles(row);
   return IMPORT_FIELDS.filter((field) =>
     HEADER_PATTERNS[field].some((pattern) => titles.some((title) => pattern.test(title))),

@@ -96,7 +96,7 @@ export async function loadOrder(executor: Executor, orderId: string): Promise<Lo
   return requireFound(order, 'Order');
 }
 
-export function countRemovedUnits(removals: LoadedOrder['removals'], lineIndex: number): number {
+function countRemovedUnits(removals: LoadedOrder['removals'], lineIndex: number): number {
   return removals
     .filter((removal) => removal.lineIndex === lineIndex)
     .reduce((count, removal) => count + removal.removedQty, 0);

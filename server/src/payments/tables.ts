@@ -94,7 +94,6 @@ export const captures = pgTable(
     check('captures_amount', sql`${table.amountCents} > 0`),
   ],
 );
-export type CaptureRow = typeof captures.$inferSelect;
 
 /** Money that the provider took back: a lost card dispute or a PIX fraud return. */
 export const reversals = pgTable(

@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** Fails on any serious or critical accessibility violation. */
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   // Legacy mode skips the extra page that axe opens to merge results across frames.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

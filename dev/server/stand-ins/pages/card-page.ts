@@ -7,7 +7,7 @@ import { renderPage, type Html } from './page-layout';
 
 const PAGE_PATH = '/payment_link/:merchantId/:paymentId';
 
-export const TEST_CARDS = [
+const TEST_CARDS = [
   { outcome: 'approved', number: '4242 4242 4242 4242' },
   { outcome: 'card_declined', number: '4000 0000 0000 0002' },
   { outcome: 'insufficient_funds', number: '4000 0000 0000 9995' },
