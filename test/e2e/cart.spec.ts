@@ -1,15 +1,9 @@
-import { createAddress, createItem, createShop, CURITIBA } from '../support/factories';
+import { createAddress, createItem, createShop, getLatitudeAtKm } from '../support/factories';
 import { PIZZA_WITH_EXTRAS } from '../support/pizza-options';
 import { expect } from './support/fixtures';
 import { expectAmount, getCheckoutButton, getPayButton, getQrCode, test } from './support/ordering';
 import { captureScreen } from './support/screens';
 import { submitCredentials } from './support/sign-in-page';
-
-const KM_PER_LATITUDE_DEGREE = 111.195;
-
-function getLatitudeAtKm(distanceKm: number) {
-  return CURITIBA.lat + distanceKm / KM_PER_LATITUDE_DEGREE;
-}
 
 test('Acceptance check 3: below the minimum order, Checkout is disabled and the shortfall is shown', async ({
   server,

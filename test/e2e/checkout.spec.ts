@@ -8,7 +8,7 @@ import {
   getCheckoutButton,
   getPayButton,
   getQrCode,
-  getTakenStep,
+  getReachedStep,
   openCardPage,
   scanPixCode,
   test,
@@ -56,7 +56,7 @@ test.describe('PIX', () => {
     const code = await page.evaluate(() => navigator.clipboard.readText());
     await server.standIns.bank.pay(code);
 
-    await expect(getTakenStep(page, 'Paid')).toBeVisible();
+    await expect(getReachedStep(page, 'Paid')).toBeVisible();
     await expectAmount(page, 'Total: R$ 109,00');
     expect(server.standIns.bank.getCharge(code).payments).toMatchObject([{ amountCents: 10900 }]);
     await page.getByRole('button', { name: 'Back' }).click();
@@ -128,7 +128,7 @@ test.describe('card', () => {
 
     await page.getByRole('button', { name: /^Pay R\$/ }).click();
 
-    await expect(getTakenStep(page, 'Paid')).toBeVisible();
+    await expect(getReachedStep(page, 'Paid')).toBeVisible();
     const [order] = (await customer.api.get('/orders')).items;
     expect(order).toMatchObject({ status: 'paid', paymentMethod: 'card' });
     await expect(merchantPage.getByRole('group', { name: `Order ${order.code}` })).toBeVisible({

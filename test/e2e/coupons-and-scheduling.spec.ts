@@ -7,7 +7,7 @@ import {
   expectAmount,
   getCheckoutButton,
   getPayButton,
-  getTakenStep,
+  getReachedStep,
   scanPixCode,
   test,
 } from './support/ordering';
@@ -99,7 +99,7 @@ test("a coupon's discount is its own line from the cart to tracking", async ({ s
   await getCheckoutButton(page).click();
   await getPayButton(page).click();
   await server.standIns.bank.pay(await scanPixCode(page));
-  await expect(getTakenStep(page, 'Paid')).toBeVisible();
+  await expect(getReachedStep(page, 'Paid')).toBeVisible();
   await expectAmount(page, 'Discount (PIZZA10): -R$ 4,00');
   await expectAmount(page, 'Total: R$ 36,00');
 });
@@ -143,6 +143,6 @@ test('a customer whose slot was taken picks another, and tracking shows it', asy
   await getPayButton(page).click();
   await server.standIns.bank.pay(await scanPixCode(page));
 
-  await expect(getTakenStep(page, 'Paid')).toBeVisible();
+  await expect(getReachedStep(page, 'Paid')).toBeVisible();
   await expect(page.getByText(/^Scheduled for.*09:30$/)).toBeVisible();
 });

@@ -5,7 +5,13 @@ import { ApiClient } from '../support/api-client';
 import { generateEmail } from '../support/factories';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { expect, test, WEB_ROOT, type OpenApp } from './support/fixtures';
-import { expectAmount, getCheckoutButton, getPayButton, getTakenStep, scanPixCode } from './support/ordering';
+import {
+  expectAmount,
+  getCheckoutButton,
+  getPayButton,
+  getReachedStep,
+  scanPixCode,
+} from './support/ordering';
 import { captureScreen } from './support/screens';
 import { submitRegistration } from './support/sign-in-page';
 
@@ -47,7 +53,7 @@ async function payByScanningQrCode(page: Page) {
   await getCheckoutButton(page).click();
   await getPayButton(page).click();
   await new ApiClient(sampleServer.standIns.url).post('/bank/pay', { code: await scanPixCode(page) });
-  await expect(getTakenStep(page, 'Paid')).toBeVisible();
+  await expect(getReachedStep(page, 'Paid')).toBeVisible();
   return page.getByRole('heading', { name: /^Order \w{6}$/ }).innerText();
 }
 
@@ -67,7 +73,7 @@ test('a new customer signs up, orders for pickup, pays by PIX and follows the or
   await expect(orderCard).toContainText('Cheddar');
   for (const [action, step] of [...PREPARATION_STEPS, ['Mark picked up', 'Picked up']] as const) {
     await orderCard.getByRole('button', { name: action, exact: true }).click();
-    await expect(getTakenStep(page, step)).toBeVisible();
+    await expect(getReachedStep(page, step)).toBeVisible();
   }
   await expectAmount(page, 'Total: R$ 62,00');
 });
@@ -93,6 +99,6 @@ test('the sample customer orders for delivery, pays by PIX and follows the order
   ] as const;
   for (const [action, step] of [...PREPARATION_STEPS, ...deliverySteps]) {
     await orderCard.getByRole('button', { name: action, exact: true }).click();
-    await expect(getTakenStep(page, step)).toBeVisible();
+    await expect(getReachedStep(page, step)).toBeVisible();
   }
 });

@@ -3,15 +3,11 @@ import { createCounter } from '../support/counter-factories';
 import { installBrowserSpies, hideTab, listNotificationTitles } from './support/browser-spies';
 import { clickCardButton } from './support/counter-page';
 import { expect, test } from './support/fixtures';
+import { getReachedStep } from './support/ordering';
 import { captureScreen } from './support/screens';
 
 const GRANTED = { initScripts: [installBrowserSpies], permissions: ['notifications'] };
 const DENIED = { initScripts: [installBrowserSpies], permissions: [] };
-
-/** A timeline step shows its time only once it is reached. */
-function getReachedStep(page: Page, label: string) {
-  return page.getByRole('listitem', { name: new RegExp(`^${label}, .*\\d\\d:\\d\\d`) });
-}
 
 async function clickFirstNotification(page: Page) {
   await expect.poll(() => listNotificationTitles(page)).toHaveLength(1);

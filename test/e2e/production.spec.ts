@@ -11,7 +11,13 @@ import { clickCardButton } from './support/counter-page';
 import { addFirstItem, completeSetup, saveChanges } from './support/editor-page';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
-import { getCheckoutButton, getPayButton, getTakenStep, openCardPage, scanPixCode } from './support/ordering';
+import {
+  getCheckoutButton,
+  getPayButton,
+  getReachedStep,
+  openCardPage,
+  scanPixCode,
+} from './support/ordering';
 import { searchForCity, submitPhone, submitRegistration } from './support/sign-in-page';
 import { WIDE_VIEWPORT } from './support/viewports';
 
@@ -100,7 +106,7 @@ async function buyItem(page: Page, paymentMethod: 'pix' | 'card') {
     await openCardPage(page);
     await page.getByRole('button', { name: /^Pay R\$/ }).click();
   }
-  await expect(getTakenStep(page, 'Paid')).toBeVisible();
+  await expect(getReachedStep(page, 'Paid')).toBeVisible();
   const title = await page.getByRole('heading', { name: /^Order \w{6}$/ }).innerText();
   return { code: title.slice(-6) };
 }
@@ -145,7 +151,7 @@ test('a new merchant and a new customer go through an order, a refund and a payo
   await test.step('the merchant completes it', async () => {
     for (const name of ['Accept', 'Start preparing', 'Mark ready', 'Mark picked up'])
       await clickCardButton(merchantPage, order, name);
-    await expect(getTakenStep(customerPage, 'Picked up')).toBeVisible();
+    await expect(getReachedStep(customerPage, 'Picked up')).toBeVisible();
   });
 
   await test.step('the operator refunds part of it', async () => {

@@ -8,7 +8,7 @@ import {
   getCheckoutButton,
   getPayButton,
   getQrCode,
-  getTakenStep,
+  getReachedStep,
   test,
 } from './support/ordering';
 import { captureScreen } from './support/screens';
@@ -29,7 +29,7 @@ test.describe('Order tracking', () => {
     await page.getByRole('button', { name: 'Cancel order' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
 
-    await expect(getTakenStep(page, 'Cancelled')).toBeVisible();
+    await expect(getReachedStep(page, 'Cancelled')).toBeVisible();
     await expect(page.getByText('Refund pending')).toBeVisible();
     await captureScreen(page, 'tracking-cancelled');
     await server.runWorkers();
@@ -66,25 +66,25 @@ test.describe('Order tracking', () => {
     const page = await openApp(customer, `/order/${order.id}`);
     await page.route('**/devices/*/messages*', (route) => route.fulfill({ status: 503 }));
     await page.reload();
-    await expect(getTakenStep(page, 'Paid')).toBeVisible();
+    await expect(getReachedStep(page, 'Paid')).toBeVisible();
 
     await advanceOrder(shop, order, 'accepted');
 
-    await expect(getTakenStep(page, 'Accepted')).toBeVisible();
+    await expect(getReachedStep(page, 'Accepted')).toBeVisible();
   });
 
   test('resumes on reconnect', async ({ server, customer, openApp }) => {
     const shop = await createShop(server);
     const order = await createPaidOrder(server, customer, shop);
     const page = await openApp(customer, `/order/${order.id}`);
-    await expect(getTakenStep(page, 'Paid')).toBeVisible();
+    await expect(getReachedStep(page, 'Paid')).toBeVisible();
     await page.context().setOffline(true);
     await expect(page.getByText('Offline')).toBeVisible();
     await advanceOrder(shop, order);
 
     await page.context().setOffline(false);
 
-    await expect(getTakenStep(page, 'Picked up')).toBeVisible();
+    await expect(getReachedStep(page, 'Picked up')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Rate order' })).toBeVisible();
     await captureScreen(page, 'tracking-completed');
   });
@@ -165,7 +165,7 @@ test.describe('Reorder', () => {
     await shop.owner.api.patch(`/items/${soda.id}`, { priceCents: 700 });
     const page = await openApp(customer, '/orders');
     await page.getByRole('button', { name: `Order ${order.code}` }).click();
-    await expect(getTakenStep(page, 'Picked up')).toBeVisible();
+    await expect(getReachedStep(page, 'Picked up')).toBeVisible();
 
     await page.getByRole('button', { name: /^Reorder/ }).click();
 

@@ -1,14 +1,16 @@
 import { describe, expect, test } from 'vitest';
-import { receiveCode, requestSignInCode, signInByPhone, verifyContact } from '../support/account-factories';
+import {
+  receiveCode,
+  requestSignInCode,
+  signInByPhone,
+  submitLogin,
+  verifyContact,
+} from '../support/account-factories';
 import { createUser, generateEmail, generatePhone, PASSWORD } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
 const NEW_PASSWORD = 'a new password';
-
-function logIn(email: string, password: string) {
-  return server.api.request('POST', '/auth/login', { email, password });
-}
 
 function requestResetCode(email: string) {
   return receiveCode(server, email, () => server.api.post('/auth/password/request', { email }));
@@ -121,8 +123,8 @@ describe('password reset', () => {
     const { email } = (await createUser(server)).user;
     const { body } = await submitReset(email, await requestResetCode(email));
     expect(body.user.isEmailVerified).toBe(true);
-    expect((await logIn(email, PASSWORD)).status).toBe(401);
-    expect((await logIn(email, NEW_PASSWORD)).status).toBe(200);
+    expect((await submitLogin(server, email, PASSWORD)).status).toBe(401);
+    expect((await submitLogin(server, email, NEW_PASSWORD)).status).toBe(200);
   });
 
   test('revokes the sessions of whoever registered the address', async () => {
@@ -167,12 +169,12 @@ describe('password change', () => {
 
   test('keeps this device signed in and signs the others out', async () => {
     const { api, user } = await createUser(server);
-    const { token } = (await logIn(user.email, PASSWORD)).body;
+    const { token } = (await submitLogin(server, user.email, PASSWORD)).body;
     await api.post('/me/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
     expect((await api.request('GET', '/me')).status).toBe(200);
     expect((await api.request('GET', '/me', undefined, { authorization: `Bearer ${token}` })).status).toBe(
       401,
     );
-    expect((await logIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await submitLogin(server, user.email, NEW_PASSWORD)).status).toBe(200);
   });
 });

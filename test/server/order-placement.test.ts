@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import type { Json } from '../support/api-client';
-import { createAddress, createShop, createUser, CURITIBA } from '../support/factories';
+import { createAddress, createShop, createUser, getLatitudeAtKm } from '../support/factories';
 import { buildOrder, placeOrder, submitOrder } from '../support/order-factories';
 import {
   buildLine,
@@ -15,7 +15,6 @@ import {
 
 const server = await startAuditedServer();
 
-const KM_PER_DEGREE = 111.2;
 const TOPPINGS = {
   name: 'Adicionais',
   min: 1,
@@ -28,7 +27,7 @@ const TOPPINGS = {
 };
 
 async function buildDelivery(customer: Json, distanceKm: number) {
-  const address = await createAddress(customer, { lat: CURITIBA.lat + distanceKm / KM_PER_DEGREE });
+  const address = await createAddress(customer, { lat: getLatitudeAtKm(distanceKm) });
   return { mode: 'delivery', addressId: address.id };
 }
 

@@ -1,16 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@freguesia/core/durations';
-import { requestSignInCode, signInByPhone, verifyContact } from '../support/account-factories';
+import { requestSignInCode, signInByPhone, submitLogin, verifyContact } from '../support/account-factories';
 import { ApiClient, type Json } from '../support/api-client';
 import { listTablesContaining } from '../support/database-dump';
 import { createUser, generateEmail, generatePhone, PASSWORD } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
-
-function logIn(email: string, password = PASSWORD, headers?: Record<string, string>) {
-  return server.api.request('POST', '/auth/login', { email, password }, headers);
-}
 
 function submitCode(phone: string, code: string, fields: Json = { name: 'Davi' }) {
   return server.api.request('POST', '/auth/phone/verify', { phone, code, ...fields });
@@ -29,20 +25,20 @@ function submitWrongCodes(phone: string, code: string, count: number) {
 describe('e-mail and password', () => {
   test('signs in with the e-mail as it was pasted', async () => {
     const { user } = await createUser(server);
-    const { body } = await logIn(` Ana <${user.email.toUpperCase()}> `);
+    const { body } = await submitLogin(server, ` Ana <${user.email.toUpperCase()}> `);
     expect(await new ApiClient(server.url, body.token).get('/me')).toEqual(user);
   });
 
   test('accepts an accented password however the keyboard encodes it', async () => {
     const { user } = await createUser(server, { password: 'pão de queijo'.normalize('NFC') });
-    expect((await logIn(user.email, 'pão de queijo'.normalize('NFD'))).status).toBe(200);
+    expect((await submitLogin(server, user.email, 'pão de queijo'.normalize('NFD'))).status).toBe(200);
   });
 
   test('gives a wrong password and an unknown e-mail the same reply', async () => {
     const { user } = await createUser(server);
-    const wrongPassword = await logIn(user.email, 'wrong password');
+    const wrongPassword = await submitLogin(server, user.email, 'wrong password');
     expect(wrongPassword.status).toBe(401);
-    expect((await logIn(generateEmail())).body).toEqual(wrongPassword.body);
+    expect((await submitLogin(server, generateEmail())).body).toEqual(wrongPassword.body);
   });
 
   test('creates one account from concurrent registrations of an e-mail', async () => {
@@ -70,23 +66,25 @@ describe('e-mail and password', () => {
 
   test('locks an e-mail for 15 minutes after ten wrong passwords', async () => {
     const { user } = await createUser(server);
-    await repeatConcurrently(10, () => logIn(user.email, 'wrong password'));
-    expect((await logIn(user.email)).status).toBe(429);
+    await repeatConcurrently(10, () => submitLogin(server, user.email, 'wrong password'));
+    expect((await submitLogin(server, user.email)).status).toBe(429);
     await server.advanceClock(15 * MINUTE_MS);
-    expect((await logIn(user.email)).status).toBe(200);
+    expect((await submitLogin(server, user.email)).status).toBe(200);
   });
 
   test('does not count successful sign-ins against the limit', async () => {
     const { user } = await createUser(server);
-    await repeatConcurrently(10, () => logIn(user.email));
-    expect((await logIn(user.email)).status).toBe(200);
+    await repeatConcurrently(10, () => submitLogin(server, user.email));
+    expect((await submitLogin(server, user.email)).status).toBe(200);
   });
 
   test('reveals a suspension only to someone with the password', async () => {
     const { user } = await createUser(server);
     await server.query('update users set suspended_at = now() where id = $1', [user.id]);
-    expect((await logIn(user.email, 'wrong password')).body.error.code).toBe('invalid_credentials');
-    expect((await logIn(user.email)).body.error.code).toBe('account_suspended');
+    expect((await submitLogin(server, user.email, 'wrong password')).body.error.code).toBe(
+      'invalid_credentials',
+    );
+    expect((await submitLogin(server, user.email)).body.error.code).toBe('account_suspended');
   });
 });
 
@@ -187,18 +185,18 @@ describe('limit per IP address', () => {
     const { user } = await createUser(server);
     const headers = { 'x-forwarded-for': '203.0.113.9' };
     await server.query('delete from rate_limits');
-    await logIn(user.email, PASSWORD, headers);
+    await submitLogin(server, user.email, PASSWORD, headers);
     await server.query('update rate_limits set count = 599');
-    expect((await logIn(user.email, PASSWORD, headers)).status).toBe(200);
-    expect((await logIn(user.email, PASSWORD, headers)).status).toBe(429);
-    expect((await logIn(user.email)).status).toBe(200);
+    expect((await submitLogin(server, user.email, PASSWORD, headers)).status).toBe(200);
+    expect((await submitLogin(server, user.email, PASSWORD, headers)).status).toBe(429);
+    expect((await submitLogin(server, user.email)).status).toBe(200);
   });
 });
 
 describe('sessions', () => {
   test('signing out revokes only that session', async () => {
     const { api, user } = await createUser(server);
-    const otherDevice = new ApiClient(server.url, (await logIn(user.email)).body.token);
+    const otherDevice = new ApiClient(server.url, (await submitLogin(server, user.email)).body.token);
     await api.post('/auth/logout');
     expect((await api.request('GET', '/me')).status).toBe(401);
     expect((await otherDevice.request('GET', '/me')).status).toBe(200);
@@ -221,7 +219,7 @@ describe('sessions', () => {
 
   test("a sign-in's IP address is kept for six months", async () => {
     const { user } = await createUser(server);
-    await logIn(user.email, PASSWORD, { 'x-forwarded-for': '198.51.100.7' });
+    await submitLogin(server, user.email, PASSWORD, { 'x-forwarded-for': '198.51.100.7' });
     await server.advanceClock(183 * DAY_MS);
     expect(await listTablesContaining(server, /198\.51\.100\.7/)).toEqual(['access_records']);
     await server.advanceClock(2 * DAY_MS);

@@ -1,8 +1,7 @@
 import type pg from 'pg';
-import { createAddress, createItem, createShop, createUser, CURITIBA } from '../support/factories';
+import { createAddress, createItem, createShop, createUser, getLatitudeAtKm } from '../support/factories';
 
 const SHOP_COUNT = 4;
-const KM_PER_DEGREE = 111.2;
 
 export type Fixtures = Awaited<ReturnType<typeof createFixtures>>;
 export type SoakShop = Fixtures['shops'][number];
@@ -61,7 +60,7 @@ async function createSoakCustomer(server: { url: string }, distanceKm: number) {
   const customer = await createUser(server);
   return {
     ...customer,
-    address: await createAddress(customer, { lat: CURITIBA.lat + distanceKm / KM_PER_DEGREE }),
+    address: await createAddress(customer, { lat: getLatitudeAtKm(distanceKm) }),
   };
 }
 

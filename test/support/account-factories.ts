@@ -1,5 +1,5 @@
 import { ApiClient } from './api-client';
-import { type Actor, createUser, generatePhone, type Shop } from './factories';
+import { type Actor, createUser, generatePhone, PASSWORD, type Shop } from './factories';
 import { waitUntil } from './wait-until';
 
 interface ServerWithOutbox {
@@ -53,4 +53,14 @@ export async function createStaffMember(server: ServerWithOutbox, shop: Shop, na
   });
   member.user = await member.api.post(`/me/invitations/${invitation.id}/accept`);
   return member;
+}
+
+/** Returns the whole reply, for tests of refusals. */
+export function submitLogin(
+  server: { api: ApiClient },
+  email: string,
+  password = PASSWORD,
+  headers?: Record<string, string>,
+) {
+  return server.api.request('POST', '/auth/login', { email, password }, headers);
 }

@@ -1,11 +1,8 @@
 import { CITIES } from '@freguesia/core/cities';
-import { EARTH_RADIUS_KM, toRadians } from '@freguesia/core/distance';
 import type { Json } from './api-client';
-import { buildAddress, buildBusiness, createItem, createUser } from './factories';
+import { buildAddress, buildBusiness, createItem, createUser, getLatitudeAtKm } from './factories';
 
 export type TestCity = Awaited<ReturnType<typeof createTestCity>>;
-
-const KM_PER_DEGREE = EARTH_RADIUS_KM * toRadians(1);
 
 /** Tests that name a city must not use this state's. */
 const unusedCities = CITIES.filter((city) => city.state === 'PB' && !city.isCapital && city.lat !== null);
@@ -19,7 +16,7 @@ export async function createTestCity(server: { url: string }) {
 
   /** An address `distanceKm` north of the centre. */
   const buildCityAddress = (distanceKm = 0) =>
-    buildAddress({ cityId, lat: lat + distanceKm / KM_PER_DEGREE, lng });
+    buildAddress({ cityId, lat: getLatitudeAtKm(distanceKm, lat), lng });
 
   const addBusiness = (overrides: Json = {}, distanceKm = 0) =>
     owner.api.post('/businesses', buildBusiness({ address: buildCityAddress(distanceKm), ...overrides }));

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { EARTH_RADIUS_KM, toRadians } from '@freguesia/core/distance';
 import { WEEKDAYS } from '@freguesia/core/hours';
 import { ApiClient, type Json } from './api-client';
 
@@ -7,9 +8,15 @@ export const ALWAYS_OPEN_HOURS = Object.fromEntries(
   WEEKDAYS.map((weekday) => [weekday, [['00:00', '00:00']]]),
 );
 export const PASSWORD = 'correct horse battery';
+const KM_PER_DEGREE = EARTH_RADIUS_KM * toRadians(1);
 
 export type Actor = Awaited<ReturnType<typeof createUser>>;
 export type Shop = Awaited<ReturnType<typeof createShop>>;
+
+/** The latitude `distanceKm` north of `originLatitude`. */
+export function getLatitudeAtKm(distanceKm: number, originLatitude = CURITIBA.lat) {
+  return originLatitude + distanceKm / KM_PER_DEGREE;
+}
 
 export function generatePhone() {
   return `+55419${randomInt(60_000_000, 100_000_000)}`;

@@ -66,8 +66,8 @@ export async function expectAmount(page: Page, row: string) {
   await expect(page.getByRole('group', { name: row, exact: true })).toBeVisible();
 }
 
-/** Matches a step of the timeline only once it has been taken. */
-export function getTakenStep(page: Page, label: string) {
+/** A timeline step shows its time only once it is reached. */
+export function getReachedStep(page: Page, label: string) {
   return page.getByRole('listitem', { name: new RegExp(`^${label}, .*\\d\\d:\\d\\d`) });
 }
 
