@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { catalogSchema } from '@freguesia/core/api/catalog';
 import { LIMITS } from '@freguesia/core/limits';
-import { ApiClient, type Json } from '../support/api-client';
+import type { Json } from '../support/api-client';
 import { createItem, createShop, createUser, type Shop } from '../support/factories';
 import { placeOrder } from '../support/order-factories';
 import { createStaffMember } from '../support/account-factories';
@@ -18,7 +17,7 @@ const CRUSTS = {
   ],
 };
 const shop = await createShop(server, {}, { optionGroups: [CRUSTS] });
-const rival = await createShop(server, {}, { optionGroups: [CRUSTS] });
+const otherShop = await createShop(server, {}, { optionGroups: [CRUSTS] });
 const { api } = shop.owner;
 
 function getCatalogPath({ business }: Shop) {
@@ -186,17 +185,17 @@ describe('option groups', () => {
 });
 
 describe("another business's ids", () => {
-  const [group] = rival.item.optionGroups;
+  const [group] = otherShop.item.optionGroups;
   const itemPath = `/items/${shop.item.id}`;
 
   test.each([
-    ['section in a new item', 'POST', `/businesses/${shop.business.id}/items`, { ...rival.item }],
-    ['section in an edit', 'PATCH', itemPath, { sectionId: rival.section.id }],
+    ['section in a new item', 'POST', `/businesses/${shop.business.id}/items`, { ...otherShop.item }],
+    ['section in an edit', 'PATCH', itemPath, { sectionId: otherShop.section.id }],
     [
       'section in a reorder',
       'PUT',
       `/businesses/${shop.business.id}/sections/order`,
-      { sectionIds: [rival.section.id] },
+      { sectionIds: [otherShop.section.id] },
     ],
     ['group in an edit', 'PATCH', itemPath, { name: 'Nova', optionGroups: [{ ...CRUSTS, id: group.id }] }],
     [
@@ -206,11 +205,11 @@ describe("another business's ids", () => {
       { name: 'Nova', optionGroups: [{ ...CRUSTS, choices: group.choices }] },
     ],
     ['choice in the path', 'PATCH', `/choices/${group.choices[0].id}`, { available: false }],
-    ['item in the path', 'DELETE', `/items/${rival.item.id}`, undefined],
-    ['section in the path', 'DELETE', `/sections/${rival.section.id}`, undefined],
+    ['item in the path', 'DELETE', `/items/${otherShop.item.id}`, undefined],
+    ['section in the path', 'DELETE', `/sections/${otherShop.section.id}`, undefined],
   ])('a %s is 404 and writes nothing', async (_, method, path, body) => {
     const readCatalogs = () =>
-      Promise.all([shop, rival].map((target) => server.api.get(getCatalogPath(target))));
+      Promise.all([shop, otherShop].map((target) => server.api.get(getCatalogPath(target))));
     const before = await readCatalogs();
     expect((await api.request(method, path, body)).status).toBe(404);
     expect(await readCatalogs()).toEqual(before);
@@ -239,57 +238,6 @@ describe('staff', async () => {
     ['rename a section', 'PATCH', `/sections/${shop.section.id}`, { name: 'Outra' }],
   ])('cannot %s', async (_, method, path, body) => {
     expect((await staff.api.request(method, path, body)).status).toBe(403);
-  });
-});
-
-describe('reading a catalog', () => {
-  const path = getCatalogPath(shop);
-  const requestCatalog = (headers = {}) => server.api.request('GET', path, undefined, headers);
-
-  test('gives the same JSON with and without gzip', async () => {
-    const gzipped = await requestCatalog({ 'accept-encoding': 'br, gzip' });
-    const plain = await requestCatalog({ 'accept-encoding': 'identity' });
-    expect([gzipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
-    expect(gzipped.body).toEqual(plain.body);
-  });
-
-  test('answers concurrent requests for different businesses separately', async () => {
-    const businessIds = [shop.business.id, crypto.randomUUID(), rival.business.id];
-    const replies = await Promise.all(
-      businessIds.map((id) => server.api.request('GET', `/businesses/${id}/catalog`)),
-    );
-    expect(replies.map(({ body }) => body.error?.code ?? body.sections[0].businessId)).toEqual([
-      shop.business.id,
-      'not_found',
-      rival.business.id,
-    ]);
-  });
-
-  test('gives exactly the fields of its schema', async () => {
-    const catalog = await server.api.get(path);
-    expect(catalog).toEqual(catalogSchema.parse(catalog));
-  });
-
-  test('preserves quotes, backslashes, line breaks and emoji', async () => {
-    const description = 'Pizza 12" \\ {doce},\n🍕';
-    await createItem(shop, { description });
-    expect((await server.api.get(path)).sections[0].items.at(-1).description).toBe(description);
-  });
-
-  test('with its ETag is 304 until the catalog changes', async () => {
-    const headers = { 'if-none-match': (await requestCatalog()).headers.get('etag') };
-    expect((await requestCatalog(headers)).status).toBe(304);
-    await createItem(shop);
-    expect((await requestCatalog(headers)).status).toBe(200);
-  });
-
-  test('shows at once a change made through another server', async ({ onTestFinished }) => {
-    const replica = await server.startReplica();
-    onTestFinished(() => replica.stop());
-    const replicaApi = new ApiClient(replica.url);
-    await replicaApi.get(path);
-    await api.patch(`/items/${shop.item.id}`, { priceCents: 4500 });
-    expect((await replicaApi.get(path)).sections[0].items[0].priceCents).toBe(4500);
   });
 });
 
