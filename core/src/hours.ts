@@ -35,7 +35,7 @@ function parseTime(time: string): number {
   return Number(hour) * 60 + Number(minute);
 }
 
-function formatTime(dayMinute: number): string {
+function formatDayMinute(dayMinute: number): string {
   return [Math.floor(dayMinute / 60), dayMinute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
@@ -117,6 +117,6 @@ export function findNextOpening(rules: OpeningRules, now: Date): NextOpening | n
   return {
     daysAhead: openingDay - Math.floor(nowMinute / DAY_MINUTES),
     weekday: openingDay % 7,
-    time: formatTime(openingMinute % DAY_MINUTES),
+    time: formatDayMinute(openingMinute % DAY_MINUTES),
   };
 }

@@ -12,7 +12,7 @@ const MAX_PIN_TO_STREET_KM = 0.08;
 
 interface AddressFieldsState {
   address: AddressFormValues;
-  update: (changes: Partial<AddressFormValues>) => void;
+  updateAddress: (changes: Partial<AddressFormValues>) => void;
   selectResult: (result: GeocodeResult) => void;
   /** Fixes the pin where the user put it, and names its street if none is typed yet. */
   placePin: (position: Coordinates) => Promise<void>;
@@ -64,20 +64,20 @@ export function useAddressFields(name: string): AddressFieldsState {
     void setValues((current: object) => setIn(current, name, getNext(getIn(current, name))));
   }
 
-  function update(changes: Partial<AddressFormValues>): void {
+  function updateAddress(changes: Partial<AddressFormValues>): void {
     setAddress((current) => ({ ...current, ...changes }));
   }
 
   function selectResult(result: GeocodeResult): void {
     latestLookupId.current += 1;
     isPinFixed.current = false;
-    update({ ...result, number: result.number ?? '' });
+    updateAddress({ ...result, number: result.number ?? '' });
   }
 
   async function placePin(position: Coordinates): Promise<void> {
     const lookupId = ++latestLookupId.current;
     isPinFixed.current = true;
-    update(position);
+    updateAddress(position);
     const [street] = await fetchNearbyStreets(position).catch(() => []);
     const point = street?.points[0];
     if (lookupId !== latestLookupId.current || !point) return;
@@ -99,5 +99,5 @@ export function useAddressFields(name: string): AddressFieldsState {
     }));
   }
 
-  return { address, update, selectResult, placePin, locateTypedAddress };
+  return { address, updateAddress, selectResult, placePin, locateTypedAddress };
 }

@@ -45,7 +45,7 @@ function useAlarmState(): { state: AlarmState | undefined; isDisconnected: boole
 }
 
 /** Refetches the user when the poll shows that they left a business, so that the guards close its screens. */
-function useMembershipSync(state: AlarmState | undefined): void {
+function useStaleUserRefresh(state: AlarmState | undefined): void {
   const memberships = useOptionalUser()?.memberships;
   const isUserStale = state !== undefined && state.businesses.length !== memberships?.length;
   useEffect(() => {
@@ -80,7 +80,7 @@ function useScreenWakeLock(isRequired: boolean): void {
 /** Watches all of the user's businesses, plays the sounds and keeps the screen awake. Mounted once. */
 export function useAlarm(): Alarm {
   const { state, isDisconnected } = useAlarmState();
-  useMembershipSync(state);
+  useStaleUserRefresh(state);
   const now = useServerNow(COUNTER_POLL_INTERVAL_MS);
   const alarm = useSound(orderAlarm, { isLooping: true });
   const chime = useSound(attentionChime);

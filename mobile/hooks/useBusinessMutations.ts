@@ -16,7 +16,7 @@ export function useCreateBusiness(): UseMutationResult<Business, Error, Business
   const user = useUser();
   return useMutation({
     mutationFn: async (input) => (await api.post<Business>('/businesses', input)).data,
-    // The membership is added locally: if a refetch failed, the form would stay open and invite a duplicate.
+    // The membership is added locally: if a refetch failed, the form would stay open and allow a duplicate.
     onSuccess: async (business) => {
       await storeBusiness(queryClient, business);
       await saveUser({

@@ -7,7 +7,7 @@ import { getStartHref } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { refreshUser, useUser } from './useUser';
 
-/** Notices that the user was removed from a staff, whose requests then return 404, and tells them. Mounted once. */
+/** Detects the user's removal from a business, whose routes then return 404, and notifies them. Mounted once. */
 export function useMembershipSync(): void {
   const queryClient = useQueryClient();
   const { memberships } = useUser();

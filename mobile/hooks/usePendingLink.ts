@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { getResumablePath } from '@/lib/links';
 
-/** Remembers a link that the guards turned away, and opens it once the user has a session and a city. */
+/** Stores a link that the guards blocked, and opens it once the user has a session and a city. */
 export function usePendingLink(user: User | undefined): void {
   const isReady = Boolean(user?.cityId);
   const needsCity = user !== undefined && !isReady;

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { type GatewaySettings, gatewaySettingsSchema } from './gateways/gateway-settings';
-import { reportAlways, requiredTextSchema, serviceUrlSchema } from './gateways/setting-schemas';
+import { createRefinementOptions, requiredTextSchema, serviceUrlSchema } from './gateways/setting-schemas';
 import { WEB_APP_PATH } from './http/web-app';
 import { WEB_BUILD_DIRECTORY } from './paths';
 import type { ServerSettings } from './settings';
@@ -68,14 +68,17 @@ const variablesSchema = z
   })
   .refine(
     (variables) => !variables.TLS_CERT_FILE === !variables.TLS_KEY_FILE,
-    reportAlways('TLS_KEY_FILE', 'and TLS_CERT_FILE must be set together'),
+    createRefinementOptions('TLS_KEY_FILE', 'and TLS_CERT_FILE must be set together'),
   )
   .refine(
     (variables) =>
       !String(variables.PUBLIC_URL).startsWith('https:') ||
       variables.TLS_CERT_FILE ||
       variables.TRUSTED_PROXIES.length > 0,
-    reportAlways('TRUSTED_PROXIES', 'must name the proxy that serves HTTPS, unless TLS_CERT_FILE is set'),
+    createRefinementOptions(
+      'TRUSTED_PROXIES',
+      'must name the proxy that serves HTTPS, unless TLS_CERT_FILE is set',
+    ),
   );
 
 function createServerSettings(variables: z.output<typeof variablesSchema>): ServerSettings {

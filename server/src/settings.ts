@@ -14,7 +14,7 @@ export interface ServerSettings {
   /** The directory of the app-link files to serve under /.well-known; null serves none. */
   wellKnownDirectory: string | null;
   tls: { cert: string; key: string } | null;
-  /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** Other origins whose pages may call the API; "*" allows all. */
   corsOrigins: string[];

@@ -18,7 +18,7 @@ import { captureScreen } from './support/screens';
 const AT_CHECKOUT = { path: '/checkout' } as const;
 
 /** Lets the next POST /orders reach the server, and drops its reply. */
-async function submitAndLoseReply(page: Page) {
+async function submitAndDropReply(page: Page) {
   await page.route(
     '**/orders',
     async (route) => {
@@ -214,7 +214,7 @@ test.describe('exactly one order results from', () => {
 
   test('a lost reply followed by a restart', async ({ server, customer, openCart }) => {
     const page = await openCart(await createShop(server), AT_CHECKOUT);
-    await submitAndLoseReply(page);
+    await submitAndDropReply(page);
 
     await page.goto('/app/');
 
@@ -224,7 +224,7 @@ test.describe('exactly one order results from', () => {
 
   test('a lost reply followed by another tap', async ({ server, customer, openCart }) => {
     const page = await openCart(await createShop(server), AT_CHECKOUT);
-    await submitAndLoseReply(page);
+    await submitAndDropReply(page);
 
     await getPayButton(page).click();
 

@@ -37,11 +37,11 @@ test('Acceptance check 7: Accept and Preparing update the timeline and send two 
     .toEqual(['Order accepted', 'Preparing your order']);
 });
 
-for (const { situation, options, notificationsEnabled } of [
-  { situation: 'denied in the browser', options: DENIED, notificationsEnabled: true },
-  { situation: 'turned off in Profile', options: GRANTED, notificationsEnabled: false },
+for (const { condition, options, notificationsEnabled } of [
+  { condition: 'denied in the browser', options: DENIED, notificationsEnabled: true },
+  { condition: 'turned off in Profile', options: GRANTED, notificationsEnabled: false },
 ]) {
-  test(`with notifications ${situation}, push updates the timeline and shows none`, async ({
+  test(`with notifications ${condition}, push updates the timeline and shows none`, async ({
     server,
     openApp,
   }) => {

@@ -50,7 +50,7 @@ async function signUpAndOpenProfile(page: Page, email: string) {
   await page.getByRole('tab', { name: 'Profile' }).click();
 }
 
-async function becomeOperator(page: Page) {
+async function signUpAsOperator(page: Page) {
   const email = generateEmail();
   await signUpAndOpenProfile(page, email);
   await page.getByRole('button', { name: /^E-mail.*Not verified$/ }).click();
@@ -64,7 +64,7 @@ async function becomeOperator(page: Page) {
   await expect(page.getByText('Nothing needs you')).toBeVisible();
 }
 
-async function becomeMerchant(page: Page) {
+async function signUpAsMerchant(page: Page) {
   await signUpAndOpenProfile(page, generateEmail());
   await page.getByRole('tab', { name: 'Merchant' }).click();
   await completeSetup(page);
@@ -134,9 +134,9 @@ test('a new merchant and a new customer go through an order, a refund and a payo
   const deskOptions = { baseURL: production.url, viewport: WIDE_VIEWPORT };
   const consolePage = await openApp(null, '/sign-up', deskOptions);
   await test.step('the operator verifies an address by mail and is granted the role', () =>
-    becomeOperator(consolePage));
+    signUpAsOperator(consolePage));
   const merchantPage = await openApp(null, '/sign-up', deskOptions);
-  await test.step('the merchant sets up a business', () => becomeMerchant(merchantPage));
+  await test.step('the merchant sets up a business', () => signUpAsMerchant(merchantPage));
   const customerPage = await openApp(null, '/', { baseURL: production.url });
   await test.step('the customer signs up by SMS', () => signUpByPhone(customerPage));
 

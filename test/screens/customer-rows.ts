@@ -1,4 +1,4 @@
-import { click, type ScreenRow, scrollDown, searchFor, selectTab } from './screen-row';
+import { clickControl, type ScreenRow, scrollDown, searchFor, selectTab } from './screen-row';
 
 export const ENTRY_ROWS: ScreenRow[] = [
   {
@@ -13,7 +13,7 @@ export const ENTRY_ROWS: ScreenRow[] = [
     name: 'sign-up',
     route: '/sign-up',
     device: 'visitor',
-    views: { invalid: [click((texts) => texts.auth.signUp)] },
+    views: { invalid: [clickControl((texts) => texts.auth.signUp)] },
   },
   { name: 'reset-password', route: '/reset-password', device: 'visitor' },
   {
@@ -28,7 +28,7 @@ export const ENTRY_ROWS: ScreenRow[] = [
     name: 'city',
     route: '/city',
     device: 'customer',
-    views: { search: [click((texts) => texts.city.search), searchFor('ouro')] },
+    views: { search: [clickControl((texts) => texts.city.search), searchFor('ouro')] },
   },
   { name: 'city-first-run', route: '/city', device: 'newUser' },
 ];
@@ -42,7 +42,7 @@ export const BROWSING_ROWS: ScreenRow[] = [
     hasCachedState: true,
     hasLargeText: true,
     views: {
-      addresses: [click((texts) => texts.home.deliverTo)],
+      addresses: [clickControl((texts) => texts.home.deliverTo)],
       scrolled: [scrollDown],
       search: [searchFor('queijo')],
       'no-results': [searchFor('xyzw')],
@@ -58,10 +58,10 @@ export const BROWSING_ROWS: ScreenRow[] = [
     hasCachedState: true,
     hasLargeText: true,
     views: {
-      about: [click((texts) => texts.business.about.title)],
-      item: [click('Margherita')],
+      about: [clickControl((texts) => texts.business.about.title)],
+      item: [clickControl('Margherita')],
       reviews: [selectTab((texts) => texts.business.tabs.reviews), scrollDown],
-      'review-actions': [click((texts) => texts.reviews.actions.open)],
+      'review-actions': [clickControl((texts) => texts.reviews.actions.open)],
     },
   },
   {
@@ -89,13 +89,13 @@ export const ORDERING_ROWS: ScreenRow[] = [
     hasQueryStates: true,
     hasCachedState: true,
     hasLargeText: true,
-    views: { scrolled: [scrollDown], clear: [click((texts) => texts.cart.clear.action)] },
+    views: { scrolled: [scrollDown], clear: [clickControl((texts) => texts.cart.clear.action)] },
   },
   {
     name: 'cart-bakery',
     route: '/cart',
     device: 'bakeryCustomer',
-    views: { schedule: [click((texts) => texts.cart.schedule.change)] },
+    views: { schedule: [clickControl((texts) => texts.cart.schedule.change)] },
   },
   { name: 'cart-empty', route: '/cart', device: 'newCustomer' },
   {
@@ -146,7 +146,7 @@ export const ORDERING_ROWS: ScreenRow[] = [
     route: '/order/[id]',
     device: 'customer',
     getParameter: ({ orders }) => orders.completed.id,
-    views: { review: [click((texts) => texts.orders.rate.action)] },
+    views: { review: [clickControl((texts) => texts.orders.rate.action)] },
   },
   { name: 'orders', route: '/orders', device: 'customer', hasQueryStates: true, hasLargeText: true },
   { name: 'orders-empty', route: '/orders', device: 'newCustomer' },
@@ -159,9 +159,9 @@ export const ACCOUNT_ROWS: ScreenRow[] = [
     device: 'customer',
     hasLargeText: true,
     views: {
-      password: [click((texts) => texts.profile.changePassword)],
+      password: [clickControl((texts) => texts.profile.changePassword)],
       scrolled: [scrollDown],
-      delete: [click((texts) => texts.profile.delete)],
+      delete: [clickControl((texts) => texts.profile.delete)],
     },
   },
   { name: 'addresses', route: '/addresses', device: 'customer', hasQueryStates: true },

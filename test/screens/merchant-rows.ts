@@ -1,5 +1,5 @@
 import { DAY_MS } from '@freguesia/core/durations';
-import { chooseFile, click, fillField, type ScreenRow, scrollDown, selectTab } from './screen-row';
+import { chooseFile, clickControl, fillField, type ScreenRow, scrollDown, selectTab } from './screen-row';
 
 const IMPORT_FILE = 'Nome;Preço\nMargherita;45,00\nPortuguesa;48,00\nÁgua com gás;';
 
@@ -18,8 +18,8 @@ export const COUNTER_ROWS: ScreenRow[] = [
     hasCachedState: true,
     hasLargeText: true,
     views: {
-      reject: [click((texts) => texts.counter.rejected.action)],
-      pause: [click((texts) => texts.businessEditor.status.switch, 'switch')],
+      reject: [clickControl((texts) => texts.counter.rejected.action)],
+      pause: [clickControl((texts) => texts.businessEditor.status.switch, 'switch')],
       scheduled: [selectTab((texts) => texts.counter.lists.scheduled)],
       finished: [selectTab((texts) => texts.counter.lists.finished)],
     },
@@ -31,7 +31,7 @@ export const COUNTER_ROWS: ScreenRow[] = [
     device: 'busyOwner',
     getParameter: ({ orders }) => orders.waiting.id,
     hasQueryStates: true,
-    views: { 'missing-item': [click((texts) => texts.counter.missing.action)] },
+    views: { 'missing-item': [clickControl((texts) => texts.counter.missing.action)] },
   },
 ];
 
@@ -43,8 +43,8 @@ export const EDITOR_ROWS: ScreenRow[] = [
     views: {
       location: [
         fillField((texts) => texts.businessEditor.identity.name, 'Farmácia do Beco'),
-        click((texts) => texts.common.categories.pharmacy),
-        click((texts) => texts.common.continue),
+        clickControl((texts) => texts.common.categories.pharmacy),
+        clickControl((texts) => texts.common.continue),
       ],
     },
   },
@@ -55,7 +55,7 @@ export const EDITOR_ROWS: ScreenRow[] = [
     hasQueryStates: true,
     views: {
       scrolled: [scrollDown],
-      hours: [click((texts) => texts.businessEditor.hours.weekdays[1])],
+      hours: [clickControl((texts) => texts.businessEditor.hours.weekdays[1])],
       delivery: [scrollDown],
     },
   },
@@ -68,7 +68,7 @@ export const EDITOR_ROWS: ScreenRow[] = [
     device: 'owner',
     getParameter: ({ pizzeria }) => pizzeria.items[1].id,
     hasQueryStates: true,
-    views: { scrolled: [scrollDown], options: [click((texts) => texts.catalogEditor.groups.add)] },
+    views: { scrolled: [scrollDown], options: [clickControl((texts) => texts.catalogEditor.groups.add)] },
   },
   { name: 'merchant-item-new', route: '/merchant/item/[id]', device: 'newOwner', getParameter: () => 'new' },
   { name: 'merchant-sections', route: '/merchant/sections', device: 'owner', hasQueryStates: true },
@@ -100,7 +100,7 @@ export const MANAGEMENT_ROWS: ScreenRow[] = [
     name: 'merchant-payouts-empty',
     route: '/merchant/payouts',
     device: 'newOwner',
-    views: { key: [click((texts) => texts.payouts.key.add)] },
+    views: { key: [clickControl((texts) => texts.payouts.key.add)] },
   },
   {
     name: 'merchant-sales',
@@ -115,7 +115,7 @@ export const MANAGEMENT_ROWS: ScreenRow[] = [
     route: '/merchant/coupons',
     device: 'owner',
     hasQueryStates: true,
-    views: { form: [click((texts) => texts.coupons.create)] },
+    views: { form: [clickControl((texts) => texts.coupons.create)] },
   },
   { name: 'merchant-coupons-empty', route: '/merchant/coupons', device: 'newOwner' },
   {
@@ -123,7 +123,7 @@ export const MANAGEMENT_ROWS: ScreenRow[] = [
     route: '/merchant/staff',
     device: 'owner',
     hasQueryStates: true,
-    views: { invite: [click((texts) => texts.staff.invite)] },
+    views: { invite: [clickControl((texts) => texts.staff.invite)] },
   },
   { name: 'merchant-staff-empty', route: '/merchant/staff', device: 'newOwner' },
   { name: 'merchant-profile', route: '/merchant/profile', device: 'newOwner' },

@@ -1,4 +1,4 @@
-import { click, type ScreenRow, scrollDown, searchFor } from './screen-row';
+import { clickControl, type ScreenRow, scrollDown, searchFor } from './screen-row';
 
 const NO_RESULTS_VIEW = { empty: [searchFor('xyzw')] };
 
@@ -18,7 +18,10 @@ export const OPERATOR_ROWS: ScreenRow[] = [
     device: 'operator',
     getParameter: ({ orders }) => orders.completed.id,
     hasQueryStates: true,
-    views: { refund: [click((texts) => texts.operator.actions.refund_order.label)], scrolled: [scrollDown] },
+    views: {
+      refund: [clickControl((texts) => texts.operator.actions.refund_order.label)],
+      scrolled: [scrollDown],
+    },
   },
   {
     name: 'operator-businesses',

@@ -27,19 +27,19 @@ export interface ScreenRow {
 }
 
 /** Finds the first element whose name starts with `name`, in which a placeholder matches any text. */
-function locate(page: Page, texts: Texts, role: Role, name: AccessibleName) {
+function findByNamePrefix(page: Page, texts: Texts, role: Role, name: AccessibleName) {
   const pattern = (typeof name === 'string' ? name : name(texts))
     .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
     .replace(/{{.+?}}/g, '.+');
   return page.getByRole(role, { name: new RegExp(`^${pattern}`) }).first();
 }
 
-export function click(name: AccessibleName, role: Role = 'button'): Step {
-  return (page, texts) => locate(page, texts, role, name).click();
+export function clickControl(name: AccessibleName, role: Role = 'button'): Step {
+  return (page, texts) => findByNamePrefix(page, texts, role, name).click();
 }
 
 export function selectTab(name: AccessibleName): Step {
-  return click(name, 'tab');
+  return clickControl(name, 'tab');
 }
 
 export function fillField(name: AccessibleName, text: string): Step {
@@ -52,7 +52,10 @@ export function searchFor(text: string): Step {
 
 export function chooseFile(buttonName: AccessibleName, content: string): Step {
   return async (page, texts) => {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), click(buttonName)(page, texts)]);
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      clickControl(buttonName)(page, texts),
+    ]);
     await chooser.setFiles({ name: 'produtos.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
   };
 }

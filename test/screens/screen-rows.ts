@@ -1,7 +1,7 @@
 import { ACCOUNT_ROWS, BROWSING_ROWS, ENTRY_ROWS, ORDERING_ROWS } from './customer-rows';
 import { COUNTER_ROWS, EDITOR_ROWS, MANAGEMENT_ROWS } from './merchant-rows';
 import { OPERATOR_ROWS } from './operator-rows';
-import { click, type ScreenRow, scrollDown } from './screen-row';
+import { clickControl, type ScreenRow, scrollDown } from './screen-row';
 
 const SCROLLED_VIEW = { scrolled: [scrollDown] };
 
@@ -12,7 +12,7 @@ const LONG_NAME_ROWS: ScreenRow[] = [
     route: '/business/[id]',
     device: 'longNameCustomer',
     getParameter: ({ longNames }) => longNames.business.id,
-    views: { ...SCROLLED_VIEW, item: [click('Combo')] },
+    views: { ...SCROLLED_VIEW, item: [clickControl('Combo')] },
   },
   { name: 'long-favorites', route: '/favorites', device: 'longNameCustomer' },
   { name: 'long-cart', route: '/cart', device: 'longNameCustomer', views: SCROLLED_VIEW },

@@ -13,7 +13,7 @@ import {
   stopWorkers,
   toTestCases,
 } from '../support/openapi/operations';
-import { buildValidInput, findRecordId, getEntitledToken } from '../support/openapi/valid-input';
+import { buildValidInput, findRecordId, getAuthorizedToken } from '../support/openapi/valid-input';
 import { startSuiteServer } from '../support/suite-server';
 
 /** What any user may do with someone else's public records. */
@@ -36,11 +36,11 @@ const STAFF_OPERATIONS = [
 ];
 
 const server = await startSuiteServer({ payoutHoldDays: 0 });
-const [victim, outsider] = await Promise.all([
-  createFullScenario(server, 'vi'),
+const [target, outsider] = await Promise.all([
+  createFullScenario(server, 'ta'),
   createFullScenario(server, 'ou'),
 ]);
-const colleague = await createStaffMember(server, victim.shop);
+const staffMember = await createStaffMember(server, target.shop);
 await stopWorkers(server);
 
 const operations = await listOperations(server);
@@ -48,18 +48,18 @@ const userOperations = operations.filter(({ access }) => access === 'user');
 const recordOperations = userOperations.filter(
   ({ name, path }) => path.includes('{') && !SHARED_OPERATIONS.includes(name),
 );
-const privatePhones = [victim.customer, victim.shop.owner, victim.member].map(({ user }) =>
+const privatePhones = [target.customer, target.shop.owner, target.member].map(({ user }) =>
   user.phone.slice(3),
 );
 const PRIVATE_DATA_PATTERN = new RegExp(
-  ['vi-\\w+-secret', victim.shop.owner.user.email, ...privatePhones].join('|'),
+  ['ta-\\w+-secret', target.shop.owner.user.email, ...privatePhones].join('|'),
 );
 
-/** Sends the request, and checks that the reply holds none of the victim's private data. */
+/** Sends the request, and checks that the reply holds none of the target's private data. */
 async function sendWithoutLeak(
   operation: Operation,
   token?: string,
-  input: OperationInput = buildValidInput(victim, operation),
+  input: OperationInput = buildValidInput(target, operation),
 ) {
   const reply = await sendOperation(server, operation, input, token);
   expect(reply.text).not.toMatch(PRIVATE_DATA_PATTERN);
@@ -77,11 +77,11 @@ async function expectRefusal(operation: Operation, tokens: (string | undefined)[
   expect(changes).toEqual([]);
 }
 
-test("the pattern detects private data in the victim's own replies", async () => {
-  expect(JSON.stringify(await victim.customer.api.get('/orders'))).toMatch(PRIVATE_DATA_PATTERN);
+test("the pattern detects private data in the target's own replies", async () => {
+  expect(JSON.stringify(await target.customer.api.get('/orders'))).toMatch(PRIVATE_DATA_PATTERN);
 });
 
-describe('a stranger', () => {
+describe('an anonymous caller', () => {
   test.each(toTestCases(operations.filter(({ access }) => access !== 'public')))(
     'gets 401 from %s',
     async (_name, operation) => {
@@ -98,7 +98,7 @@ describe('a stranger', () => {
 });
 
 describe('another user', () => {
-  test.each(toTestCases(recordOperations))("gets 404 for the victim's record from %s", (_name, operation) =>
+  test.each(toTestCases(recordOperations))("gets 404 for the target's record from %s", (_name, operation) =>
     expectRefusal(
       operation,
       [outsider.customer.token, outsider.shop.owner.token, outsider.member.token],
@@ -108,7 +108,7 @@ describe('another user', () => {
 
   test.each(toTestCases(operations.filter(({ access }) => access === 'operator')))(
     'gets 403 from %s',
-    (_name, operation) => expectRefusal(operation, [victim.customer.token, victim.shop.owner.token], [403]),
+    (_name, operation) => expectRefusal(operation, [target.customer.token, target.shop.owner.token], [403]),
   );
 
   const idFields = userOperations.flatMap((operation) =>
@@ -118,26 +118,26 @@ describe('another user', () => {
       .map((field) => [field.keys.join('.'), operation.name, field, operation] as const),
   );
   test.each(idFields)(
-    "cannot use the victim's %s in their own %s",
+    "cannot use the target's %s in their own %s",
     async (_keys, _name, field, operation) => {
-      const victimId = findRecordId(
-        victim,
+      const targetId = findRecordId(
+        target,
         String(field.keys.filter((key) => key !== 'id' && key !== 0).at(-1)),
       );
-      const input = field.buildInput(outsider, victimId);
+      const input = field.buildInput(outsider, targetId);
       const changes = await recordChanges(server, () =>
-        sendWithoutLeak(operation, getEntitledToken(outsider, operation), input),
+        sendWithoutLeak(operation, getAuthorizedToken(outsider, operation), input),
       );
-      expect(changes.filter((row) => row.includes(victimId) || PRIVATE_DATA_PATTERN.test(row))).toEqual([]);
+      expect(changes.filter((row) => row.includes(targetId) || PRIVATE_DATA_PATTERN.test(row))).toEqual([]);
     },
   );
 
   test.each(toTestCases(userOperations.filter((operation) => !recordOperations.includes(operation))))(
-    "neither sees nor changes the victim's data through %s",
+    "neither sees nor changes the target's data through %s",
     async (_name, operation) => {
       const { token } = await createUser(server, { cityId: null });
       const changes = await recordChanges(server, () => sendWithoutLeak(operation, token));
-      expect(changes.filter((row) => /vi-(buyer|seller)/.test(row))).toEqual([]);
+      expect(changes.filter((row) => /ta-(buyer|seller)/.test(row))).toEqual([]);
     },
   );
 });
@@ -145,6 +145,6 @@ describe('another user', () => {
 describe('a staff member', () => {
   test.each(toTestCases(recordOperations.filter(({ name }) => !STAFF_OPERATIONS.includes(name))))(
     'is refused %s',
-    (_name, operation) => expectRefusal(operation, [colleague.token], [403, 404]),
+    (_name, operation) => expectRefusal(operation, [staffMember.token], [403, 404]),
   );
 });

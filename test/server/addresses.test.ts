@@ -18,7 +18,7 @@ afterAll(() => rm(directory, { recursive: true }));
 
 const SAO_PAULO_ID = '3550308';
 
-async function geocode(q: string, cityId = CURITIBA.cityId): Promise<Json[]> {
+async function geocodeAddress(q: string, cityId = CURITIBA.cityId): Promise<Json[]> {
   return (await server.api.get(`/geocode?${new URLSearchParams({ q, cityId })}`)).items;
 }
 
@@ -79,13 +79,13 @@ describe('street search', () => {
     ['80020-310', 'Rua Quinze de Novembro'],
     ['CEP 80.020-310', 'Rua Quinze de Novembro'],
   ])('finds "%s"', async (query, street) => {
-    expect((await geocode(query))[0]).toMatchObject({ street, number: null });
+    expect((await geocodeAddress(query))[0]).toMatchObject({ street, number: null });
   });
 
   test.each(['Rua das Flores, 301', 'flores 301', 'R. das Flores nº 301 - ap 12, Centro', '80010-000 301'])(
     'locates "%s" at the nearest known number',
     async (query) => {
-      expect((await geocode(query))[0]).toEqual({
+      expect((await geocodeAddress(query))[0]).toEqual({
         street: 'Rua das Flores',
         number: '301',
         district: 'Centro',
@@ -97,21 +97,21 @@ describe('street search', () => {
   );
 
   test.each(['', '%', 'zzzzzz'])('finds nothing for "%s"', async (query) => {
-    expect(await geocode(query)).toEqual([]);
+    expect(await geocodeAddress(query)).toEqual([]);
   });
 
   test('keeps to the given city', async () => {
-    expect(await geocode('flores', '2304400')).toEqual([]);
+    expect(await geocodeAddress('flores', '2304400')).toEqual([]);
   });
 
   test("finds a business's street", async () => {
     await createShop(server, { address: buildAddress({ street: 'Al. Ângelo Sampaio' }) });
-    expect(await geocode('alameda angelo sampaio')).toMatchObject([{ street: 'Al. Ângelo Sampaio' }]);
+    expect(await geocodeAddress('alameda angelo sampaio')).toMatchObject([{ street: 'Al. Ângelo Sampaio' }]);
   });
 
   test("never finds a customer's street", async () => {
     await createAddress(await createUser(server), { street: 'Rua Particular', postalCode: '81999000' });
-    expect([await geocode('Rua Particular'), await geocode('81999000')]).toEqual([[], []]);
+    expect([await geocodeAddress('Rua Particular'), await geocodeAddress('81999000')]).toEqual([[], []]);
   });
 
   test('lists the streets around a position, nearest first', async () => {
@@ -132,12 +132,15 @@ describe('street import', () => {
 
   test('keeps the most accurate position of a repeated number', async () => {
     await importRows(PAULISTA_ROWS);
-    expect((await geocode('paulista 100', SAO_PAULO_ID))[0]).toMatchObject({ lat: -23.57, lng: -46.64 });
+    expect((await geocodeAddress('paulista 100', SAO_PAULO_ID))[0]).toMatchObject({
+      lat: -23.57,
+      lng: -46.64,
+    });
   });
 
   test('ranks first the part of a long street that has the number', async () => {
     await importRows(PAULISTA_ROWS);
-    expect((await geocode('Av. Paulista, 1.500', SAO_PAULO_ID))[0]).toMatchObject({
+    expect((await geocodeAddress('Av. Paulista, 1.500', SAO_PAULO_ID))[0]).toMatchObject({
       number: '1500',
       postalCode: '01310200',
     });

@@ -21,7 +21,7 @@ async function countViolations() {
   return Object.fromEntries(results.map((result) => [result.name, result.violationCount]));
 }
 
-/** Planted faults stay in the database, so each test looks at what it added. */
+/** Injected faults stay in the database, so each test checks only the violations that it added. */
 async function listChecksBrokenBy(action: () => Promise<unknown>) {
   const countsBefore = await countViolations();
   await action();
@@ -112,7 +112,7 @@ test.each([
   ['coupon-uses', 'cancelled', "update orders set status = 'accepted' where id = $1"],
   ['slots', 'cancelled', "update orders set status = 'accepted' where id = $1"],
   ['job-deadlines', 'cancelled', "update refunds set status = 'pending' where order_id = $1"],
-] as const)('%s fails on planted fault %#', async (checkName, status, statement) => {
+] as const)('%s fails on injected fault %#', async (checkName, status, statement) => {
   const order = (await createOrdersWithEveryFeature())[status];
   expect(await listChecksBrokenBy(() => server.query(statement, [order.id]))).toContain(checkName);
 });

@@ -11,7 +11,7 @@ import {
   stopWorkers,
   toTestCases,
 } from '../support/openapi/operations';
-import { buildValidInput, getEntitledToken } from '../support/openapi/valid-input';
+import { buildValidInput, getAuthorizedToken } from '../support/openapi/valid-input';
 import { startSuiteServer } from '../support/suite-server';
 
 const LONG_TEXT = 'x'.repeat(5000);
@@ -56,7 +56,7 @@ async function checkField(operation: Operation, field: InputField) {
       server,
       operation,
       field.buildInput(scenario, value),
-      getEntitledToken(scenario, operation),
+      getAuthorizedToken(scenario, operation),
     );
     const description = `${field.keys.join('.')} = ${JSON.stringify(value).slice(0, 40)}`;
     // A path that cannot name a record is 404. Any other refusal names the field.
@@ -82,7 +82,12 @@ test.each(toTestCases(operations.filter(({ bodySchema }) => bodySchema)))(
   async (_name, operation) => {
     for (const rawBody of MALFORMED_BODIES) {
       const input = { ...buildValidInput(scenario, operation), rawBody };
-      const { status } = await sendOperation(server, operation, input, getEntitledToken(scenario, operation));
+      const { status } = await sendOperation(
+        server,
+        operation,
+        input,
+        getAuthorizedToken(scenario, operation),
+      );
       expect.soft(status, rawBody.slice(0, 40)).toBeOneOf([400, 401, 413]);
     }
   },
@@ -101,7 +106,7 @@ test.each(fieldCases)('%s gives no server error for a field at its limits', asyn
         server,
         operation,
         buildInput(scenario, value),
-        getEntitledToken(scenario, operation),
+        getAuthorizedToken(scenario, operation),
       );
       expect.soft(status, `${keys.join('.')} = ${value}`).toBeLessThan(500);
     }

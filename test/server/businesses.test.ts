@@ -24,7 +24,7 @@ describe('creating a business', async () => {
     });
   });
 
-  test('makes it readable and open to a stranger at once', async () => {
+  test('makes it readable and open to an anonymous caller at once', async () => {
     const { path } = await createBusiness();
     expect(await server.api.get(path)).toMatchObject({
       name: 'Pizzaria Central',
@@ -109,8 +109,8 @@ describe('editing a business', async () => {
   });
 
   test("is 404 for another business's owner", async () => {
-    const rival = await createBusiness();
-    expect((await rival.owner.api.request('PATCH', path, { isOpenManual: false })).status).toBe(404);
+    const otherShop = await createBusiness();
+    expect((await otherShop.owner.api.request('PATCH', path, { isOpenManual: false })).status).toBe(404);
   });
 });
 
@@ -181,7 +181,7 @@ describe('a suspended business', async () => {
   await server.api.get(`${path}/catalog`);
   await server.query('update businesses set suspended_at = now() where id = $1', [business.id]);
 
-  test.each(['', '/catalog'])('is 404 to a stranger at /businesses/:id%s', async (suffix) => {
+  test.each(['', '/catalog'])('is 404 to an anonymous caller at /businesses/:id%s', async (suffix) => {
     expect((await server.api.request('GET', path + suffix)).status).toBe(404);
   });
 

@@ -23,10 +23,13 @@ test('saving twice lists the business once', async () => {
 });
 
 test("removing a favorite leaves other users' alone", async () => {
-  const [remover, keeper] = await Promise.all([createUserWithFavorite(shop), createUserWithFavorite(shop)]);
-  await remover.api.delete(favoritePath);
-  expect(await remover.api.get(favoritePath)).toEqual({ isFavorite: false });
-  expect(await keeper.api.get(favoritePath)).toEqual({ isFavorite: true });
+  const [deletingUser, otherUser] = await Promise.all([
+    createUserWithFavorite(shop),
+    createUserWithFavorite(shop),
+  ]);
+  await deletingUser.api.delete(favoritePath);
+  expect(await deletingUser.api.get(favoritePath)).toEqual({ isFavorite: false });
+  expect(await otherUser.api.get(favoritePath)).toEqual({ isFavorite: true });
 });
 
 test("lastOrder is the user's own latest paid order", async () => {

@@ -151,9 +151,9 @@ describe('the long poll', () => {
 
   test("another user's device is not found", async () => {
     const { device } = await createUserWithDevice();
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
-    expect((await stranger.api.request('GET', device.path)).status).toBe(404);
+    expect((await otherUser.api.request('GET', device.path)).status).toBe(404);
   });
 
   test('registering again returns the same device', async () => {
@@ -214,11 +214,11 @@ describe('the notification list', () => {
   });
 
   test("another user's notification cannot be marked", async () => {
-    const [actor, stranger] = await Promise.all([createUser(server), createUser(server)]);
+    const [actor, otherUser] = await Promise.all([createUser(server), createUser(server)]);
     await sendNotification(actor, 'First');
     const { items } = await actor.api.get('/notifications');
 
-    const reply = await stranger.api.request('POST', '/notifications/read', { throughId: items[0].id });
+    const reply = await otherUser.api.request('POST', '/notifications/read', { throughId: items[0].id });
 
     expect(reply.status).toBe(404);
   });

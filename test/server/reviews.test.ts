@@ -91,7 +91,7 @@ describe('a business with two reviews', async () => {
     expect(await listReviewIds(server.api, shop, `cursor=${nextCursor}`)).toEqual([older.id]);
   });
 
-  test('a stranger sees the first name, and neither the account nor the order', async () => {
+  test('an anonymous caller sees the first name, and neither the account nor the order', async () => {
     const { items } = await server.api.get(`/businesses/${shop.business.id}/reviews`);
     expect(items[1]).toEqual({
       id: older.id,

@@ -7,7 +7,7 @@ import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
 
-function invite(shop: Shop, contact: { phone: string } | { email: string }) {
+function createInvitation(shop: Shop, contact: { phone: string } | { email: string }) {
   return shop.owner.api.post(`/businesses/${shop.business.id}/invitations`, contact);
 }
 
@@ -24,7 +24,7 @@ async function createStaffedShop() {
 describe('invitations', () => {
   test('someone who signs up after being invited joins the staff', async () => {
     const shop = await createShop(server);
-    const invitation = await invite(shop, { phone: generatePhone() });
+    const invitation = await createInvitation(shop, { phone: generatePhone() });
     const { api } = await signInByPhone(server, invitation.phone);
     expect((await api.get('/me/invitations')).items).toEqual([invitation]);
 
@@ -39,7 +39,7 @@ describe('invitations', () => {
     'an unverified %s gives no access to its invitation',
     async (kind) => {
       const { api, user } = await createUser(server);
-      const { id } = await invite(
+      const { id } = await createInvitation(
         await createShop(server),
         kind === 'phone' ? { phone: user.phone } : { email: user.email },
       );
@@ -51,8 +51,8 @@ describe('invitations', () => {
   test('the reply does not reveal whether the contact has an account', async () => {
     const shop = await createShop(server);
     const { email } = (await verifyContact(server, await createUser(server), 'email')).user;
-    const unknownInvitation = await invite(shop, { email: generateEmail() });
-    expect(await invite(shop, { email })).toEqual({
+    const unknownInvitation = await createInvitation(shop, { email: generateEmail() });
+    expect(await createInvitation(shop, { email })).toEqual({
       ...unknownInvitation,
       email,
       id: expect.any(String),
@@ -62,15 +62,15 @@ describe('invitations', () => {
 
   test('the account that verified the contact is notified', async () => {
     const { api, user } = await signInByPhone(server);
-    await invite(await createShop(server), { phone: user.phone });
+    await createInvitation(await createShop(server), { phone: user.phone });
     await server.runWorkers();
     expect((await api.get('/notifications')).items).toMatchObject([{ title: 'Staff invitation' }]);
   });
 
   test('inviting a contact twice keeps one invitation', async () => {
     const shop = await createShop(server);
-    const { id, email } = await invite(shop, { email: generateEmail() });
-    expect((await invite(shop, { email: email.toUpperCase() })).id).toBe(id);
+    const { id, email } = await createInvitation(shop, { email: generateEmail() });
+    expect((await createInvitation(shop, { email: email.toUpperCase() })).id).toBe(id);
   });
 
   test.each(['revoked', 'declined', 'expired'] as const)(
@@ -78,7 +78,7 @@ describe('invitations', () => {
     async (outcome) => {
       const shop = await createShop(server);
       const { api, user } = await signInByPhone(server);
-      const { id } = await invite(shop, { phone: user.phone });
+      const { id } = await createInvitation(shop, { phone: user.phone });
       await {
         revoked: () => shop.owner.api.delete(`/businesses/${shop.business.id}/invitations/${id}`),
         declined: () => api.delete(`/me/invitations/${id}`),
@@ -91,7 +91,7 @@ describe('invitations', () => {
   test('an owner who accepts their own invitation stays the owner', async () => {
     const shop = await createShop(server);
     const { api, user } = await verifyContact(server, shop.owner, 'email');
-    const { id } = await invite(shop, { email: user.email });
+    const { id } = await createInvitation(shop, { email: user.email });
     expect((await api.post(`/me/invitations/${id}/accept`)).memberships).toMatchObject([{ role: 'owner' }]);
   });
 });

@@ -4,7 +4,7 @@ import type { Json } from '../support/api-client';
 import type { SoakCustomer, SoakShop } from './fixtures';
 import { generateCart } from './generate-cart';
 import type { Random } from './random';
-import { getProvider, type OrderRecord, sendWithDoubleTaps, type SoakRun } from './run-state';
+import { getProvider, type OrderRecord, sendWithDuplicates, type SoakRun } from './run-state';
 
 const POLL_INTERVAL_MS = 400;
 const MAX_POLL_COUNT = 300;
@@ -17,12 +17,12 @@ export function generateWebhookOptions(random: Random) {
 /** Returns null if no order was placed. */
 async function placeOrder(run: SoakRun, random: Random, customer: SoakCustomer, shop: SoakShop, body: Json) {
   const request = { method: 'POST', path: '/orders', body, idempotencyKey: randomUUID() };
-  const reply = await sendWithDoubleTaps(run, random, customer.token, request);
+  const reply = await sendWithDuplicates(run, random, customer.token, request);
   if (reply.status !== 200) {
     const { code } = reply.body.error;
     run.refusalCounts[code] = (run.refusalCounts[code] ?? 0) + 1;
     if (reply.status !== 409 || code === 'total_changed')
-      run.wrongReplies.push(`POST /orders returned ${code}`);
+      run.unexpectedReplies.push(`POST /orders returned ${code}`);
     // The shop has paused itself after two timeouts.
     if (code === 'business_closed')
       await run.cluster.sendRequest(shop.owner.token, {
@@ -48,7 +48,7 @@ async function placeOrder(run: SoakRun, random: Random, customer: SoakCustomer, 
 
 async function requestCharge(run: SoakRun, random: Random, { order, customer }: OrderRecord) {
   const request = { method: 'POST', path: `/orders/${order.id}/${order.paymentMethod}` };
-  return (await sendWithDoubleTaps(run, random, customer.token, request)).status === 200;
+  return (await sendWithDuplicates(run, random, customer.token, request)).status === 200;
 }
 
 /** Polls as the app does. Returns whether the order became paid. */

@@ -3,7 +3,7 @@ import { listFulfilmentSteps } from '@freguesia/core/order-states';
 import { getRemainingCents } from '../../dev/server/stand-ins/books';
 import { generateWebhookOptions } from './customer-scenario';
 import type { Random } from './random';
-import { getProvider, type OrderRecord, sendWithDoubleTaps, type SoakRun } from './run-state';
+import { getProvider, type OrderRecord, sendWithDuplicates, type SoakRun } from './run-state';
 
 interface Fulfilment {
   run: SoakRun;
@@ -12,27 +12,29 @@ interface Fulfilment {
 }
 
 /** Returns the reply's HTTP status. */
-async function takeStep({ run, random, record }: Fulfilment, token: string, status: string) {
+async function requestTransition({ run, random, record }: Fulfilment, token: string, status: string) {
   const request = {
     method: 'PATCH',
     path: `/orders/${record.order.id}/status`,
     body: { status, reason: 'Soak' },
   };
-  const reply = await sendWithDoubleTaps(run, random, token, request);
+  const reply = await sendWithDuplicates(run, random, token, request);
   if (reply.status === 200) record.acknowledgedStatuses.add(status);
   return reply.status;
 }
 
 /** Returns whether the step succeeded. The owner repeats a step that a removed staff member was denied. */
-async function takeMerchantStep(fulfilment: Fulfilment, status: string) {
+async function requestMerchantTransition(fulfilment: Fulfilment, status: string) {
   const { run, random, record } = fulfilment;
   const { owner, staff, temporaryStaff } = record.shop;
   const member = random.pickOne([owner, owner, staff, staff, temporaryStaff]);
   const isRemoved = member === temporaryStaff && run.isTemporaryStaffRemoved;
-  const replyStatus = await takeStep(fulfilment, member.token, status);
+  const replyStatus = await requestTransition(fulfilment, member.token, status);
   if (isRemoved && replyStatus !== 404)
-    run.wrongReplies.push(`A removed staff member got status ${replyStatus}`);
-  return (replyStatus === 404 ? await takeStep(fulfilment, owner.token, status) : replyStatus) === 200;
+    run.unexpectedReplies.push(`A removed staff member got status ${replyStatus}`);
+  return (
+    (replyStatus === 404 ? await requestTransition(fulfilment, owner.token, status) : replyStatus) === 200
+  );
 }
 
 async function removeMissingUnit({ run, random, record }: Fulfilment) {
@@ -44,20 +46,21 @@ async function removeMissingUnit({ run, random, record }: Fulfilment) {
     path: `/orders/${order.id}/adjustments`,
     body: { lineIndex, remainingQty: line.qty - 1 },
   };
-  if ((await sendWithDoubleTaps(run, random, shop.staff.token, request)).status === 200)
+  if ((await sendWithDuplicates(run, random, shop.staff.token, request)).status === 200)
     record.removedLine = line;
 }
 
 async function refundAsOperator({ run, random, record }: Fulfilment) {
   const amountCents = random.nextInteger(100, 300);
-  const reply = await sendWithDoubleTaps(run, random, run.fixtures.operator.token, {
+  const reply = await sendWithDuplicates(run, random, run.fixtures.operator.token, {
     method: 'POST',
     path: `/operator/orders/${record.order.id}/refunds`,
     body: { amountCents, reason: 'Soak' },
     idempotencyKey: randomUUID(),
   });
   if (reply.status < 300) record.operatorRefundCents = amountCents;
-  else if (reply.status !== 409) run.wrongReplies.push(`An operator's refund got status ${reply.status}`);
+  else if (reply.status !== 409)
+    run.unexpectedReplies.push(`An operator's refund got status ${reply.status}`);
 }
 
 async function reversePayment({ run, random, record: { order } }: Fulfilment) {
@@ -68,14 +71,14 @@ async function reversePayment({ run, random, record: { order } }: Fulfilment) {
 }
 
 /** Returns whether the order was accepted. An ignored order is left to the accept timeout. */
-async function answerOrder(fulfilment: Fulfilment) {
+async function resolvePaidOrder(fulfilment: Fulfilment) {
   const { random, record } = fulfilment;
   const behavior = random.pickWeighted({ accept: 70, race: 15, reject: 6, cancel: 6, ignore: 3 });
   const [isAccepted] = await Promise.all([
-    (behavior === 'accept' || behavior === 'race') && takeMerchantStep(fulfilment, 'accepted'),
+    (behavior === 'accept' || behavior === 'race') && requestMerchantTransition(fulfilment, 'accepted'),
     (behavior === 'cancel' || behavior === 'race') &&
-      takeStep(fulfilment, record.customer.token, 'cancelled'),
-    behavior === 'reject' && takeMerchantStep(fulfilment, 'rejected'),
+      requestTransition(fulfilment, record.customer.token, 'cancelled'),
+    behavior === 'reject' && requestMerchantTransition(fulfilment, 'rejected'),
     random.nextBoolean(0.15) && removeMissingUnit(fulfilment),
   ]);
   return isAccepted;
@@ -85,11 +88,11 @@ async function answerOrder(fulfilment: Fulfilment) {
 export async function runFulfilmentScenario(run: SoakRun, random: Random, record: OrderRecord) {
   const fulfilment = { run, random, record };
   const { order } = record;
-  if (await answerOrder(fulfilment)) {
+  if (await resolvePaidOrder(fulfilment)) {
     const steps = listFulfilmentSteps(order.mode);
     for (const step of steps.slice(steps.indexOf('accepted') + 1)) {
       const status = random.nextBoolean(0.02) ? 'cancelled' : step;
-      if (!(await takeMerchantStep(fulfilment, status))) break;
+      if (!(await requestMerchantTransition(fulfilment, status))) break;
     }
   }
   if (random.nextBoolean(0.05)) await refundAsOperator(fulfilment);

@@ -16,7 +16,7 @@ async function createFault(random: Random): Promise<Fault | undefined> {
     case 'rateLimit':
       return { status: 429, retryAfterSeconds: 5 };
     case 'timeout':
-      // The request goes on after its client has given up.
+      // The request continues after its client's timeout.
       return sleep(PROVIDER_TIMEOUT_MS * 1.5, undefined);
   }
 }

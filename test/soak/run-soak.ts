@@ -58,7 +58,7 @@ async function listDeadlocks(pool: pg.Pool) {
 async function runAndVerify(run: SoakRun, db: Database, options: WorkloadOptions) {
   const pool = db.$client;
   const providerFaults = injectProviderFaults(run.standIns, new Random(options.seed, 'providers'));
-  const { cutConnectionCount } = await runWorkload(run, pool, options);
+  const { terminatedConnectionCount } = await runWorkload(run, pool, options);
   await providerFaults.stop();
   await drainJobs(run, pool);
 
@@ -71,7 +71,7 @@ async function runAndVerify(run: SoakRun, db: Database, options: WorkloadOptions
       'Placements refused': run.refusalCounts,
       Refunds: await countByColumn(pool, 'refunds', 'reason'),
       SIGKILLs: run.cluster.killCount,
-      'Connections cut': cutConnectionCount,
+      'Connections cut': terminatedConnectionCount,
       'Provider faults': providerFaults.getFaultCount(),
       'Requests retried': run.cluster.retryCount,
       Captured: formatMoney(providerCents.captured),
@@ -111,7 +111,7 @@ export async function runSoak(options: WorkloadOptions) {
       records: [],
       refusalCounts: {},
       isTemporaryStaffRemoved: false,
-      wrongReplies: [],
+      unexpectedReplies: [],
     };
     return await runAndVerify(run, db, options);
   } finally {

@@ -28,18 +28,20 @@ export interface SoakRun {
   refusalCounts: Record<string, number>;
   isTemporaryStaffRemoved: boolean;
   /** Replies that the API must never give. */
-  wrongReplies: string[];
+  unexpectedReplies: string[];
 }
 
 /** Sends `request`, sometimes twice at once. Returns the successful reply, if there is one. */
-export async function sendWithDoubleTaps(run: SoakRun, random: Random, token: string, request: ApiRequest) {
+export async function sendWithDuplicates(run: SoakRun, random: Random, token: string, request: ApiRequest) {
   const [reply, secondReply] = await Promise.all([
     run.cluster.sendRequest(token, request),
     random.nextBoolean(DOUBLE_TAP_PROBABILITY) ? run.cluster.sendRequest(token, request) : null,
   ]);
   if (!secondReply || secondReply.status >= 300) return reply;
   if (reply.status < 300 && ['id', 'code', 'url'].some((key) => reply.body[key] !== secondReply.body[key]))
-    run.wrongReplies.push(`${request.method} ${request.path} gave two different results to a double tap`);
+    run.unexpectedReplies.push(
+      `${request.method} ${request.path} gave two different results to a double tap`,
+    );
   return secondReply;
 }
 

@@ -20,7 +20,7 @@ export interface WorkloadOptions {
   clockRate: number;
 }
 
-async function cutConnections(pool: pg.Pool) {
+async function terminateConnections(pool: pg.Pool) {
   const { rows } = await pool.query(`
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
@@ -45,15 +45,15 @@ async function injectCrashes(run: SoakRun, pool: pg.Pool, { orderCount, killCoun
       PROGRESS_TIMEOUT_MS,
     );
 
-  let cutConnectionCount = 0;
+  let terminatedConnectionCount = 0;
   for (let round = 1; round <= killCount; round += 1) {
     await waitForProgress(round - 0.5);
-    cutConnectionCount += await cutConnections(pool);
+    terminatedConnectionCount += await terminateConnections(pool);
     await waitForProgress(round);
     if (round === Math.ceil(killCount / 2)) await removeTemporaryStaff(run);
     await run.cluster.killAndRestartServer();
   }
-  return cutConnectionCount;
+  return terminatedConnectionCount;
 }
 
 /** Each tick waits for a server's reply, so a slow machine slows the clock instead of expiring every order. */
@@ -79,10 +79,10 @@ export async function runWorkload(run: SoakRun, pool: pg.Pool, options: Workload
 
   let isFinished = false;
   const scenarios = Promise.all(Array.from({ length: options.concurrency }, runScenarios));
-  const [cutConnectionCount] = await Promise.all([
+  const [terminatedConnectionCount] = await Promise.all([
     injectCrashes(run, pool, options),
     runClock(run, options.clockRate, () => isFinished),
     scenarios.finally(() => (isFinished = true)),
   ]);
-  return { cutConnectionCount };
+  return { terminatedConnectionCount };
 }

@@ -72,7 +72,7 @@ async function createMarkedCustomer(server: TestServer, secret: string) {
 
 /**
  * A customer and a shop with one record of every kind. Each free-text field holds a marker made of `tag`,
- * whose it is, and whether strangers may see it, such as "ab-buyer-secret" or "ab-seller-public".
+ * its owner and its visibility, such as "ab-buyer-secret" or "ab-seller-public".
  * The server needs `payoutHoldDays: 0`.
  */
 export async function createFullScenario(server: TestServer, tag: string) {

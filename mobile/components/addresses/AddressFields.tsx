@@ -28,7 +28,7 @@ interface AddressFieldsProps {
 export function AddressFields({ name, radiusKm, city, business }: AddressFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { submitCount } = useFormikContext();
-  const { address, update, selectResult, placePin, locateTypedAddress } = useAddressFields(name);
+  const { address, updateAddress, selectResult, placePin, locateTypedAddress } = useAddressFields(name);
   const numberRef = useRef<TextInput>(null);
   const pin = getCoordinates(address);
   const hasNoNumber = address.number === NO_NUMBER;
@@ -71,7 +71,7 @@ export function AddressFields({ name, radiusKm, city, business }: AddressFieldsP
           <Chip
             label={t('addresses.fields.noNumber')}
             selected={hasNoNumber}
-            onPress={() => update({ number: hasNoNumber ? '' : NO_NUMBER })}
+            onPress={() => updateAddress({ number: hasNoNumber ? '' : NO_NUMBER })}
           />
         }
       />

@@ -90,7 +90,7 @@ function SellerCard({
   );
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -104,7 +104,7 @@ export function AboutSheet({ business, today, onClose }: AboutSheetProps): React
         {WEEKDAYS.map((weekday) => (
           <DetailRow
             key={weekday}
-            label={capitalize(formatWeekday(weekday))}
+            label={capitalizeFirstLetter(formatWeekday(weekday))}
             value={describeDayHours(business.hours[weekday])}
             isHighlighted={weekday === today}
           />

@@ -37,7 +37,7 @@ function describeChange(line: CartLine, change: LineChange): string {
 function LineControls({ line, onEdit }: Omit<CartLineCardProps, 'isBlocked'>): ReactNode {
   const { t } = useTranslation();
   const { key, name } = line;
-  const remove = (): void => updateCart((cart) => removeLine(cart, key));
+  const removeFromCart = (): void => updateCart((cart) => removeLine(cart, key));
   if (line.change?.reason === 'unavailable') {
     return (
       <Button
@@ -45,7 +45,7 @@ function LineControls({ line, onEdit }: Omit<CartLineCardProps, 'isBlocked'>): R
         size="small"
         label={t('common.remove')}
         accessibilityLabel={t('common.removeNamed', { name })}
-        onPress={remove}
+        onPress={removeFromCart}
         className="self-start"
       />
     );
@@ -58,7 +58,7 @@ function LineControls({ line, onEdit }: Omit<CartLineCardProps, 'isBlocked'>): R
         min={1}
         max={LIMITS.lineQuantity}
         onChange={(qty) => updateCart((cart) => setLineQuantity(cart, key, qty))}
-        onRemove={remove}
+        onRemove={removeFromCart}
       />
       <Button
         variant="text"

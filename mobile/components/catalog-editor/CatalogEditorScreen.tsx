@@ -16,7 +16,7 @@ const WINDOW_WIDTH_PER_COLUMN = 250;
 const MAX_COLUMN_COUNT = 6;
 const LARGE_FONT_SCALE = 1.5;
 
-function useColumnCount(): number {
+function useEditorColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor(width / fontScale / WINDOW_WIDTH_PER_COLUMN);
   return Math.min(Math.max(fittingCount, fontScale >= LARGE_FONT_SCALE ? 1 : 2), MAX_COLUMN_COUNT);
@@ -26,7 +26,7 @@ export function CatalogEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const canEdit = usePermission('edit_catalog');
   const catalogQuery = useMyCatalog();
-  const columnCount = useColumnCount();
+  const columnCount = useEditorColumnCount();
   const [filter, setFilter] = useState<ItemFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);

@@ -39,7 +39,7 @@ export function ReplyForm({
     },
   });
 
-  async function cancel(): Promise<void> {
+  async function cancelReply(): Promise<void> {
     if (form.values.reply === (review.reply ?? '') || (await confirmDiscard())) onClose();
   }
 
@@ -56,7 +56,7 @@ export function ReplyForm({
       />
       {typeof form.status === 'string' && <Notice tone="danger" message={form.status} />}
       <View className="flex-row flex-wrap justify-end gap-2">
-        <Button variant="text" size="small" label={t('common.cancel')} onPress={cancel} />
+        <Button variant="text" size="small" label={t('common.cancel')} onPress={cancelReply} />
         <Button
           size="small"
           label={t('reviews.merchant.publish')}

@@ -43,7 +43,7 @@ export function ReviewActionsSheet({ review, onClose }: { review: Review; onClos
   const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
   const blockAuthor = useBlockAuthor();
-  // A business's own people always see all of its reviews.
+  // A business's members always see all of its reviews.
   const isMember = useUser().memberships.some(({ businessId }) => businessId === review.businessId);
   const name = review.authorName ?? t('reviews.formerCustomer');
 

@@ -18,7 +18,7 @@ interface HistoryPath {
   actors: OrderActor[];
 }
 
-/** `path` and every path that the state table lets it grow into. */
+/** `path` and every extension of it that the state table allows. */
 function listLegalPaths(path: HistoryPath): HistoryPath[] {
   const longerPaths = ORDER_ACTORS.flatMap((actor) =>
     listTransitions(path, actor).map(({ to }) => ({

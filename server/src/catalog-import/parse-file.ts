@@ -12,7 +12,7 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const MAX_EXAMPLE_LENGTH = 60;
 
-/** Goes by content, because file names and media types from phones are unreliable. */
+/** Detects the format by content, because file names and media types from phones are unreliable. */
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) throw new FileProblemError('legacy_format');

@@ -26,7 +26,7 @@ export interface ImportPlan {
   changes: ItemChange[];
 }
 
-/** Finds or adds sections by name, and gives out positions at the end of each. */
+/** Finds or adds sections by name, and allocates positions at the end of each. */
 class SectionAllocator {
   readonly newSections: ImportPlan['newSections'] = [];
   private readonly idsByName: Map<string, string>;

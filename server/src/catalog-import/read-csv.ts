@@ -5,7 +5,7 @@ import { IMPORT_LIMITS } from '@freguesia/core/catalog-import';
 import { unescapeFormula } from '../spreadsheets/write-csv';
 import { scoreTable } from './headers';
 import { FileProblemError } from './problems';
-import { cleanText, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, type TableRow } from './table';
+import { normalizeCellText, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, type TableRow } from './table';
 
 /** In order of preference: a comma is also the decimal separator. */
 const DELIMITERS = [';', '\t', '|', ','];
@@ -38,7 +38,7 @@ function splitRows(
         quotedLineBreakCount += record.join('').split('\n').length - 1;
         rows.push({
           number: lines - quotedLineBreakCount,
-          cells: record.map((cell) => unescapeFormula(cleanText(cell))),
+          cells: record.map((cell) => unescapeFormula(normalizeCellText(cell))),
         });
         return null;
       },

@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { IMPORT_LIMITS } from '@freguesia/core/catalog-import';
 import { FileProblemError } from './problems';
-import { type Cell, cleanText, countFilledCells, MAX_COLUMN_COUNT, type TableRow } from './table';
+import { type Cell, normalizeCellText, countFilledCells, MAX_COLUMN_COUNT, type TableRow } from './table';
 
 export interface Sheet {
   name: string;
@@ -25,7 +25,7 @@ function repackWithinSizeLimit(bytes: Buffer): Buffer {
 function convertCell(value: unknown): Cell {
   if (typeof value === 'number') return value;
   if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return cleanText(String(value ?? ''));
+  return normalizeCellText(String(value ?? ''));
 }
 
 /** Returns the sheets that are not empty. */

@@ -11,7 +11,7 @@ export const MAX_COLUMN_COUNT = 200;
 /** How many rows may precede the header. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
-export function cleanText(text: string): string {
+export function normalizeCellText(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')

@@ -5,7 +5,7 @@ import { accepts } from 'hono/accepts';
 import { requireUnlistedAccess } from '../businesses/require-unlisted-access';
 import type { AppContext } from '../context';
 import { requireFound } from '../http/errors';
-import { authenticate } from '../http/mount-route';
+import { authenticateRequest } from '../http/mount-route';
 import { type EncodedCatalog, getEncodedCatalog } from './catalog-cache';
 import { readCatalogState } from './read-catalog-state';
 
@@ -32,6 +32,6 @@ export async function serveCatalog(
 ): Promise<Response> {
   const { version, isListed } = requireFound(await readCatalogState(context, businessId), 'Business');
   if (!isListed)
-    await requireUnlistedAccess(context.db, await authenticate(context, hono, 'optional'), businessId);
+    await requireUnlistedAccess(context.db, await authenticateRequest(context, hono, 'optional'), businessId);
   return createCatalogResponse(hono, await getEncodedCatalog(context, businessId, version));
 }

@@ -16,7 +16,7 @@ export const serviceUrlSchema = requiredTextSchema
   .transform((url) => url.replace(/\/+$/, ''));
 
 /** Refinement options that report `message` for `variable` even if other variables are invalid too. */
-export function reportAlways(
+export function createRefinementOptions(
   variable: string,
   message: string,
 ): { path: string[]; error: string; when(): boolean } {

@@ -8,7 +8,7 @@ import type { Access, Route } from './route';
 
 const MAX_REPORTED_ISSUES = 10;
 
-export async function authenticate(
+export async function authenticateRequest(
   context: AppContext,
   hono: Context,
   access: Access,
@@ -33,11 +33,11 @@ function validateInput(schema: z.ZodType, input: unknown, source: string): unkno
   throw new ApiError('invalid_input', message, { issues });
 }
 
-/** Access is checked before the body is read, so strangers cannot make the server buffer uploads. */
+/** Access is checked before the body is read, so anonymous callers cannot make the server buffer uploads. */
 export function mountRoute(app: Hono, context: AppContext, route: Route): void {
   app.on(route.method, route.path, async (hono) => {
     hono.set('routePath', route.path);
-    const user = await authenticate(context, hono, route.access);
+    const user = await authenticateRequest(context, hono, route.access);
     const params = route.params && requireFound(route.params.safeParse(hono.req.param()).data, 'Resource');
     const query = route.query && validateInput(route.query, hono.req.query(), 'query');
     const headers = route.headers && validateInput(route.headers, hono.req.header(), 'headers');

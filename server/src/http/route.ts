@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
 import type { AppContext } from '../context';
 
-/** `optional` identifies the caller if a valid token is sent, and serves strangers too. */
+/** `optional` identifies the caller if a valid token is sent, and serves anonymous callers too. */
 export type Access = 'public' | 'optional' | 'user' | 'operator';
 
 interface UserByAccess {

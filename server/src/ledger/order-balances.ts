@@ -30,7 +30,7 @@ export interface Transfer {
   amountCents: number;
 }
 
-export function fillBalances(balances: Partial<Balances>): Balances {
+export function fillMissingBalances(balances: Partial<Balances>): Balances {
   return Object.fromEntries(LEDGER_ACCOUNTS.map((account) => [account, balances[account] ?? 0])) as Balances;
 }
 
@@ -44,7 +44,7 @@ function calculateDiscountCents({ order, removedCents }: OrderFacts): number {
 export function calculateOrderBalances(facts: OrderFacts): Balances {
   const { order } = facts;
   const discountCents = calculateDiscountCents(facts);
-  const balances = fillBalances({ discount: discountCents });
+  const balances = fillMissingBalances({ discount: discountCents });
   balances.list_price -= discountCents;
   balances.captured -= sumCents(facts.captures.map((capture) => capture.amountCents));
 

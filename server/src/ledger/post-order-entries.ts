@@ -4,7 +4,7 @@ import { getOnlyRow, prepareQuery } from '../database/queries';
 import { createPlaceholders } from '../database/placeholders';
 import { orderAdjustments, type OrderRow, orders } from '../orders/tables';
 import { captureTotalsOfOrder } from '../payments/capture-totals';
-import { calculateOrderBalances, fillBalances, listTransfers } from './order-balances';
+import { calculateOrderBalances, fillMissingBalances, listTransfers } from './order-balances';
 import { selectBalances } from './read-balances';
 import { ledgerEntries } from './tables';
 
@@ -37,7 +37,7 @@ const insertEntryQuery = prepareQuery((executor) =>
  */
 export async function postOrderEntries(tx: Transaction, order: OrderRow, now: Date): Promise<void> {
   const { balances, ...facts } = getOnlyRow(await factsQuery(tx).execute({ orderId: order.id }));
-  const transfers = listTransfers(fillBalances(balances), calculateOrderBalances({ ...facts, order }));
+  const transfers = listTransfers(fillMissingBalances(balances), calculateOrderBalances({ ...facts, order }));
   for (const transfer of transfers) {
     await insertEntryQuery(tx).execute({
       ...transfer,

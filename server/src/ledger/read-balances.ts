@@ -1,7 +1,7 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { getOnlyRow } from '../database/queries';
-import { type Balances, fillBalances } from './order-balances';
+import { type Balances, fillMissingBalances } from './order-balances';
 import { type LedgerAccount, ledgerEntries } from './tables';
 
 /** An aggregate over `ledgerEntries`: transfers into `account` less transfers out of it. */
@@ -28,5 +28,5 @@ export async function readBusinessBalances(executor: Executor, businessId: strin
   const { rows } = await executor.execute<{ balances: Partial<Balances> }>(
     sql`select ${selectBalances(eq(ledgerEntries.businessId, businessId))} as balances`,
   );
-  return fillBalances(getOnlyRow(rows).balances);
+  return fillMissingBalances(getOnlyRow(rows).balances);
 }

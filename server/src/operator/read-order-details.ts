@@ -5,7 +5,7 @@ import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { getOnlyRow } from '../database/queries';
-import { fillBalances } from '../ledger/order-balances';
+import { fillMissingBalances } from '../ledger/order-balances';
 import { selectBalances } from '../ledger/read-balances';
 import { loadOrder, presentOrder } from '../orders/load-orders';
 import { orders } from '../orders/tables';
@@ -61,7 +61,7 @@ export async function readOrderDetails(context: AppContext, orderId: string): Pr
   return {
     ...facts,
     order,
-    ledger: fillBalances(balances),
+    ledger: fillMissingBalances(balances),
     review: review && { ...review, isHidden: review.hiddenAt !== null },
     refundableCents: await readRefundableCents(db, orderId),
     moneyEvents: await listMoneyEvents(db, orderId),

@@ -12,7 +12,7 @@ import { orders, type StatusHistoryEntry } from './tables';
 
 /** Leaves out 0, O, 1, I and L, which are misread, and the other vowels, so that no code spells a word. */
 const CODE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXYZ';
-const CODE_LENGTH = 6;
+const ORDER_CODE_LENGTH = 6;
 
 export interface NewOrder extends CheckedOrder, Pick<OrderInput, 'businessId' | 'mode' | 'paymentMethod'> {
   customerId: string;
@@ -57,7 +57,9 @@ const insertOrderQuery = prepareQuery((executor) => {
 });
 
 function generateOrderCode(): string {
-  return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+  return Array.from({ length: ORDER_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    '',
+  );
 }
 
 /** Inserts the order and its payment, which is first reconciled at the deadline. Returns the order's id. */

@@ -31,7 +31,7 @@ export interface OrderSelection {
   limit: number;
 }
 
-/** Money that never paid for the order, so it is no concern of the merchant. */
+/** Refunds of captures that never paid for the order. They are hidden from the merchant. */
 const SURPLUS_REFUND_REASONS: readonly Refund['reason'][] = [
   'late_payment',
   'duplicate_payment',

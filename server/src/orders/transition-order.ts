@@ -103,7 +103,7 @@ async function applySideEffects(
 
 /**
  * The only way in which an order changes status. `order` must come from `lockOrder` in `tx`, so status,
- * history, refund, stock, ledger and notifications commit together, and the first of two rivals wins.
+ * history, refund, stock, ledger and notifications commit together, and concurrent steps are serialised.
  * A step on an order past its accept deadline is refused, and applies the timeout instead: commit it.
  */
 export async function transitionOrder(

@@ -19,7 +19,7 @@ async function voidPayment(context: AppContext, paymentId: string): Promise<void
       .where(eq(payments.id, paymentId))
       .returning(),
   );
-  // No one can have paid a charge whose instructions were never handed out.
+  // No one can have paid a charge whose instructions were never returned.
   const observation: ChargeObservation =
     payment.instructions === null
       ? { requestedAt: context.clock.now(), result: 'no_answer' }

@@ -57,7 +57,7 @@ function schedulePoll(
   };
 }
 
-/** Ignores a result that another process has overtaken. */
+/** Ignores a result that another process has superseded. */
 export async function recordAttemptResult(
   tx: Transaction,
   attempt: RefundAttemptRow,

@@ -62,7 +62,7 @@ function findCandidates(db: Database, cityId: string, query: StreetQuery): Promi
   });
 }
 
-export async function geocode(db: Database, cityId: string, text: string): Promise<GeocodeResult[]> {
+export async function geocodeAddress(db: Database, cityId: string, text: string): Promise<GeocodeResult[]> {
   const query = parseStreetQuery(text);
   if ('name' in query && query.name === '') return [];
   const candidates = await findCandidates(db, cityId, query);

@@ -6,7 +6,7 @@ import {
   nearbyStreetsQuerySchema,
 } from '@freguesia/core/api/streets';
 import { defineRoute, type Route } from '../http/route';
-import { geocode } from './geocode';
+import { geocodeAddress } from './geocode';
 import { listNearbyStreets } from './nearby-streets';
 
 export const streetRoutes: Route[] = [
@@ -18,7 +18,7 @@ export const streetRoutes: Route[] = [
     query: geocodeQuerySchema,
     response: createPageSchema(geocodeResultSchema),
     handle: async ({ context, query }) => ({
-      items: await geocode(context.db, query.cityId, query.q),
+      items: await geocodeAddress(context.db, query.cityId, query.q),
       nextCursor: null,
     }),
   }),

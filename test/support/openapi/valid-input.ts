@@ -120,8 +120,8 @@ export function buildValidInput(scenario: FullScenario, operation: Operation): O
   return input;
 }
 
-/** The token of whoever in the scenario is entitled to the operation. */
-export function getEntitledToken({ operator, shop, customer }: FullScenario, { access, path }: Operation) {
+/** The token of the scenario's user who is authorized to call the operation. */
+export function getAuthorizedToken({ operator, shop, customer }: FullScenario, { access, path }: Operation) {
   if (access === 'operator') return operator.token;
   return /^\/(businesses|sections|items|choices|coupons)|\/(status|adjustments|reply)$/.test(path)
     ? shop.owner.token

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isLoopbackHost } from '../loopback';
-import { reportAlways, requiredTextSchema, timeoutSchema } from '../setting-schemas';
+import { createRefinementOptions, requiredTextSchema, timeoutSchema } from '../setting-schemas';
 
 const IMPLICIT_TLS_PORT = 465;
 
@@ -21,11 +21,11 @@ export const mailVariablesSchema = z.object({
 export const mailSettingsSchema = mailVariablesSchema
   .refine(
     (variables) => variables.SMTP_PASSWORD || !variables.SMTP_USERNAME,
-    reportAlways('SMTP_PASSWORD', 'is required with SMTP_USERNAME'),
+    createRefinementOptions('SMTP_PASSWORD', 'is required with SMTP_USERNAME'),
   )
   .refine(
     (variables) => variables.SMTP_USERNAME || !variables.SMTP_PASSWORD,
-    reportAlways('SMTP_USERNAME', 'is required with SMTP_PASSWORD'),
+    createRefinementOptions('SMTP_USERNAME', 'is required with SMTP_PASSWORD'),
   )
   .transform((variables) => ({
     host: variables.SMTP_HOST,

@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
 import { z } from 'zod';
-import { reportAlways, requiredTextSchema, serviceUrlSchema, timeoutSchema } from '../setting-schemas';
+import {
+  createRefinementOptions,
+  requiredTextSchema,
+  serviceUrlSchema,
+  timeoutSchema,
+} from '../setting-schemas';
 
 const pemFileSchema = z
   .string()
@@ -49,11 +54,11 @@ export const pixVariablesSchema = z.object({
 export const pixSettingsSchema = pixVariablesSchema
   .refine(
     (variables) => variables.PIX_CLIENT_SECRET || variables.PIX_CREDENTIAL_STYLE === 'form',
-    reportAlways('PIX_CLIENT_SECRET', 'is required unless PIX_CREDENTIAL_STYLE is form'),
+    createRefinementOptions('PIX_CLIENT_SECRET', 'is required unless PIX_CREDENTIAL_STYLE is form'),
   )
   .refine(
     (variables) => variables.PIX_CERTIFICATE_FILE || !/^https:/i.test(variables.PIX_API_URL),
-    reportAlways('PIX_CERTIFICATE_FILE', 'is required: banks authenticate clients by mutual TLS'),
+    createRefinementOptions('PIX_CERTIFICATE_FILE', 'is required: banks authenticate clients by mutual TLS'),
   )
   .transform((variables) => ({
     apiUrl: variables.PIX_API_URL,
