@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 import { type Actor, buildAddress, createAddress, createShop, createUser } from '../support/factories';
 import { createStreets } from '../support/street-factories';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 import { captureScreen } from './support/screens';
 
 const PIRAQUARA = { cityId: '4119509', lat: -25.442, lng: -49.068 };
 
 test.beforeAll(({ server }) => createStreets(server, PIRAQUARA));
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name });
-}
 
 async function saveAddress(page: Page, customer: Actor) {
   await page.getByRole('button', { name: 'Save address' }).click();

@@ -71,7 +71,7 @@ async function runAndVerify(run: SoakRun, db: Database, options: WorkloadOptions
       'Placements refused': run.refusalCounts,
       Refunds: await countByColumn(pool, 'refunds', 'reason'),
       SIGKILLs: run.cluster.killCount,
-      'Connections cut': terminatedConnectionCount,
+      'Connections killed': terminatedConnectionCount,
       'Provider faults': providerFaults.getFaultCount(),
       'Requests retried': run.cluster.retryCount,
       Captured: formatMoney(providerCents.captured),
@@ -91,7 +91,7 @@ async function runAndVerify(run: SoakRun, db: Database, options: WorkloadOptions
 export async function runSoak(options: WorkloadOptions) {
   const bundlePath = await bundleServer();
   const databaseUrl = await createTestDatabase();
-  // One connection, which is the only one that the workload does not cut.
+  // One connection, which is the only one that the workload does not terminate.
   const db = connectDatabase(databaseUrl, 1, createLogger('silent'));
   const standIns = await startStandIns({ port: 0 });
   const cluster = new ServerCluster(bundlePath, databaseUrl, standIns);

@@ -40,7 +40,7 @@ export async function sendWithDuplicates(run: SoakRun, random: Random, token: st
   if (!secondReply || secondReply.status >= 300) return reply;
   if (reply.status < 300 && ['id', 'code', 'url'].some((key) => reply.body[key] !== secondReply.body[key]))
     run.unexpectedReplies.push(
-      `${request.method} ${request.path} gave two different results to a double tap`,
+      `${request.method} ${request.path} gave two different results to duplicate requests`,
     );
   return secondReply;
 }

@@ -120,7 +120,7 @@ export async function verifyRun(run: SoakRun, pool: pg.Pool) {
     'Ledger differences': differences,
     'Stock errors': await listStockErrors(run, pool, outcomes),
     'Limits exceeded': listExceededLimits(run, outcomes),
-    'Wrong replies': run.unexpectedReplies,
+    'Unexpected replies': run.unexpectedReplies,
     'Crashes and 500s': run.cluster.crashes,
   };
   return { providerCents, failures };

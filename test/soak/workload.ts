@@ -36,7 +36,7 @@ async function removeTemporaryStaff(run: SoakRun) {
   run.isTemporaryStaffRemoved = true;
 }
 
-/** Spreads the kills evenly over the orders, and cuts every database connection between each two. */
+/** Spreads the kills evenly over the orders, and terminates every database connection between each two. */
 async function injectCrashes(run: SoakRun, pool: pg.Pool, { orderCount, killCount }: WorkloadOptions) {
   const waitForProgress = (round: number) =>
     waitUntil(
