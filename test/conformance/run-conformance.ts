@@ -7,7 +7,7 @@ const [directoryArgument, ...fileFilters] = process.argv.slice(2);
 const dataDirectory = directoryArgument && resolve(process.env.INIT_CWD ?? '.', directoryArgument);
 if (!dataDirectory || !existsSync(dataDirectory)) {
   console.error(
-    'Usage: npm run test:conformance -- <directory>\ndocs/payments.md lists the files that it must hold.',
+    'Usage: npm run test:conformance -- <directory>\ndocs/testing.md lists the files that it must hold.',
   );
   process.exit(2);
 }
