@@ -21,6 +21,12 @@ function submitReset(email: string, code: string) {
 }
 
 describe('profile', () => {
+  test('is unchanged by an empty patch', async () => {
+    const { api } = await createUser(server);
+    const user = await api.get('/me');
+    expect(await api.patch('/me', {})).toEqual(user);
+  });
+
   test('saves the editable fields and ignores the others', async () => {
     const { api, user } = await createUser(server);
     const changes = { name: 'Ana Maria', language: 'pt-BR', notificationsEnabled: false };

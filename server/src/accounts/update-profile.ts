@@ -24,10 +24,10 @@ export async function updateProfile(
         'This account must prove its identity to change its phone; use POST /me/phone/request',
       );
 
-    const phoneState = isNewPhone && {
-      isPhoneVerified: false,
-      isPhoneChangeUnconfirmed: gateways.sms !== null,
-    };
+    // Never empty, because Drizzle throws on an UPDATE with no columns.
+    const phoneState = isNewPhone
+      ? { isPhoneVerified: false, isPhoneChangeUnconfirmed: gateways.sms !== null }
+      : { isPhoneVerified: user.isPhoneVerified };
     await tx
       .update(users)
       .set({ ...patch, ...phoneState })
