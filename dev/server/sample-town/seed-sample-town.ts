@@ -1,3 +1,4 @@
+import type { AddressInput } from '@freguesia/core/api/addresses';
 import { DAY_MS } from '@freguesia/core/durations';
 import { LIMITS } from '@freguesia/core/limits';
 import type { AppContext } from '@freguesia/server/context';
@@ -12,6 +13,13 @@ import { type SampleCustomer, seedCompletedOrder } from './seed-order';
 import { STORES } from './stores';
 import { createSampleAddress, STREET_LENGTH_METRES, STREETS } from './streets';
 
+interface CustomerProfile {
+  name: string;
+  email: string;
+  address: AddressInput;
+  workAddress?: AddressInput;
+}
+
 interface SampleTown {
   shops: SeededBusiness[];
   customers: SampleCustomer[];
@@ -21,7 +29,7 @@ const HISTORY_DAY_COUNT = 14;
 const HOUSE_SPACING_METRES = 10;
 const FAVORITE_COUNT = 3;
 
-const CUSTOMERS = [
+const CUSTOMERS: CustomerProfile[] = [
   {
     ...SAMPLE_LOGINS.customer,
     address: { ...createSampleAddress('Rua das Flores', 1260, 'Casa'), reference: 'Portão azul' },
