@@ -43,6 +43,7 @@ export const addresses = {
   },
   map: {
     label: 'Map of the address',
+    noStreets: 'We have no streets for this area yet.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     coordinates: 'Coordinates',

@@ -45,6 +45,7 @@ export const addresses: typeof en = {
   },
   map: {
     label: 'Mapa do endereço',
+    noStreets: 'Ainda não temos as ruas desta região.',
     zoomIn: 'Aproximar',
     zoomOut: 'Afastar',
     coordinates: 'Coordenadas',

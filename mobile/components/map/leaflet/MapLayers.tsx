@@ -1,6 +1,8 @@
 import type { Coordinates } from '@freguesia/core/distance';
 import { latLng, tileLayer, type Layer, type LeafletMouseEvent, type Map } from 'leaflet';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
 import { useConfig } from '@/hooks/useConfig';
 import { useNearbyStreets } from '@/hooks/useStreets';
 import { getInitialArea, type MapArea, type MapProps } from '../map-props';
@@ -21,7 +23,8 @@ export function showArea(map: Map, { center, radiusKm }: MapArea): void {
 }
 
 /** The operator's tiles if there are any, else the streets drawn from our own database. */
-export function BaseLayer({ map }: { map: Map }): null {
+export function BaseLayer({ map }: { map: Map }): ReactNode {
+  const { t } = useTranslation();
   const tileUrl = useConfig().data?.mapTileUrl;
   const [center, setCenter] = useState(() => map.getCenter());
   const { data: streets } = useNearbyStreets(center, tileUrl === null);
@@ -37,7 +40,13 @@ export function BaseLayer({ map }: { map: Map }): null {
   useEffect(() => (tileUrl ? showLayer(map, tileLayer(tileUrl)) : undefined), [map, tileUrl]);
   // Labels are placed for the current view, so they are redrawn when `center` changes.
   useEffect(() => streets && showLayer(map, createStreetLayer(map, streets)), [map, streets, center]);
-  return null;
+
+  if (streets?.length !== 0) return null;
+  return (
+    <Text variant="caption" className="pointer-events-none absolute inset-x-3 top-3 text-center">
+      {t('addresses.map.noStreets')}
+    </Text>
+  );
 }
 
 export function AreaLayer({ map, center: { lat, lng }, radiusKm }: MapArea & { map: Map }): null {
