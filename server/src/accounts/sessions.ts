@@ -3,8 +3,9 @@ import { and, eq, gt, isNull, lt, ne, sql } from 'drizzle-orm';
 import { DAY_MS } from '@freguesia/core/durations';
 import type { Language } from '@freguesia/core/languages';
 import type { AppContext } from '../context';
+import { defineBatchLoader } from '../database/batch-loader';
 import type { Executor } from '../database/connection';
-import { prepareQuery } from '../database/queries';
+import { isInArrayParameter, prepareQuery } from '../database/queries';
 import { oneTimeCodes, sessions, users } from './tables';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -17,20 +18,28 @@ export interface SessionUser {
   language: Language;
 }
 
-const sessionUserQuery = prepareQuery((executor) =>
+const sessionUsersQuery = prepareQuery((executor) =>
   executor
-    .select({ id: users.id, sessionId: sessions.id, isOperator: users.isOperator, language: users.language })
+    .select({
+      tokenHash: sessions.tokenHash,
+      user: { id: users.id, sessionId: sessions.id, isOperator: users.isOperator, language: users.language },
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        isInArrayParameter(sessions.tokenHash, 'tokenHashes'),
         gt(sessions.expiresAt, sql.placeholder('now')),
         isNull(users.suspendedAt),
         isNull(users.deletionRequestedAt),
       ),
     )
-    .prepare('find_session_user'),
+    .prepare('find_session_users'),
+);
+
+const loadSession = defineBatchLoader(
+  ({ db, clock }, tokenHashes) => sessionUsersQuery(db).execute({ tokenHashes, now: clock.now() }),
+  (session) => session.tokenHash,
 );
 
 function hashToken(token: string): string {
@@ -45,9 +54,8 @@ export async function createSession(executor: Executor, userId: string, now: Dat
   return token;
 }
 
-export async function findSessionUser({ db, clock }: AppContext, token: string): Promise<SessionUser | null> {
-  const [user] = await sessionUserQuery(db).execute({ tokenHash: hashToken(token), now: clock.now() });
-  return user ?? null;
+export async function findSessionUser(context: AppContext, token: string): Promise<SessionUser | null> {
+  return (await loadSession(context, hashToken(token)))?.user ?? null;
 }
 
 /** Restarts the session's lifetime, at most once a day, so that a device in use stays signed in. */

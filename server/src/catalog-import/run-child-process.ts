@@ -14,7 +14,7 @@ function requestReply<Reply>(scriptPath: string, message: object): Promise<Reply
   return new Promise((resolve, reject) => {
     const child = fork(scriptPath, {
       cwd: SOURCE_DIRECTORY,
-      execArgv: ['--import', 'tsx', `--max-old-space-size=${MAX_HEAP_MB}`],
+      execArgv: ['--import', 'tsx', `--max-old-space-size=${MAX_HEAP_MB}`, '--max-semi-space-size=2'],
       serialization: 'advanced',
       stdio: 'ignore',
       timeout: TIMEOUT_MS,

@@ -1,3 +1,5 @@
+import { type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { memoizeByObject } from '../memoize';
 import type { Executor } from './connection';
@@ -40,4 +42,10 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     ('code' in cause && UNAVAILABLE_CODE_PATTERN.test(String(cause.code))) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(cause.message)
   );
+}
+
+/** `column = ANY(parameter)`. The subquery hides the array from the planner, which then plans only once. */
+export function isInArrayParameter(column: AnyPgColumn, parameterName: string): SQL {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.placeholder(parameterName)}::${arrayType})::${arrayType})`;
 }

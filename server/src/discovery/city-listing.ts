@@ -1,11 +1,12 @@
-import { and, eq, gt, max, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Category } from '@freguesia/core/categories';
 import { isBusinessListed } from '../businesses/access';
 import { businesses } from '../businesses/tables';
 import { type AppContext, definePerServer } from '../context';
+import { defineBatchLoader } from '../database/batch-loader';
 import type { Executor } from '../database/connection';
-import { getOnlyRow, prepareQuery } from '../database/queries';
+import { prepareQuery } from '../database/queries';
 import { ListingEntry } from './listing-entry';
 import { listingVersions } from './tables';
 
@@ -28,12 +29,22 @@ const getListingCache = definePerServer(
 
 const isInCity = eq(listingVersions.cityId, sql.placeholder('cityId'));
 
-const latestVersionQuery = prepareQuery((executor) =>
+const latestVersionsQuery = prepareQuery((executor) =>
   executor
-    .select({ version: max(listingVersions.version) })
-    .from(listingVersions)
-    .where(isInCity)
-    .prepare('read_listing_version'),
+    .select({
+      cityId: sql<string>`city.id`,
+      version:
+        sql`(select coalesce(max(version), 0) from ${listingVersions} where city_id = city.id)`.mapWith(
+          Number,
+        ),
+    })
+    .from(sql`unnest((select ${sql.placeholder('cityIds')}::text[])) as city (id)`)
+    .prepare('read_listing_versions'),
+);
+
+const loadLatestVersion = defineBatchLoader(
+  ({ db }, cityIds) => latestVersionsQuery(db).execute({ cityIds }),
+  (row) => row.cityId,
 );
 
 async function refreshListing(executor: Executor, listing: CityListing): Promise<void> {
@@ -71,8 +82,8 @@ export async function loadCityListing(
   cityId: string,
   category?: Category,
 ): Promise<ListingEntry[]> {
-  const { version } = getOnlyRow(await latestVersionQuery(context.db).execute({ cityId }));
-  if (version === null) return [];
+  const version = (await loadLatestVersion(context, cityId))?.version;
+  if (!version) return [];
 
   const listing = getListingCache(context).memo(cityId);
   // A refresh in progress may have started before `version` was committed, hence the loop.

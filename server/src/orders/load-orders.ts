@@ -1,9 +1,10 @@
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Order, Refund } from '@freguesia/core/api/orders';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
+import { defineBatchLoader } from '../database/batch-loader';
 import type { Executor } from '../database/connection';
-import { prepareQuery } from '../database/queries';
+import { isInArrayParameter, prepareQuery } from '../database/queries';
 import { requireFound } from '../http/errors';
 import { payments } from '../payments/tables';
 import { getPhotoUrl } from '../photos/photo-url';
@@ -69,12 +70,12 @@ const loadedOrderColumns = {
   isReviewed: sql<boolean>`(select count(*) > 0 from ${reviews} where order_id = ${orders}.id)`,
 };
 
-const orderByIdQuery = prepareQuery((executor) =>
+const ordersByIdQuery = prepareQuery((executor) =>
   executor
     .select(loadedOrderColumns)
     .from(orders)
-    .where(eq(orders.id, sql.placeholder('orderId')))
-    .prepare('load_order'),
+    .where(isInArrayParameter(orders.id, 'orderIds'))
+    .prepare('load_orders_by_id'),
 );
 
 /** Loads orders in one statement, hence from one snapshot. The caller's `where` must scope them to their owner. */
@@ -92,9 +93,15 @@ export function loadOrders(
 
 /** Checks no ownership. */
 export async function loadOrder(executor: Executor, orderId: string): Promise<LoadedOrder> {
-  const [order] = await orderByIdQuery(executor).execute({ orderId });
+  const [order] = await ordersByIdQuery(executor).execute({ orderIds: [orderId] });
   return requireFound(order, 'Order');
 }
+
+/** `loadOrder` for the polled route, outside transactions. */
+export const loadOrderInBatch = defineBatchLoader<LoadedOrder>(
+  ({ db }, orderIds) => ordersByIdQuery(db).execute({ orderIds }),
+  (order) => order.id,
+);
 
 function countRemovedUnits(removals: LoadedOrder['removals'], lineIndex: number): number {
   return removals

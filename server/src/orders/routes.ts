@@ -43,7 +43,7 @@ export const orderRoutes: Route[] = [
     access: 'user',
     params: idParamsSchema,
     response: orderSchema,
-    handle: ({ context, user, params }) => readOrder(context.db, user.id, params.id),
+    handle: ({ context, user, params }) => readOrder(context, user.id, params.id),
   }),
   defineRoute({
     method: 'patch',
