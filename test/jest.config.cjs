@@ -49,6 +49,8 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 2,
   silent: true,
+  // The app's cache and polling timers outlive its last test.
+  forceExit: true,
   // With an empty cache, the first test also compiles React Native.
   testTimeout: 600_000,
 };
