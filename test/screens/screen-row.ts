@@ -43,7 +43,7 @@ export function selectTab(name: AccessibleName): Step {
 }
 
 export function fillField(name: AccessibleName, text: string): Step {
-  return (page, texts) => (page, texts, 'textbox', name).fill(text);
+  return (page, texts) => findByNamePrefix(page, texts, 'textbox', name).fill(text);
 }
 
 export function searchFor(text: string): Step {
