@@ -609,9 +609,11 @@ CREATE INDEX "users_phone" ON "users" USING btree ("phone");--> statement-breakp
 CREATE INDEX "users_time" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_erasure_due" ON "users" USING btree ("erasure_due_at") WHERE "users"."erasure_due_at" is not null;--> statement-breakpoint
-CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id") WHERE "addresses"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "addresses_business_street" ON "addresses" USING gin (translate("street", 'áàâãéêíóôõúüçÁÀÂÃÉÊÍÓÔÕÚÜÇ''’', 'aaaaeeiooouucaaaaeeiooouuc') gin_trgm_ops) WITH (fastupdate=off) WHERE "addresses"."user_id" is null;--> statement-breakpoint
 CREATE INDEX "business_members_user" ON "business_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "businesses_city" ON "businesses" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "businesses_time" ON "businesses" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "businesses_owner" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "businesses_address" ON "businesses" USING btree ("address_id");--> statement-breakpoint
 CREATE INDEX "businesses_logo_photo" ON "businesses" USING btree ("logo_photo_id");--> statement-breakpoint

@@ -70,6 +70,7 @@ describe('street search', () => {
     ['flores', 'Rua das Flores'],
     ['R. das Flo', 'Rua das Flores'],
     ['rua das florez', 'Rua das Flores'],
+    ['rua das folres', 'Rua das Flores'],
     ['av floraino', 'Avenida Marechal Floriano'],
     ['Av. Mal. Floriano', 'Avenida Marechal Floriano'],
     ['tv. SÃO JOÃO', 'Travessa Sao Joao'],

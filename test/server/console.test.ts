@@ -236,3 +236,11 @@ describe('a problem report', () => {
     expect((await owner.api.request('GET', `/orders/${order.id}/problem-reports`)).status).toBe(404);
   });
 });
+
+test('finds a business by its new name as soon as it is renamed', async () => {
+  const { owner, business } = await createShop(server);
+  const searchPath = '/operator/businesses?q=quitanda acucena';
+  expect((await operator.api.get(searchPath)).items).toEqual([]);
+  await owner.api.patch(`/businesses/${business.id}`, { name: 'Quitanda Açucena' });
+  expect((await operator.api.get(searchPath)).items).toMatchObject([{ id: business.id }]);
+});

@@ -1,7 +1,12 @@
-import { sql } from 'drizzle-orm';
-import { check, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
+import { type AnyPgColumn, check, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../database/columns';
+
+/** The expression of the `addresses_business_street` index: `street` without accents or apostrophes. */
+export function unaccentStreet(street: AnyPgColumn): SQL {
+  return sql`translate(${street}, 'áàâãéêíóôõúüçÁÀÂÃÉÊÍÓÔÕÚÜÇ''’', 'aaaaeeiooouucaaaaeeiooouuc')`;
+}
 
 export const addresses = pgTable(
   'addresses',
@@ -22,7 +27,14 @@ export const addresses = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('addresses_user').on(table.userId),
+    // Partial, so that the planner cannot prefer it to the trigram index for `user_id is null`.
+    index('addresses_user')
+      .on(table.userId)
+      .where(sql`${table.userId} is not null`),
+    index('addresses_business_street')
+      .using('gin', sql`${unaccentStreet(table.street)} gin_trgm_ops`)
+      .with({ fastupdate: 'off' })
+      .where(sql`${table.userId} is null`),
     check('addresses_coordinates', sql`abs(${table.lat}) <= 90 and abs(${table.lng}) <= 180`),
   ],
 );

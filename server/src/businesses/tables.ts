@@ -71,6 +71,7 @@ export const businesses = pgTable(
   },
   (table) => [
     index('businesses_city').on(table.cityId),
+    index('businesses_time').on(table.createdAt, table.id),
     index('businesses_owner').on(table.ownerId),
     index('businesses_address').on(table.addressId),
     index('businesses_logo_photo').on(table.logoPhotoId),

@@ -66,7 +66,7 @@ export const consoleRoutes: Route[] = [
     access: 'operator',
     query: directorySearchSchema,
     response: createPageSchema(businessRecordSchema),
-    handle: ({ context, query }) => findBusinesses(context.db, query),
+    handle: ({ context, query }) => findBusinesses(context, query),
   }),
   defineRoute({
     method: 'get',

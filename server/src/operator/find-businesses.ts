@@ -4,7 +4,7 @@ import type { BusinessDetails, BusinessRecord, DirectorySearch } from '@freguesi
 import type { Page, PageQuery } from '@freguesia/core/api/pages';
 import type { Review } from '@freguesia/core/api/reviews';
 import { normalizePhone } from '@freguesia/core/phone';
-import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
+import { containsAllWords, splitSearchWords } from '@freguesia/core/search-text';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
@@ -16,6 +16,7 @@ import { readPayoutKey } from '../payouts/payout-key';
 import { getPhotoUrl } from '../photos/photo-url';
 import { loadReviews, presentReview } from '../reviews/load-reviews';
 import { reviews } from '../reviews/tables';
+import { loadBusinessDirectory } from './business-directory';
 
 type LoadedBusiness = Omit<BusinessDetails, 'balance' | 'key'> & { createdAt: Date };
 
@@ -40,9 +41,8 @@ async function loadBusinesses(
 }
 
 /** Names are matched in memory, by the same rules as in customers' search. */
-async function buildSearchCondition(executor: Executor, text: string): Promise<SQL> {
-  const { id, name, legalName, phone, taxId } = businesses;
-  const candidates = await executor.select({ id, name, legalName, phone, taxId }).from(businesses);
+async function buildSearchCondition(context: AppContext, text: string): Promise<SQL> {
+  const candidates = await loadBusinessDirectory(context);
   const typed = {
     words: splitSearchWords(text),
     phone: normalizePhone(text),
@@ -52,24 +52,23 @@ async function buildSearchCondition(executor: Executor, text: string): Promise<S
     (business) =>
       business.phone === typed.phone ||
       business.taxId === typed.taxId ||
-      (typed.words.length > 0 &&
-        containsAllWords(normalizeSearchText(`${business.name} ${business.legalName ?? ''}`), typed.words)),
+      (typed.words.length > 0 && containsAllWords(business.searchText, typed.words)),
   );
-  return sql`${id} = any(${sql.param(matches.map((business) => business.id))})`;
+  return sql`${businesses.id} = any(${sql.param(matches.map((business) => business.id))})`;
 }
 
 /** Finds businesses, unlisted ones too, by name, legal name, phone, CPF or CNPJ. Newest first. */
 export async function findBusinesses(
-  executor: Executor,
+  context: AppContext,
   { q, suspendedOnly, cursor, limit }: DirectorySearch,
 ): Promise<Page<BusinessRecord>> {
   const condition = and(
-    q ? await buildSearchCondition(executor, q) : undefined,
+    q ? await buildSearchCondition(context, q) : undefined,
     suspendedOnly ? isNotNull(businesses.suspendedAt) : undefined,
     isBeforeTimeCursor(businesses, cursor),
   );
   return createPage(
-    await loadBusinesses(executor, condition, limit + 1),
+    await loadBusinesses(context.db, condition, limit + 1),
     limit,
     getTimeCursorKey,
     (business) => business,

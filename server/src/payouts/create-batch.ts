@@ -21,7 +21,7 @@ export function createBatch(
   return runTransaction(context.db, async (tx) => {
     // Balances are read after the lock, so they include the payouts of a concurrent batch.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('payout-batch', 0))`);
-    const balances = await loadBalances(context, tx, businessId);
+    const balances = await loadBalances(context, tx, businessId ? [businessId] : undefined);
     const payableBalances = balances.filter((balance) =>
       isPayable(balance, { isNamed: businessId !== undefined }),
     );

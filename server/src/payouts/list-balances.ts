@@ -1,3 +1,4 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema } from '@freguesia/core/api/fields';
 import type { ConsoleSearch } from '@freguesia/core/api/operator';
@@ -10,33 +11,56 @@ import {
 } from '@freguesia/core/api/payouts';
 import { sumCents } from '@freguesia/core/money';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '@freguesia/core/search-text';
+import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
+import type { Executor } from '../database/connection';
+import { requireFound } from '../http/errors';
 import { createPage, decodeCursor } from '../http/pagination';
-import { loadBalances } from './load-balances';
+import {
+  businessOwedCents,
+  isBalanceUnsettled,
+  isPendingPayoutOfBusiness,
+  loadBalances,
+} from './load-balances';
+import { merchantBalances, payouts } from './tables';
 
 const sortKeySchema = z.object({ owedCents: z.int(), businessId: idSchema });
 type SortKey = z.output<typeof sortKeySchema>;
 
-function compareBalances(a: SortKey, b: SortKey): number {
-  return b.owedCents - a.owedCents || a.businessId.localeCompare(b.businessId);
+/** The first `limit + 1` keys after `cursor`. Names are matched in memory, by the same rules as in customers' search. */
+async function listSortKeys(executor: Executor, { q, cursor, limit }: ConsoleSearch): Promise<SortKey[]> {
+  const lastKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
+  const isAfterCursor =
+    lastKey &&
+    sql`(-${businessOwedCents}, ${businesses.id}) > (${-lastKey.owedCents}, ${lastKey.businessId})`;
+  const query = executor
+    .select({ businessId: businesses.id, name: businesses.name, owedCents: businessOwedCents })
+    .from(businesses)
+    .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
+    .leftJoin(payouts, isPendingPayoutOfBusiness)
+    .where(and(isBalanceUnsettled, isAfterCursor))
+    .orderBy(desc(businessOwedCents), businesses.id);
+  const words = splitSearchWords(q);
+  if (words.length === 0) return query.limit(limit + 1);
+  return (await query)
+    .filter(({ name }) => containsAllWords(normalizeSearchText(name), words))
+    .slice(0, limit + 1);
 }
 
-/** Largest debt first. There is one row per business, so the list is searched and paged in memory. */
-export async function listBalances(
-  context: AppContext,
-  { q, cursor, limit }: ConsoleSearch,
-): Promise<Page<Balance>> {
-  const words = splitSearchWords(q);
-  const lastKey = cursor ? decodeCursor(cursor, sortKeySchema) : null;
-  const balances = (await loadBalances(context, context.db))
-    .filter((balance) => !lastKey || compareBalances(lastKey, balance) < 0)
-    .filter((balance) => containsAllWords(normalizeSearchText(balance.businessName), words))
-    .sort(compareBalances);
+/** Largest debt first. The ledger is read only for the businesses on the page. */
+export async function listBalances(context: AppContext, search: ConsoleSearch): Promise<Page<Balance>> {
+  const keys = await listSortKeys(context.db, search);
+  const balances = await loadBalances(
+    context,
+    context.db,
+    keys.map((key) => key.businessId),
+  );
+  const balancesById = new Map(balances.map((balance) => [balance.businessId, balance]));
   return createPage(
-    balances,
-    limit,
+    keys,
+    search.limit,
     ({ owedCents, businessId }) => ({ owedCents, businessId }),
-    (balance) => balance,
+    ({ businessId }) => requireFound(balancesById.get(businessId), 'Business'),
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { type Balance, type Payee, PAYOUT_BLOCKERS, type PayoutBlocker } from '@freguesia/core/api/payouts';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
@@ -21,6 +21,14 @@ export interface LoadedBalance extends Balance {
   payee: Payee | null;
 }
 
+export const isPendingPayoutOfBusiness = and(
+  eq(payouts.businessId, businesses.id),
+  isOneOf(payouts.status, ['pending']),
+);
+/** Requires `merchantBalances`, and `payouts` joined on `isPendingPayoutOfBusiness`. */
+export const isBalanceUnsettled = or(ne(merchantBalances.owedCents, 0), isNotNull(payouts.id));
+export const businessOwedCents = sql`coalesce(${merchantBalances.owedCents}, 0)`.mapWith(Number);
+
 /**
  * A subquery for what each business's orders earned in the matching entries. An order whose matching entries
  * are only debits counts as zero, so that a refund of an older order lowers the available amount at once.
@@ -35,13 +43,13 @@ function selectEarnings(...conditions: (SQL | undefined)[]): SQL {
   )`;
 }
 
-/** Loads one business's balance, or every balance that is not settled. One statement, hence one snapshot. */
+/** Loads the balances of `businessIds`, or every unsettled balance. One statement, hence one snapshot. */
 export async function loadBalances(
   context: AppContext,
   executor: Executor,
-  businessId?: string,
+  businessIds?: string[],
 ): Promise<LoadedBalance[]> {
-  const isOwnEntry = businessId ? eq(ledgerEntries.businessId, businessId) : undefined;
+  const isOwnEntry = businessIds && inArray(ledgerEntries.businessId, businessIds);
   const held = selectEarnings(
     isOwnEntry,
     isOrderUndisputed,
@@ -57,7 +65,7 @@ export async function loadBalances(
       key: { type: payoutKeys.type, value: payoutKeys.value },
       isSuspended: sql<boolean>`${businesses.suspendedAt} is not null
         or ${businesses.ownerId} in (select id from ${users} where suspended_at is not null)`,
-      owedCents: sql`coalesce(${merchantBalances.owedCents}, 0)`.mapWith(Number),
+      owedCents: businessOwedCents,
       paidOutCents: sql`coalesce(${merchantBalances.paidOutCents}, 0)`.mapWith(Number),
       heldCents: sql`coalesce(held.cents, 0)`.mapWith(Number),
       disputedCents: sql`coalesce(disputed.cents, 0)`.mapWith(Number),
@@ -66,17 +74,13 @@ export async function loadBalances(
     .from(businesses)
     .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
     .leftJoin(payoutKeys, eq(payoutKeys.businessId, businesses.id))
-    .leftJoin(payouts, and(eq(payouts.businessId, businesses.id), isOneOf(payouts.status, ['pending'])))
+    .leftJoin(payouts, isPendingPayoutOfBusiness)
     .leftJoin(sql`${held} held`, sql`held.business_id = ${businesses.id}`)
     .leftJoin(
       sql`${selectEarnings(isOwnEntry, isOrderDisputed)} disputed`,
       sql`disputed.business_id = ${businesses.id}`,
     )
-    .where(
-      businessId
-        ? eq(businesses.id, businessId)
-        : or(ne(merchantBalances.owedCents, 0), isNotNull(payouts.id)),
-    );
+    .where(businessIds ? inArray(businesses.id, businessIds) : isBalanceUnsettled);
 
   return rows.map(({ key, legalName, taxId, contactEmail, isSuspended, ...balance }) => {
     const isBlockedBy: Record<PayoutBlocker, boolean> = {
@@ -96,6 +100,6 @@ export async function loadBalances(
 }
 
 export async function loadBalance(context: AppContext, businessId: string): Promise<LoadedBalance> {
-  const [balance] = await loadBalances(context, context.db, businessId);
+  const [balance] = await loadBalances(context, context.db, [businessId]);
   return requireFound(balance, 'Business');
 }

@@ -32,14 +32,20 @@ const POSTAL_CODE_PATTERN = /^(?:cep )?(\d{2}) ?(\d{3}) ?(\d{3})(?: (\d{1,6}))?$
 /** A number that is not the day of a date, with an optional "nº" before it and a letter after it. */
 const HOUSE_NUMBER_PATTERN = / (?:(?:n|no|numero) ?)?(\d{1,6})[a-z]?\b(?! de\b)| s ?n\b/g;
 
-export type StreetQuery = { number: number | null } & (
-  | { postalCode: string }
-  | {
-      name: string;
-      /** `name` without its generic words. */
-      keywords: string;
-    }
-);
+export interface StreetNameQuery {
+  name: string;
+  /** `name` without its generic words. */
+  keywords: string;
+  number: number | null;
+}
+export type StreetQuery = StreetNameQuery | { postalCode: string; number: number | null };
+
+/** Every spelling of `text` with two adjacent letters swapped. */
+export function listTranspositions(text: string): string[] {
+  return [...text.matchAll(/[a-z](?=[a-z])/g)].map(
+    ({ index }) => text.slice(0, index) + text.charAt(index + 1) + text.charAt(index) + text.slice(index + 2),
+  );
+}
 
 /** Gives "R. XV de Novembro" and "RUA QUINZE DE NOVEMBRO" the same form, "rua 15 de novembro". */
 export function normalizeStreetName(text: string): string {
