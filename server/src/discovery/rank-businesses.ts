@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
-import type { BusinessListQuery, BusinessSort, ListedBusiness } from '@freguesia/core/api/discovery';
+import type { BusinessListQuery, BusinessSort } from '@freguesia/core/api/discovery';
 import type { Page } from '@freguesia/core/api/pages';
 import { type BusinessSortKey, compareBusinesses } from '@freguesia/core/business-ranking';
 import { calculateDistanceKm, type Coordinates } from '@freguesia/core/distance';
@@ -72,15 +72,16 @@ function insertInOrder(ranked: RankedBusiness[], candidate: RankedBusiness, sort
 }
 
 /** `ranked` holds up to `limit + 1` businesses. */
-export function createBusinessPage(
+export function createRankedPage<Item>(
   ranked: readonly RankedBusiness[],
   { origin }: Ranking,
   limit: number,
-): Page<ListedBusiness> {
+  toItem: (summary: BusinessSummary, distanceKm: number | null) => Item,
+): Page<Item> {
   return createPage(
     ranked,
     limit,
     (business) => sortKeySchema.parse(business),
-    ({ summary }) => ({ distanceKm: origin && calculateDistanceKm(summary, origin), ...summary }),
+    ({ summary }) => toItem(summary, origin && calculateDistanceKm(summary, origin)),
   );
 }

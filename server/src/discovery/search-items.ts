@@ -6,7 +6,7 @@ import { loadCityListing } from './city-listing';
 import type { ListingEntry } from './listing-entry';
 import { listSellerIds, matchItems } from './match-items';
 import {
-  createBusinessPage,
+  createRankedPage,
   createRanking,
   rankBusinesses,
   type RankedBusiness,
@@ -83,6 +83,11 @@ export async function searchItems(context: AppContext, query: ItemSearchQuery): 
 
   const entries = await loadCityListing(context, query.cityId, query.category);
   const sellers = await searchSellers(context.db, words, { entries, ranking, sellerCount: query.limit + 1 });
-  const { items: businesses, nextCursor } = createBusinessPage(sellers, ranking, query.limit);
+  const { items: businesses, nextCursor } = createRankedPage(
+    sellers,
+    ranking,
+    query.limit,
+    (summary, distanceKm) => ({ distanceKm, ...summary }),
+  );
   return { items: sellers.slice(0, query.limit).flatMap(({ matches }) => matches), businesses, nextCursor };
 }
