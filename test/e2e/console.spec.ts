@@ -106,12 +106,12 @@ test("a full refund shows in the order's record and in the action log", async ({
 
   await performAction(page, 'Refund', 'Food poisoning claim');
 
-  await expect(page.getByRole('group', { name: /to the customer: R\$ 40,00$/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /to the customer: R\$\s40,00$/ })).toBeVisible();
   await captureScreen(page, 'console-order-wide');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Action log' }).click();
   await expect(page.getByRole('article').filter({ hasText: order.code })).toContainText(
-    /R\$ 40,00Food poisoning claim.*\d\d:\d\d · Olga Prado/,
+    /R\$\s40,00Food poisoning claim.*\d\d:\d\d · Olga Prado/,
   );
   await captureScreen(page, 'console-log-wide');
 });

@@ -91,15 +91,15 @@ test("Payouts shows each of a period's figures and the orders behind it", async 
 test('the chart and the period picker find the day of a sale', async ({ server, openApp }) => {
   const { shop } = await createShopWithSale(server, 'Café do Largo', 1);
   const page = await openApp(shop.owner, '/merchant/payouts');
-  await expect(page.getByRole('img', { name: /: R\$ / }).nth(5)).toHaveAccessibleName(/R\$ 40,00$/);
+  await expect(page.getByRole('img', { name: /: R\$\s/ }).nth(5)).toHaveAccessibleName(/R\$\s40,00$/);
   await captureScreen(page, 'payouts-summary');
 
   // The plot, not the bar, receives the pointer.
   await page
-    .getByRole('img', { name: /: R\$ / })
+    .getByRole('img', { name: /: R\$\s/ })
     .first()
     .click({ force: true });
-  await expect(page.getByRole('button', { name: /day, .*, No orders, R\$ 0,00$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /day, .*, No orders, R\$\s0,00$/ })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Day', exact: true }).click();
   await expect(page.getByText('No sales in this period')).toBeVisible();
@@ -130,7 +130,7 @@ test('the statement shows a payout, and a later refund carried forward', async (
 
   await page.getByRole('tab', { name: 'Statement' }).click();
   await expect(page.getByRole('group', { name: 'Available' })).toContainText('-R$ 9,00');
-  await expect(page.getByRole('group', { name: /^Payout, .*-R\$ 36,00$/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Payout, .*-R\$\s36,00$/ })).toBeVisible();
   await captureScreen(page, 'payouts-statement');
   await page.getByRole('button', { name: 'On hold' }).click();
   await expect(page.getByRole('button', { name: /^(Sale|Refund) / })).toHaveText([/Held until/]);
@@ -149,8 +149,8 @@ test('the operator creates a batch, downloads it and marks a payout as paid', as
   await setPayoutKey(shop, { type: 'phone', value: '41991234567' });
   const page = await openApp(operator, '/operator/balances', { viewport: WIDE_VIEWPORT });
   await page.getByRole('searchbox').fill('acai');
-  await expect(page.getByRole('button', { name: /R\$ / })).toHaveText([
-    /Açaí da PraçaR\$ 36,00.*In the next batch/,
+  await expect(page.getByRole('button', { name: /R\$\s/ })).toHaveText([
+    /Açaí da PraçaR\$\s36,00.*In the next batch/,
   ]);
   await captureScreen(page, 'console-balances-wide');
 
