@@ -144,7 +144,8 @@ describe('a balance', () => {
   });
 
   test('appears once across the pages of the console', async () => {
-    await Promise.all([createOwedShop(), createOwedShop()]);
+    await createOwedShop();
+    await createOwedShop();
     const { items } = await operator.api.get('/operator/balances?limit=100');
     const first = await operator.api.get('/operator/balances?limit=1');
     const rest = await operator.api.get(`/operator/balances?limit=100&cursor=${first.nextCursor}`);
