@@ -7,6 +7,10 @@ const TOOLING_IMPORTS = {
   regex: '^(\\.\\./)+(dev|test)/|^@freguesia/(dev|test)',
   message: 'Product code must not import from dev/ or test/.',
 };
+const TEST_IMPORTS = {
+  regex: '^(\\.\\./)+test/|^@freguesia/test',
+  message: 'dev/ must not import from test/.',
+};
 const SERVER_IMPORTS = { regex: '^@freguesia/server', message: 'Only dev/ and test/ import the server.' };
 const BARREL_IMPORTS = {
   regex:
@@ -30,7 +34,13 @@ function restrictAppLayer(files, upperLayers) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.{expo,soak}/', '**/test-results/', 'mobile/{android,ios}/', '**/*-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/.{expo,soak}/',
+    '**/test-results/',
+    'mobile/{android,ios}/',
+    '**/*-env.d.ts',
+  ]),
   typescript.configs.strict,
   {
     rules: {
@@ -68,6 +78,10 @@ export default defineConfig(
     files: ['**/*.{js,cjs}'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['dev/**'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [TEST_IMPORTS] }] },
   },
   restrictImports(['core/**'], BARREL_IMPORTS, {
     regex: '^(@freguesia/|node:|react)',

@@ -4,6 +4,7 @@ import type { Item } from '@freguesia/core/api/catalog';
 import type { Order } from '@freguesia/core/api/orders';
 import { sumCents } from '@freguesia/core/money';
 import { GROUP_PRICINGS } from '@freguesia/core/pricing';
+import { waitUntil } from '../../dev/server/wait-until';
 import { addLines, createCart } from '../../mobile/lib/cart/cart';
 import { calculateCartLineCents, createCartLine } from '../../mobile/lib/cart/cart-lines';
 import { buildOrderRequest, quoteCart } from '../../mobile/lib/cart/quote';
@@ -18,7 +19,6 @@ import {
 } from '../support/factories';
 import { createPaidOrder } from '../support/order-factories';
 import { startAuditedServer } from '../support/order-suite';
-import { waitUntil } from '../support/wait-until';
 
 const server = await startAuditedServer();
 

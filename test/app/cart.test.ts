@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import type { Business } from '@freguesia/core/api/businesses';
 import type { Catalog, Item } from '@freguesia/core/api/catalog';
+import type { Json } from '../../dev/server/api-client';
 import { addLines, createCart, removePaidLines, replaceLine, type Cart } from '../../mobile/lib/cart/cart';
 import { calculateCartLineCents, type CartLine, createCartLine } from '../../mobile/lib/cart/cart-lines';
 import { applyChangedLines, repriceLines } from '../../mobile/lib/cart/line-changes';
 import { buildOrderRequest, quoteCart } from '../../mobile/lib/cart/quote';
 import { buildReorder } from '../../mobile/lib/cart/reorder';
-import type { Json } from '../support/api-client';
 import { buildAddress, buildBusiness, CURITIBA } from '../support/factories';
 
 const NOW = new Date('2030-01-04T18:10:00Z');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import type { Json } from '../../dev/server/api-client';
 import { buildCatalogRows, searchCatalog } from '../../mobile/lib/catalog-rows';
-import type { Json } from '../support/api-client';
 
 const catalog: Json = {
   sections: [

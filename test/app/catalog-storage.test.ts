@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
+import type { Json } from '../../dev/server/api-client';
 import { loadSavedCatalog, saveCatalog } from '../../mobile/lib/catalog-storage';
-import type { Json } from '../support/api-client';
 
 vi.mock('@react-native-async-storage/async-storage', () => {
   const valuesByKey = new Map<string, string>();

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createItem, createShop, createUser, type Shop } from '../support/factories';
 import { placeOrder } from '../support/order-factories';
 import { createStaffMember } from '../support/account-factories';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createShop, createUser, type Shop } from '../support/factories';
 import { placeOrder } from '../support/order-factories';
 import { expect } from './support/fixtures';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { ApiClient } from '../../dev/server/api-client';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/server/sample-town/logins';
 import { seedSampleTown } from '../../dev/server/sample-town/seed-sample-town';
-import { ApiClient } from '../support/api-client';
 import { generateEmail } from '../support/factories';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { expect, test, WEB_ROOT, type OpenApp } from './support/fixtures';

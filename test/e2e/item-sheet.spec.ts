@@ -1,4 +1,4 @@
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createShop, createUser } from '../support/factories';
 import type { TestServer } from '../support/test-server';
 import { expect, test, type OpenApp } from './support/fixtures';

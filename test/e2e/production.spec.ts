@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { ApiClient } from '../../dev/server/api-client';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/server/sample-town/logins';
-import { ApiClient } from '../support/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import { generateEmail, generatePhone, PASSWORD } from '../support/factories';
 import { runOperatorCommand } from '../support/npm-script';
 import { LEGAL_DETAILS } from '../support/operator-factories';
 import { startProductionServer, type ProductionServer } from '../support/production-server';
-import { waitUntil } from '../support/wait-until';
 import { downloadCsv, fillPartialRefund, fillPayoutKey, performAction } from './support/console-page';
 import { clickCardButton } from './support/counter-page';
 import { addFirstItem, completeSetup, saveChanges } from './support/editor-page';

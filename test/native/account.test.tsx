@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { savePreferences } from '@/lib/preferences';
-import { ApiClient } from '../support/api-client';
+import { ApiClient } from '../../dev/server/api-client';
 import { createShop, createUser, PASSWORD } from '../support/factories';
 import { renderApp, server } from './support/render-app';
 

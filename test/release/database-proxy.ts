@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
-import { findFreePort } from '../support/free-port';
+import { findFreePort } from '../../dev/server/free-port';
 
 /** A loopback proxy in front of the test database, so that a test can take PostgreSQL away without stopping it. */
 export async function startDatabaseProxy(databaseUrl: string) {

@@ -2,14 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { ApiClient } from '../support/api-client';
+import { ApiClient } from '../../dev/server/api-client';
+import { findFreePort } from '../../dev/server/free-port';
+import { waitUntil } from '../../dev/server/wait-until';
 import { createShop, createUser } from '../support/factories';
-import { findFreePort } from '../support/free-port';
 import { runOperatorCommand } from '../support/npm-script';
 import { buildOrder, createCompletedOrder, createPaidOrder, payOrderByPix } from '../support/order-factories';
 import { startProductionProcess, startProductionServer } from '../support/production-server';
 import { createTestDatabase, dropDatabase } from '../support/test-database';
-import { waitUntil } from '../support/wait-until';
 import { startDatabaseProxy } from './database-proxy';
 
 const server = await startProductionServer();

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { ApiClient } from '../support/api-client';
+import { ApiClient } from '../../dev/server/api-client';
 import { startProductionServer } from '../support/production-server';
 
 const METRICS_TOKEN = 'metrics-token-for-tests';

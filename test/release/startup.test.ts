@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { generate } from 'selfsigned';
 import { Agent, fetch as fetchWithAgent } from 'undici';
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../../dev/server/free-port';
 import { runStatement } from '../../dev/server/local-postgres';
-import { findFreePort } from '../support/free-port';
+import { waitUntil } from '../../dev/server/wait-until';
 import { spawnNpmScript } from '../support/npm-script';
 import { startProductionDependencies, startProductionProcess } from '../support/production-server';
-import { waitUntil } from '../support/wait-until';
 
 async function startDependencies() {
   const dependencies = await startProductionDependencies();

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ViewportSize } from '@playwright/test';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '../../dev/server/wait-until';
 import type { DeviceSession } from './device-session';
 import { findRawKeys, findSmallTargets, readLayoutSignature, scaleText } from './page-inspection';
 import type { Scenario } from './scenario';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { Json } from '../../dev/server/api-client';
 import { en } from '../../mobile/locales/en';
-import type { Json } from '../support/api-client';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = ['button', 'link', 'tab', 'switch', 'radio', 'checkbox']

@@ -1,9 +1,9 @@
+import { ApiClient, type Json } from '../../dev/server/api-client';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/server/sample-town/logins';
 import type { SeededBusiness } from '../../dev/server/sample-town/seed-business';
 import { placeSampleOrder, type SampleCustomer } from '../../dev/server/sample-town/seed-order';
 import { seedSampleTown } from '../../dev/server/sample-town/seed-sample-town';
 import { buildCartEntry } from '../e2e/support/ordering';
-import { ApiClient, type Json } from '../support/api-client';
 import { buildAddress, buildBusiness, createUser } from '../support/factories';
 import { createOperator, markPayoutPaid } from '../support/operator-factories';
 import { advanceOrder, payOrderByPix, waitForOrderStatus } from '../support/order-factories';

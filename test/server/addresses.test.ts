@@ -5,7 +5,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { LIMITS } from '@freguesia/core/limits';
 import { CNEFE_COLUMNS } from '@freguesia/server/streets/cnefe-row';
 import { importStreets } from '@freguesia/server/streets/import-streets';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { dumpTables } from '../support/database-dump';
 import { buildAddress, createAddress, createShop, createUser, CURITIBA } from '../support/factories';
 import { createStreets } from '../support/street-factories';

@@ -4,12 +4,12 @@ import { SLOT_DURATION_MS } from '@freguesia/core/scheduling';
 import { runAudit } from '@freguesia/server/audit/run-audit';
 import { connectDatabase } from '@freguesia/server/database/connection';
 import { runStatement } from '../../dev/server/local-postgres';
+import { waitUntil } from '../../dev/server/wait-until';
 import { createAddress } from '../support/factories';
 import { runOperatorCommand } from '../support/npm-script';
 import { advanceOrder, createPaidOrder } from '../support/order-factories';
 import { buildLine, createChargedScenario, createParties, requestStatus } from '../support/order-suite';
 import { startSuiteServer } from '../support/suite-server';
-import { waitUntil } from '../support/wait-until';
 
 const server = await startSuiteServer({ commissionBasisPoints: 1200 });
 const { clock } = server.standIns;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { CITIES } from '@freguesia/core/cities';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createTestCity, type TestCity } from '../support/city-factories';
 import { buildAddress, createShop } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';

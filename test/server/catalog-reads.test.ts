@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { catalogSchema } from '@freguesia/core/api/catalog';
-import { ApiClient } from '../support/api-client';
+import { ApiClient } from '../../dev/server/api-client';
 import { createItem, createShop } from '../support/factories';
 import { PIZZA_WITH_EXTRAS } from '../support/pizza-options';
 import { startSuiteServer } from '../support/suite-server';

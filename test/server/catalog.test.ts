@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '@freguesia/core/limits';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createItem, createShop, createUser, type Shop } from '../support/factories';
 import { placeOrder } from '../support/order-factories';
 import { createStaffMember } from '../support/account-factories';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createShop, createUser } from '../support/factories';
 import {
   createFailingRefund,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createCounter } from '../support/counter-factories';
 import type { Actor, Shop } from '../support/factories';
 import { advanceOrder, placeOrder } from '../support/order-factories';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, PAYMENT_TIMEOUT_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { type Actor, createAddress, createShop, createUser, type Shop } from '../support/factories';
 import {
   buildOrder,

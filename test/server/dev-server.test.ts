@@ -1,12 +1,12 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { CATEGORIES } from '@freguesia/core/categories';
 import { MINUTE_MS } from '@freguesia/core/durations';
+import { ApiClient } from '../../dev/server/api-client';
+import { findFreePort } from '../../dev/server/free-port';
 import { runStatement } from '../../dev/server/local-postgres';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/server/sample-town/logins';
 import { SAMPLE_CITY, SECOND_CITY } from '../../dev/server/sample-town/streets';
-import { ApiClient } from '../support/api-client';
 import { createShop, createUser } from '../support/factories';
-import { findFreePort } from '../support/free-port';
 import { runOperatorCommand, spawnNpmScript } from '../support/npm-script';
 import { placeOrder, waitForOrderStatus } from '../support/order-factories';
 import { createTestDatabase, dropDatabase } from '../support/test-database';

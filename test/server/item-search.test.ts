@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createTestCity, type TestCity } from '../support/city-factories';
 import { startSuiteServer } from '../support/suite-server';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createStaffMember, verifyContact } from '../support/account-factories';
 import { createCounter } from '../support/counter-factories';
 import { type Actor, createAddress } from '../support/factories';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createAddress, createShop, createUser, getLatitudeAtKm } from '../support/factories';
 import { buildOrder, placeOrder, submitOrder } from '../support/order-factories';
 import {

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
+import type { Json } from '../../dev/server/api-client';
 import { createStaffMember } from '../support/account-factories';
-import type { Json } from '../support/api-client';
 import type { Shop } from '../support/factories';
 import { advanceOrder, createPaidOrder, placeOrder } from '../support/order-factories';
 import {

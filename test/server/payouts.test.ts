@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@freguesia/core/durations';
+import type { Json } from '../../dev/server/api-client';
 import { createStaffMember, receiveCode, signInByPhone } from '../support/account-factories';
-import type { Json } from '../support/api-client';
 import { buildBusiness, createShop, createUser, type Shop } from '../support/factories';
 import {
   createOperator,

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@freguesia/core/durations';
 import { LIMITS } from '@freguesia/core/limits';
 import { type Executor, runTransaction } from '@freguesia/server/database/connection';
 import { notifyUser } from '@freguesia/server/notifications/notify-user';
-import { ApiClient, type Json } from '../support/api-client';
+import { ApiClient, type Json } from '../../dev/server/api-client';
 import { createCounter } from '../support/counter-factories';
 import { type Actor, createUser } from '../support/factories';
 import { forkReplica } from '../support/fork-replica';

@@ -4,7 +4,7 @@ import { compareBusinesses } from '@freguesia/core/business-ranking';
 import { calculateDistanceKm } from '@freguesia/core/distance';
 import { rankBusinesses } from '@freguesia/server/discovery/rank-businesses';
 import { toUnitVector } from '@freguesia/server/discovery/unit-vector';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 
 /** Off the grid of positions below, so that only equal positions are equally distant. */
 const origin = { lat: -25.41234567, lng: -49.27654321 };

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { runTransaction } from '@freguesia/server/database/connection';
 import { createOperatorRefund, settleRefundManually } from '@freguesia/server/refunds/operator-refunds';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import type { Actor } from '../support/factories';
 import { advanceOrder, createPaidOrder } from '../support/order-factories';
 import {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { runTransaction } from '@freguesia/server/database/connection';
 import { hideReview } from '@freguesia/server/reviews/moderate-review';
+import type { ApiClient, Json } from '../../dev/server/api-client';
 import { createStaffMember } from '../support/account-factories';
-import type { ApiClient, Json } from '../support/api-client';
 import { createShop, createUser, type Actor, type Shop } from '../support/factories';
 import { createCompletedOrder, createPaidOrder } from '../support/order-factories';
 import { createReview } from '../support/review-factories';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { buildAddress, createItem, createShop, createUser } from '../support/factories';
 import { advanceOrder, createCompletedOrder, createPaidOrder, placeOrder } from '../support/order-factories';
 import { buildLine, requestStatus, startAuditedServer } from '../support/order-suite';

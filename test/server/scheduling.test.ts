@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { type Actor, buildAddress, createShop, createUser, type Shop } from '../support/factories';
 import { buildOrder, createPaidOrder, placeOrder, submitOrder } from '../support/order-factories';
 import { startSuiteServer } from '../support/suite-server';

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@freguesia/core/durations';
+import { ApiClient, type Json } from '../../dev/server/api-client';
 import { requestSignInCode, signInByPhone, submitLogin, verifyContact } from '../support/account-factories';
-import { ApiClient, type Json } from '../support/api-client';
 import { listTablesContaining } from '../support/database-dump';
 import { createUser, generateEmail, generatePhone, PASSWORD } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import type { SoakCustomer, SoakShop } from './fixtures';
 import { generateCart } from './generate-cart';
 import type { Random } from './random';

@@ -2,7 +2,7 @@ import { calculateDistanceKm } from '@freguesia/core/distance';
 import { calculateSelectionCents } from '@freguesia/core/options';
 import { FULFILMENT_MODES } from '@freguesia/core/order-states';
 import { calculateOrderTotals } from '@freguesia/core/pricing';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import type { SoakCustomer, SoakShop } from './fixtures';
 import type { Random } from './random';
 

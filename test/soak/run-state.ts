@@ -1,5 +1,5 @@
+import type { Json } from '../../dev/server/api-client';
 import type { StandIns } from '../../dev/server/stand-ins/start-stand-ins';
-import type { Json } from '../support/api-client';
 import type { Fixtures, SoakCustomer, SoakShop } from './fixtures';
 import type { Random } from './random';
 import type { ApiRequest, ServerCluster } from './server-cluster';

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ApiClient, type Reply } from '../../dev/server/api-client';
+import { findFreePort } from '../../dev/server/free-port';
 import type { StandIns } from '../../dev/server/stand-ins/start-stand-ins';
-import { ApiClient, type Reply } from '../support/api-client';
-import { findFreePort } from '../support/free-port';
 
 const SERVER_COUNT = 2;
 const RETRY_DELAY_MS = 50;

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import { sumCents } from '@freguesia/core/money';
 import { COMPLETED_STATUSES, isFinalStatus } from '@freguesia/core/order-states';
-import type { Json } from '../support/api-client';
+import type { Json } from '../../dev/server/api-client';
 import { getProvider, type OrderRecord, type SoakRun } from './run-state';
 
 interface OrderOutcome extends OrderRecord {

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import { MINUTE_MS } from '@freguesia/core/durations';
-import { waitUntil } from '../support/wait-until';
+import { waitUntil } from '../../dev/server/wait-until';
 import { runCustomerScenario } from './customer-scenario';
 import { runFulfilmentScenario } from './fulfilment-scenario';
 import { Random } from './random';

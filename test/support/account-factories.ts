@@ -1,6 +1,6 @@
-import { ApiClient } from './api-client';
+import { ApiClient } from '../../dev/server/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import { type Actor, createUser, generatePhone, PASSWORD, type Shop } from './factories';
-import { waitUntil } from './wait-until';
 
 interface ServerWithOutbox {
   url: string;

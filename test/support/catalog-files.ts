@@ -1,4 +1,4 @@
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
 import { buildBusiness, createUser } from './factories';
 
 export type EmptyShop = Awaited<ReturnType<typeof createEmptyShop>>;

@@ -1,5 +1,5 @@
 import { CITIES } from '@freguesia/core/cities';
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
 import { buildAddress, buildBusiness, createItem, createUser, getLatitudeAtKm } from './factories';
 
 export type TestCity = Awaited<ReturnType<typeof createTestCity>>;

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@freguesia/core/durations';
 import { SLOT_DURATION_MS } from '@freguesia/core/scheduling';
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
 import { createShop, createUser } from './factories';
 import { createPaidOrder } from './order-factories';
 import type { TestServer } from './test-server';

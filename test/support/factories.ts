@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { EARTH_RADIUS_KM, toRadians } from '@freguesia/core/distance';
 import { WEEKDAYS } from '@freguesia/core/hours';
-import { ApiClient, type Json } from './api-client';
+import { ApiClient, type Json } from '../../dev/server/api-client';
 
 export const CURITIBA = { cityId: '4106902', lat: -25.428, lng: -49.273 };
 export const ALWAYS_OPEN_HOURS = Object.fromEntries(

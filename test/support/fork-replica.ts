@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { findFreePort } from './free-port';
+import { findFreePort } from '../../dev/server/free-port';
 import type { TestServer } from './test-server';
 
 /** Starts another server on the same database, in a process of its own. It uses the system clock and sends no mail. */

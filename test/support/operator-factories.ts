@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import { type Actor, createShop, createUser, type Shop } from './factories';
 import { advanceOrder, createCompletedOrder, createPaidOrder } from './order-factories';
 import type { TestServer } from './test-server';
-import { waitUntil } from './wait-until';
 
 export const LEGAL_DETAILS = {
   legalName: 'Lima Alimentos Ltda',

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getNextStatus, type OrderStatus } from '@freguesia/core/order-states';
-import { ApiClient, type Json } from './api-client';
+import { ApiClient, type Json } from '../../dev/server/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import type { Actor, Shop } from './factories';
-import { waitUntil } from './wait-until';
 
 interface ServerWithBank {
   standIns: { url: string };

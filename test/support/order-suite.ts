@@ -1,12 +1,12 @@
 import { afterAll, expect } from 'vitest';
 import { runAudit } from '@freguesia/server/audit/run-audit';
 import { readBusinessBalances } from '@freguesia/server/ledger/read-balances';
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import { type Actor, createShop, createUser, type Shop } from './factories';
 import { placeOrder } from './order-factories';
 import { startSuiteServer } from './suite-server';
 import type { TestServer, TestServerOptions } from './test-server';
-import { waitUntil } from './wait-until';
 
 export interface ScenarioOptions {
   business?: Json;

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
+import { findFreePort } from '../../dev/server/free-port';
 import { startStandIns } from '../../dev/server/stand-ins/start-stand-ins';
-import { findFreePort } from './free-port';
 import { startKannelServer } from './kannel-server';
 import { spawnNpmScript } from './npm-script';
 import { startSmtpServer } from './smtp-server';

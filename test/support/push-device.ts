@@ -1,7 +1,7 @@
 import { getDeviceEvents } from '@freguesia/server/notifications/device-events';
-import type { ApiClient, Json } from './api-client';
+import type { ApiClient, Json } from '../../dev/server/api-client';
+import { waitUntil } from '../../dev/server/wait-until';
 import type { TestServer } from './test-server';
-import { waitUntil } from './wait-until';
 
 /** Registers a device for the session of `api`. Like the app, it sends each reply's cursor with the next poll. */
 export async function registerDevice(server: TestServer, api: ApiClient) {

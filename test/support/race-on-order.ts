@@ -1,6 +1,6 @@
 import pg from 'pg';
+import { waitUntil } from '../../dev/server/wait-until';
 import type { TestServer } from './test-server';
-import { waitUntil } from './wait-until';
 
 async function countBlockedConnections(server: TestServer) {
   const rows = await server.query(

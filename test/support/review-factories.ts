@@ -1,4 +1,4 @@
-import type { Json } from './api-client';
+import type { Json } from '../../dev/server/api-client';
 import type { Actor, Shop } from './factories';
 import { createCompletedOrder } from './order-factories';
 

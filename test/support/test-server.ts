@@ -3,10 +3,10 @@ import { createLogger } from '@freguesia/server/logger';
 import { startServer } from '@freguesia/server/server';
 import type { ServerSettings } from '@freguesia/server/settings';
 import { workers } from '@freguesia/server/workers';
+import { ApiClient, type Json } from '../../dev/server/api-client';
 import { createDevSettings } from '../../dev/server/dev-settings';
+import { findFreePort } from '../../dev/server/free-port';
 import { startStandIns } from '../../dev/server/stand-ins/start-stand-ins';
-import { ApiClient, type Json } from './api-client';
-import { findFreePort } from './free-port';
 import { createTestDatabase, dropDatabase } from './test-database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Session } from '@freguesia/core/api/users';
 import { users } from '@freguesia/server/accounts/tables';
 import type { AppContext } from '@freguesia/server/context';
-import { ApiClient } from '../../../test/support/api-client';
+import { ApiClient } from '../api-client';
 import { SAMPLE_PASSWORD } from './logins';
 import { SAMPLE_CITY } from './streets';
 

@@ -6,8 +6,8 @@ import { calculateDistanceKm } from '@freguesia/core/distance';
 import { calculateSelectionCents } from '@freguesia/core/options';
 import { listFulfilmentSteps } from '@freguesia/core/order-states';
 import { calculateOrderTotals, isWithinDeliveryRadius } from '@freguesia/core/pricing';
-import { waitUntil } from '../../../test/support/wait-until';
 import type { StandIns } from '../stand-ins/start-stand-ins';
+import { waitUntil } from '../wait-until';
 import type { SampleAccount } from './seed-accounts';
 import type { SeededBusiness } from './seed-business';
 

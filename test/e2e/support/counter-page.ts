@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Json } from '../../support/api-client';
+import type { Json } from '../../../dev/server/api-client';
 
 export function getOrderCard(page: Page, order: Json) {
   return page.getByRole('group', { name: order.code });

@@ -1,4 +1,4 @@
-import type { Json } from '../api-client';
+import type { Json } from '../../../dev/server/api-client';
 import type { FullScenario } from '../full-scenario';
 import type { Operation, OperationInput } from './operations';
 import { buildValidInput, buildValue, simplifySchema } from './valid-input';

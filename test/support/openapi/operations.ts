@@ -1,5 +1,5 @@
 import type { Scheduler } from '@freguesia/server/jobs/scheduler';
-import type { Json } from '../api-client';
+import type { Json } from '../../../dev/server/api-client';
 import { dumpTables } from '../database-dump';
 import type { TestServer } from '../test-server';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Json } from '../api-client';
+import type { Json } from '../../../dev/server/api-client';
 import { ALWAYS_OPEN_HOURS, buildAddress, generateEmail, generatePhone, PASSWORD } from '../factories';
 import type { FullScenario } from '../full-scenario';
 import { PAYOUT_KEY } from '../operator-factories';

@@ -1,4 +1,4 @@
-// Tests assert on the wire format, so replies are untyped.
+// Tests use this client to assert on the wire format, so replies are untyped.
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
 export type Json = any;
 
@@ -43,23 +43,23 @@ export class ApiClient {
     };
   }
 
-  get(path: string) {
+  get(path: string): Promise<Json> {
     return this.requestSuccessfully('GET', path);
   }
 
-  post(path: string, body?: unknown, headers?: Record<string, string>) {
+  post(path: string, body?: unknown, headers?: Record<string, string>): Promise<Json> {
     return this.requestSuccessfully('POST', path, body, headers);
   }
 
-  put(path: string, body?: unknown) {
+  put(path: string, body?: unknown): Promise<Json> {
     return this.requestSuccessfully('PUT', path, body);
   }
 
-  patch(path: string, body: unknown) {
+  patch(path: string, body: unknown): Promise<Json> {
     return this.requestSuccessfully('PATCH', path, body);
   }
 
-  delete(path: string) {
+  delete(path: string): Promise<Json> {
     return this.requestSuccessfully('DELETE', path);
   }
 
@@ -68,7 +68,7 @@ export class ApiClient {
     path: string,
     body?: unknown,
     headers?: Record<string, string>,
-  ) {
+  ): Promise<Json> {
     const reply = await this.request(method, path, body, headers);
     if (reply.status >= 300)
       throw new Error(`${method} ${path} returned ${reply.status}: ${JSON.stringify(reply.body)}`);

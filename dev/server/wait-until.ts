@@ -2,12 +2,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
 
+type Falsy = false | null | undefined;
+
 /** Polls `check` until it returns a truthy value, and returns that value. */
 export async function waitUntil<Value>(
   description: string,
-  check: () => Promise<Value> | Value,
+  check: () => Promise<Value | Falsy> | Value | Falsy,
   timeoutMs = 30_000,
-) {
+): Promise<Value> {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {
     const value = await check();
