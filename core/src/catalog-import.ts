@@ -34,6 +34,7 @@ export const ROW_PROBLEM_CODES = [
   'ambiguous_number',
   'zero_price',
   'rounded_code',
+  'rounded_number',
   'extra_cells',
   'duplicate',
   'ambiguous_name',

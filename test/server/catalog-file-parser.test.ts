@@ -23,6 +23,7 @@ test.each([
   ['tabs', CLEAN_CSV.replaceAll(';', '\t')],
   ['CRLF', CLEAN_CSV.replaceAll('\n', '\r\n')],
   ['commas and decimal points', 'name,price\nPão,4.20\nCesta,"1,234.56"'],
+  ['scientific notation', 'Nome;Preço\nPão;4,20E+00\nCesta;1.23456E+03'],
   ['a title above the header', `Tabela de preços, janeiro\n\n${CLEAN_CSV}`],
   ['blank rows', CLEAN_CSV.replaceAll('\n', '\n;\n\n')],
   ['a repeated header and a total row', 'Nome;Preço\nPão;4,20\nNome;Preço\nCesta;1234,56\nTotal;1238,76'],
@@ -44,6 +45,24 @@ test('reads numeric XLSX cells without float error', async () => {
   expect(await parseFile(workbook)).toMatchObject({ rows: CLEAN_ROWS, problems: [] });
 });
 
+test.each([
+  ['00000', 123, '00123'],
+  ['00000', 1234567, '1234567'],
+  ['0000000000000', 12345678905, '0012345678905'],
+  ['000\\-00', 1234, '012-34'],
+  ['"SKU"0000', 7, 'SKU0007'],
+  ['0', 7, '7'],
+])('reads an XLSX code with the number format %s and the value %i as %s', async (format, value, code) => {
+  const workbook = await writeWorkbook([
+    { sheet: 'Capa', data: [['Cardápio']] },
+    {
+      sheet: 'Pães & bolos',
+      data: [['Nome', 'Código', 'Preço'], [], ['Pão', { value, format }, 4], ['Sal', 9, 2]],
+    },
+  ]).toBuffer();
+  expect((await parseFile(workbook)).rows).toMatchObject([{ code, priceCents: 400 }, { code: '9' }]);
+});
+
 test('a section named only on its first row applies to the rows below', async () => {
   const { rows } = await parseFile('Seção;Nome;Preço\nPadaria;Pão;1\n;Bolo;2\nBebidas;;\n;Suco;3');
   expect(rows.map((row) => row.sectionName)).toEqual(['Padaria', 'Padaria', 'Bebidas']);
@@ -62,6 +81,8 @@ test.each([
   ['extra_cells', 2, 'Nome,Preço\nPão,4,20'],
   ['extra_cells', 2, 'Nome,Preço,Estoque\nPão,4,20,'],
   ['rounded_code', 2, 'EAN;Nome;Preço\n7,89123E+12;Pão;1'],
+  ['rounded_number', 2, 'Nome;Preço\nCesta;1.23E+03'],
+  ['rounded_number', 2, 'Nome;Preço;Estoque\nPão;1;1,2E+03'],
   ['too_long', 2, `Nome;Preço\n${'a'.repeat(121)};1`],
   ['missing_column', 1, 'Nome;Preço P;Preço G\nPizza;30;50'],
   ['missing_column', 1, 'Nome;Custo\nPizza;30'],

@@ -58,6 +58,8 @@ export const catalogImport = {
     ambiguous_number: '{{field}} “{{value}}” could mean thousands or decimals.',
     zero_price: 'The price is zero, so the item would be free.',
     rounded_code: 'Excel shortened the code to “{{value}}”. Format that column as text and enter it again.',
+    rounded_number:
+      'The spreadsheet shortened a number to “{{value}}”. Format that column as a number and save again.',
     extra_cells: 'This row has more columns than the header. Look for a stray comma or semicolon.',
     duplicate: '{{field}} “{{value}}” repeats an earlier row.',
     ambiguous_name: 'You have several items named “{{value}}”. Add the code or the section.',

@@ -58,6 +58,8 @@ export const catalogImport: typeof en = {
     ambiguous_number: '{{field}}: não dá para saber se “{{value}}” tem milhar ou decimais.',
     zero_price: 'O preço é zero, e o item sairia de graça.',
     rounded_code: 'O Excel abreviou o código para “{{value}}”. Formate a coluna como texto e digite de novo.',
+    rounded_number:
+      'A planilha abreviou um número para “{{value}}”. Formate a coluna como número e salve de novo.',
     extra_cells:
       'Esta linha tem mais colunas que o cabeçalho. Procure uma vírgula ou um ponto e vírgula sobrando.',
     duplicate: '{{field}} “{{value}}” já apareceu em outra linha.',

@@ -9,10 +9,17 @@ export type CellResult<Value> = { value: Value } | { problem: ImportProblem['cod
 type DecimalSeparator = ImportOptions['decimalSeparator'];
 
 const FLOAT_TOLERANCE = 1e-4;
+const SCIENTIFIC_PATTERN = /^\d(?:[.,](\d+))?e([+-]\d+)$/i;
 const AVAILABLE_PATTERN =
   /^(s|sim|y|yes|true|verdadeiro|v|1|x|ok|ativ[oa]|active|disponivel|available|em estoque|in stock)$/;
 const UNAVAILABLE_PATTERN =
   /^(n|nao|no|false|falso|f|0|inativ[oa]|inactive|indisponivel|unavailable|esgotad[oa]|pausad[oa]|sem estoque|sold out|out of stock)$/;
+
+/** True for scientific notation that omits some of the value's first `decimalCount` decimals, as 1.23E+03 does. */
+function isRounded(cell: Cell, decimalCount: number): boolean {
+  const [, fraction = '', exponent] = (typeof cell === 'string' && SCIENTIFIC_PATTERN.exec(cell)) || [];
+  return exponent !== undefined && fraction.length - Number(exponent) < decimalCount;
+}
 
 /** Parses a non-negative number with up to two decimals, as hundredths. */
 function parseHundredths(cell: Cell, decimalSeparator: DecimalSeparator): CellResult<number> {
@@ -20,6 +27,7 @@ function parseHundredths(cell: Cell, decimalSeparator: DecimalSeparator): CellRe
     const value = Math.round(cell * 100);
     return value >= 0 && Math.abs(cell * 100 - value) < FLOAT_TOLERANCE ? { value } : { problem: 'invalid' };
   }
+  if (SCIENTIFIC_PATTERN.test(cell)) return parseHundredths(Number(cell.replace(',', '.')), decimalSeparator);
   const result = parseMoney(cell);
   if (result.ok) return { value: result.cents };
   if (result.reason !== 'ambiguous') return { problem: result.reason };
@@ -29,11 +37,13 @@ function parseHundredths(cell: Cell, decimalSeparator: DecimalSeparator): CellRe
 }
 
 export function parsePrice(cell: Cell, decimalSeparator: DecimalSeparator): CellResult<number> {
+  if (isRounded(cell, 2)) return { problem: 'rounded_number' };
   const result = parseHundredths(cell, decimalSeparator);
   return 'value' in result && result.value > LIMITS.amountCents ? { problem: 'invalid' } : result;
 }
 
 export function parseStock(cell: Cell, decimalSeparator: DecimalSeparator): CellResult<number> {
+  if (isRounded(cell, 0)) return { problem: 'rounded_number' };
   const result = parseHundredths(
     typeof cell === 'string' ? cell.replace(/(?<=\d) ?un\w*\.?$/i, '') : cell,
     decimalSeparator,

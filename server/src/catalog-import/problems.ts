@@ -19,6 +19,7 @@ const MESSAGES: Record<ImportProblem['code'], string> = {
   ambiguous_number: 'is ambiguous: its separator could mark thousands or decimals',
   zero_price: 'is zero, which would make the item free',
   rounded_code: 'was rounded to scientific notation; format the column as text',
+  rounded_number: 'is in scientific notation and may have lost digits; format the column as a number',
   extra_cells: 'The row has more cells than the header; a separator inside a value needs quotes',
   duplicate: 'repeats an earlier row',
   ambiguous_name: 'matches several items; add a code or section column',
