@@ -22,9 +22,9 @@ async function geocodeAddress(q: string, cityId = CURITIBA.cityId): Promise<Json
   return (await server.api.get(`/geocode?${new URLSearchParams({ q, cityId })}`)).items;
 }
 
-async function importRows(rows: string[], header = CNEFE_COLUMNS.join(';')) {
+async function importRows(rows: string[], header = CNEFE_COLUMNS.join(';'), encoding = 'utf8') {
   const filePath = path.join(directory, 'streets.csv');
-  await writeFile(filePath, [header, ...rows.map((row) => `${SAO_PAULO_ID};${row}`)].join('\r\n'));
+  await writeFile(filePath, [header, ...rows.map((row) => `${SAO_PAULO_ID};${row}`)].join('\r\n'), encoding);
   const messages: string[] = [];
   return {
     ...(await importStreets(server.getContext().db, filePath, (message) => messages.push(message))),
@@ -158,6 +158,19 @@ describe('street import', () => {
     const { invalidCount, messages } = await importRows([...PAULISTA_ROWS, '01311000;SE;RUA;;AUGUSTA;1;;;1']);
     expect(invalidCount).toBe(1);
     expect(messages).toContain('Skipped row 5: invalid LATITUDE ""');
+  });
+
+  test('keeps the accents of a UTF-8 file', async () => {
+    await importRows(['01302000;CONSOLAÇÃO;RUA;;ITAMBÉ;1;-23.5;-46.6;1']);
+    expect(await geocodeAddress('itambe', SAO_PAULO_ID)).toMatchObject([
+      { street: 'Rua Itambé', district: 'Consolação' },
+    ]);
+  });
+
+  test('refuses a whole Windows-1252 file, and names the first row with an accent', async () => {
+    const rows = ['01305000;SE;RUA;;BOCAINA;1;-23.5;-46.6;1', '01305000;SÉ;RUA;;DIREITA;1;-23.5;-46.6;1'];
+    await expect(importRows(rows, undefined, 'latin1')).rejects.toThrow('Row 3 is not valid UTF-8');
+    expect(await geocodeAddress('bocaina', SAO_PAULO_ID)).toEqual([]);
   });
 
   test('names the columns that a header lacks', async () => {

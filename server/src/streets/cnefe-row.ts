@@ -23,8 +23,7 @@ const LOWEST_ACCURACY_LEVEL = 6;
 const LOWERCASE_WORDS = new Set(['de', 'da', 'do', 'das', 'dos', 'e']);
 const ROMAN_NUMERAL_PATTERN = /^x{0,3}(ix|iv|v?i{0,3})$/;
 
-/** Excludes control characters, and the replacement character left by bytes that are not UTF-8. */
-const TEXT_PATTERN = new RegExp(`^[^\\p{Cc}\\ufffd]{0,${LIMITS.nameLength}}$`, 'u');
+const TEXT_PATTERN = new RegExp(`^[^\\p{Cc}]{0,${LIMITS.nameLength}}$`, 'u');
 
 // A spreadsheet drops a postal code's leading zero and writes decimal commas.
 const PATTERNS_BY_COLUMN: Record<CnefeColumn, RegExp> = {

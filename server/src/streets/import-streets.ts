@@ -8,6 +8,7 @@ import { saveStreetAddresses, type StreetAddress, type StreetCounts } from './sa
 const PROGRESS_ROW_INTERVAL = 100_000;
 const MAX_REPORTED_ROWS = 10;
 const MAX_RECORD_LENGTH = 10_000;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 interface RowCounts {
   rowCount: number;
@@ -48,6 +49,16 @@ function createRowReader(header: string[]): (record: string[]) => CnefeRow {
     ) as CnefeRow;
 }
 
+/** Skipping such rows would silently leave out every name that has an accent. */
+function requireUtf8(row: CnefeRow, rowNumber: number): void {
+  const column = CNEFE_COLUMNS.find((name) => row[name].includes(REPLACEMENT_CHARACTER));
+  if (!column) return;
+  throw new CommandError(
+    `Row ${rowNumber} is not valid UTF-8: ${column} reads ${JSON.stringify(row[column])}. Nothing was imported. ` +
+      'Convert a Windows-1252 file with: iconv -f WINDOWS-1252 -t UTF-8 FILE > converted.csv',
+  );
+}
+
 /** Imports a CNEFE file, all or nothing. `report` receives progress and the first invalid rows. */
 export async function importStreets(
   db: Database,
@@ -67,6 +78,7 @@ export async function importStreets(
       if (counts.rowCount % PROGRESS_ROW_INTERVAL === 0) report(`Read ${counts.rowCount} rows`);
 
       const row = readRow(record);
+      requireUtf8(row, counts.rowCount + 1);
       const invalidColumn = findInvalidColumn(row);
       if (invalidColumn) {
         counts.invalidCount += 1;
