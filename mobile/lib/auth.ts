@@ -22,7 +22,7 @@ export async function requestSignInCode(phone: string): Promise<void> {
 }
 
 export function signInWithCode(signIn: PhoneSignIn): Promise<void> {
-  return requestSession('/auth/phone/verify', { ...signIn, language: getLanguage() });
+  return requestSession('/auth/phone/verify', { ...signIn, requireName: true, language: getLanguage() });
 }
 
 export async function requestPasswordReset(email: string): Promise<void> {

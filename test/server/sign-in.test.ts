@@ -105,7 +105,7 @@ describe('phone code', () => {
     const phone = generatePhone();
     const code = await requestSignInCode(server, phone);
     await submitWrongCodes(phone, code, 4);
-    expect((await submitCode(phone, code, {})).body.error.code).toBe('name_required');
+    expect((await submitCode(phone, code, { requireName: true })).body.error.code).toBe('name_required');
     expect((await submitCode(phone, code)).body.user.name).toBe('Davi');
   });
 

@@ -40,8 +40,10 @@ export type PhoneCodeRequest = z.output<typeof phoneCodeRequestSchema>;
 
 export const phoneSignInSchema = phoneCodeRequestSchema.extend({
   code: codeSchema,
-  /** Required for a new account, ignored for an existing one. */
+  /** Ignored for an existing account. */
   name: createOptionalTextSchema(LIMITS.nameLength),
+  /** Refuses a new account with no `name`, and keeps the code valid, instead of giving it a default name. */
+  requireName: z.boolean().optional(),
 });
 export type PhoneSignIn = z.output<typeof phoneSignInSchema>;
 

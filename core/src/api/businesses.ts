@@ -22,16 +22,22 @@ export const hoursSchema = z.strictObject({
   6: daySlotsSchema,
 });
 
-/** What a card in a list needs. Photo URLs are relative to the API's address. */
+/** A business in a list. Photo URLs are relative to the API's address. */
 export const businessSummarySchema = z.object({
   id: z.string(),
+  ownerId: z.string(),
   name: z.string(),
   category: z.enum(CATEGORIES),
+  description: z.string(),
+  phone: z.string(),
   logoUrl: z.string().nullable(),
   coverThumbnailUrl: z.string().nullable(),
+  addressId: z.string(),
   cityId: z.string(),
   lat: z.number(),
   lng: z.number(),
+  hours: hoursSchema,
+  isOpenManual: z.boolean(),
   isOpen: z.boolean(),
   nextOpening: z.object({ daysAhead: z.number(), weekday: z.number(), time: z.string() }).nullable(),
   modes: z.array(z.enum(FULFILMENT_MODES)),
@@ -43,22 +49,17 @@ export const businessSummarySchema = z.object({
   prepMinutes: z.number(),
   ratingAvg: z.number(),
   ratingCount: z.number(),
+  createdAt: instantSchema,
 });
 export type BusinessSummary = z.output<typeof businessSummarySchema>;
 
 /** All of it is public: consumer law requires showing the seller's legal details. */
 export const businessSchema = businessSummarySchema.extend({
-  ownerId: z.string(),
-  description: z.string(),
-  phone: z.string(),
   logoPhotoId: z.string().nullable(),
   coverPhotoId: z.string().nullable(),
   coverUrl: z.string().nullable(),
-  addressId: z.string(),
   address: addressFieldsSchema,
   timeZone: z.string(),
-  hours: hoursSchema,
-  isOpenManual: z.boolean(),
   reopenAt: instantSchema.nullable(),
   /** True when the business paused itself after two accept timeouts in a row. */
   isAutoPaused: z.boolean(),
@@ -71,6 +72,5 @@ export const businessSchema = businessSummarySchema.extend({
   legalName: z.string().nullable(),
   taxId: z.string().nullable(),
   contactEmail: z.string().nullable(),
-  createdAt: instantSchema,
 });
 export type Business = z.output<typeof businessSchema>;

@@ -60,10 +60,15 @@ export type ItemSearchQuery = z.output<typeof itemSearchQuerySchema>;
 
 const itemMatchSchema = itemSchema.pick({
   id: true,
+  sectionId: true,
   businessId: true,
   name: true,
+  description: true,
   priceCents: true,
+  photoUrl: true,
   thumbnailUrl: true,
+  available: true,
+  position: true,
 });
 export type ItemMatch = z.output<typeof itemMatchSchema>;
 

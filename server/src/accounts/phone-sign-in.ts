@@ -1,5 +1,6 @@
 import type { PhoneCodeRequest, PhoneSignIn } from '@freguesia/core/api/accounts';
 import type { Session } from '@freguesia/core/api/users';
+import type { Language } from '@freguesia/core/languages';
 import type { AppContext } from '../context';
 import { runTransaction, type Transaction } from '../database/connection';
 import { ApiError } from '../http/errors';
@@ -7,6 +8,8 @@ import { checkCode, consumeCode, createInvalidCodeError, enforceCodeLimits, send
 import { findUser, hasVerifiedPhone, lockUser } from './find-user';
 import { startSession } from './start-session';
 import { type UserRow, users } from './tables';
+
+const DEFAULT_NAMES: Record<Language, string> = { 'pt-BR': 'Cliente', en: 'Customer' };
 
 export async function requestSignInCode(
   context: AppContext,
@@ -26,14 +29,14 @@ export async function requestSignInCode(
 
 async function createPhoneUser(
   tx: Transaction,
-  { phone, name, language }: PhoneSignIn,
+  { phone, name, requireName, language = 'pt-BR' }: PhoneSignIn,
   now: Date,
 ): Promise<UserRow> {
-  if (!name)
+  if (!name && requireName)
     throw new ApiError('name_required', 'name is required for a new account; send it with the same code');
   const [user] = await tx
     .insert(users)
-    .values({ name, phone, language, isPhoneVerified: true, createdAt: now })
+    .values({ name: name ?? DEFAULT_NAMES[language], phone, language, isPhoneVerified: true, createdAt: now })
     .onConflictDoNothing()
     .returning();
   // A concurrent request with the same code created the account first.

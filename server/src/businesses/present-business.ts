@@ -1,5 +1,5 @@
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
-import { findNextOpening, isBusinessOpen } from '@freguesia/core/hours';
+import { findNextOpening, isBusinessOpen, isManuallyOpen } from '@freguesia/core/hours';
 import { getPhotoUrl } from '../photos/photo-url';
 import type { BusinessRow } from './tables';
 
@@ -16,8 +16,11 @@ export function presentBusinessSummary(business: BusinessRow, now: Date): Busine
     ...business,
     logoUrl: getPhotoUrl(business.logoPhotoId, 'thumbnail'),
     coverThumbnailUrl: getPhotoUrl(business.coverPhotoId, 'thumbnail'),
+    // No job ends a timed pause, so the stored switch may be stale.
+    isOpenManual: isManuallyOpen(business, now),
     isOpen,
     nextOpening: isOpen ? null : findNextOpening(business, now),
     ratingAvg: calculateRatingAverage(business),
+    createdAt: business.createdAt.toISOString(),
   };
 }

@@ -1,6 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Business } from '@freguesia/core/api/businesses';
-import { isManuallyOpen } from '@freguesia/core/hours';
 import type { SessionUser } from '../accounts/sessions';
 import { addresses } from '../addresses/tables';
 import type { AppContext } from '../context';
@@ -42,8 +41,6 @@ export async function readBusiness(
   if (!isListed) await requireUnlistedAccess(db, user, businessId);
 
   const summary = presentBusinessSummary(business, now);
-  // No job ends a timed pause, so the stored switch may be stale.
-  const isOpenManual = isManuallyOpen(business, now);
   return {
     ...business,
     ...summary,
@@ -51,9 +48,7 @@ export async function readBusiness(
     hasCoupons,
     coverUrl: getPhotoUrl(business.coverPhotoId, 'full'),
     isOpen: isListed && summary.isOpen,
-    isOpenManual,
-    reopenAt: isOpenManual ? null : (business.reopenAt?.toISOString() ?? null),
+    reopenAt: summary.isOpenManual ? null : (business.reopenAt?.toISOString() ?? null),
     isSuspended: business.suspendedAt !== null,
-    createdAt: business.createdAt.toISOString(),
   };
 }

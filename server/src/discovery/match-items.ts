@@ -8,10 +8,7 @@ import type { TextQuery } from './build-text-query';
 
 const MAX_MATCHES_PER_BUSINESS = 10;
 
-interface MatchRow {
-  id: string;
-  name: string;
-  priceCents: number;
+interface MatchRow extends Omit<ItemMatch, 'businessId' | 'photoUrl' | 'thumbnailUrl'> {
   photoId: string | null;
   isNameMatch: boolean;
 }
@@ -32,7 +29,8 @@ const isFirstWordMatch = sql`split_part(search_name, ' ', 1) = any((select ${sql
 
 /** OFFSET 0 keeps the planner from scanning the city-wide index once for each business. */
 const bestMatches = sql`
-  select id, name, price_cents as "priceCents", photo_id as "photoId",
+  select id, section_id as "sectionId", name, description, price_cents as "priceCents", photo_id as "photoId",
+    available, position,
     array_to_tsvector(string_to_array(search_name, ' ')) @@ ${tsquery} as "isNameMatch"
   from (select * from ${items} where business_id = candidate.id offset 0) as catalog
   where ${isMatch}
@@ -58,12 +56,11 @@ const matchesQuery = prepareQuery((executor) =>
 /** Items that match only through their section's name are shown when no item's own name matches. */
 function presentMatches(businessId: string, matches: MatchRow[]): ItemMatch[] {
   const nameMatches = matches.filter((match) => match.isNameMatch);
-  return (nameMatches.length > 0 ? nameMatches : matches).map(({ id, name, priceCents, photoId }) => ({
-    id,
+  return (nameMatches.length > 0 ? nameMatches : matches).map((match) => ({
     businessId,
-    name,
-    priceCents,
-    thumbnailUrl: getPhotoUrl(photoId, 'thumbnail'),
+    photoUrl: getPhotoUrl(match.photoId, 'full'),
+    thumbnailUrl: getPhotoUrl(match.photoId, 'thumbnail'),
+    ...match,
   }));
 }
 
