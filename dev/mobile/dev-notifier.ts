@@ -4,6 +4,7 @@ import type { Notifier } from '@/lib/push/push-gateway';
 import { showToast } from '@/lib/toast';
 
 const toastNotifier: Notifier = {
+  readPermission: async () => 'allowed',
   requestPermission: async () => undefined,
   show: async ({ title, body }) => showToast(`${title}. ${body}`, 'info'),
   onTap: () => () => undefined,

@@ -134,6 +134,26 @@ test('the notification setting is saved', async ({ server, openApp }) => {
   await expect(notificationSwitch).not.toBeChecked();
 });
 
+for (const [locale, badge] of [
+  ['en', 'Blocked'],
+  ['pt-BR', 'Bloqueadas'],
+]) {
+  test(`a blocked notification permission shows until it is granted, in ${locale}`, async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openApp(await createUser(server), '/profile', { locale, permissions: [] });
+    await expect(page.getByRole('switch')).toContainText(badge);
+    await page.getByRole('alert').scrollIntoViewIfNeeded();
+    await captureScreen(page, `profile-notifications-blocked-${locale}`);
+
+    await page.context().grantPermissions(['notifications']);
+
+    await expect(page.getByRole('switch')).not.toContainText(badge);
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  });
+}
+
 test("a chosen language overrides the device's, after a restart and on the server too", async ({
   server,
   openApp,

@@ -2,9 +2,11 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { savePreferences } from '@/lib/preferences';
+import { longPollSource } from '@/lib/push/long-poll-source';
+import { createPushGateway } from '@/lib/push/push-gateway';
 import { ApiClient } from '../../dev/server/api-client';
 import { createShop, createUser, PASSWORD } from '../support/factories';
-import { renderApp, server } from './support/render-app';
+import { notifier, renderApp, server } from './support/render-app';
 
 async function pressButton(name: string) {
   await fireEventAsync.press(await screen.findByLabelText(name));
@@ -42,6 +44,16 @@ test("a permanently refused location permission leads to the device's settings",
   await renderApp(await createUser(server, { cityId: null }));
 
   await pressButton('Use my location');
+  await pressButton('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("a blocked notification permission leads to the device's settings", async () => {
+  jest.mocked(Linking.openSettings).mockClear();
+  const push = createPushGateway(longPollSource, { ...notifier, readPermission: async () => 'blocked' });
+  await renderApp(await createUser(server), '/profile', push);
+
   await pressButton('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();

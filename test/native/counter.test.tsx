@@ -16,6 +16,7 @@ import { notifier, renderApp, server } from './support/render-app';
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  PermissionStatus: { DENIED: 'denied' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: async () => ({ granted: true }),

@@ -1,6 +1,5 @@
 import { LANGUAGES } from '@freguesia/core/languages';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
@@ -9,11 +8,11 @@ import { View } from 'react-native';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useUpdateUser, useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/useUser';
 import { formatCity } from '@/lib/format';
 import { getLanguage, saveLanguage } from '@/lib/i18n';
 import { showErrorToast } from '@/lib/toast';
+import { NotificationsRow } from './NotificationsRow';
 import { ProfileSection } from './ProfileSection';
 
 /** Each in its own language, so that anyone can find theirs. */
@@ -46,21 +45,6 @@ function LanguageRow(): ReactNode {
         </View>
       </Sheet>
     </>
-  );
-}
-
-function NotificationsRow(): ReactNode {
-  const { t } = useTranslation();
-  const { notificationsEnabled } = useUser();
-  const { mutate, isPending, variables } = useUpdateUser();
-  return (
-    <SwitchRow
-      icon={Bell}
-      label={t('profile.notifications')}
-      description={t('profile.notificationsHint')}
-      value={isPending ? variables.notificationsEnabled === true : notificationsEnabled}
-      onChange={(isEnabled) => mutate({ notificationsEnabled: isEnabled }, { onError: showErrorToast })}
-    />
   );
 }
 

@@ -6,6 +6,9 @@ export interface PushEvent {
   message: PushMessage;
 }
 
+/** `allowed` includes a permission that has not been asked for yet. */
+export type PushPermission = 'allowed' | 'blocked' | 'unsupported';
+
 export interface PushGateway {
   /** Registers the device for the signed-in user. Resolves to its token, or to null on failure. */
   register(): Promise<string | null>;
@@ -13,10 +16,12 @@ export interface PushGateway {
   onMessage(listener: (event: PushEvent) => void): () => void;
   /** Sets whether messages are shown as notifications. Enabling asks for the system's permission. */
   setEnabled(isEnabled: boolean): void;
+  readPermission(): Promise<PushPermission>;
 }
 
 /** The system's notification centre. */
 export interface Notifier {
+  readPermission: PushGateway['readPermission'];
   /** Prompts unless the permission is granted or permanently denied. */
   requestPermission(): Promise<void>;
   /** Does nothing without permission. */
@@ -36,6 +41,7 @@ export function createPushGateway(source: MessageSource, notifier: Notifier): Pu
   let isEnabled = false;
   return {
     register: source.register,
+    readPermission: notifier.readPermission,
     setEnabled(value) {
       isEnabled = value;
       if (isEnabled) void notifier.requestPermission();

@@ -17,6 +17,11 @@ Notifications.setNotificationHandler({
 });
 
 export const systemNotifier: Notifier = {
+  async readPermission() {
+    const { status } = await Notifications.getPermissionsAsync();
+    return status === Notifications.PermissionStatus.DENIED ? 'blocked' : 'allowed';
+  },
+
   async requestPermission() {
     // Android 13 shows its permission prompt only once a channel exists.
     if (Platform.OS === 'android') {

@@ -20,6 +20,11 @@ function createNotification({ id, title, body }: PushMessage): Notification | nu
 }
 
 export const systemNotifier: Notifier = {
+  async readPermission() {
+    if (!('Notification' in window)) return 'unsupported';
+    return Notification.permission === 'denied' ? 'blocked' : 'allowed';
+  },
+
   async requestPermission() {
     if (getPermission() !== 'default') return;
     // Firefox and Safari refuse to prompt outside a user gesture.

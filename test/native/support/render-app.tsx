@@ -16,6 +16,7 @@ declare const testServer: TestServer;
 export const server = testServer;
 
 export const notifier = {
+  readPermission: async () => 'allowed',
   requestPermission: jest.fn(),
   show: jest.fn(),
   onTap: () => () => undefined,
