@@ -6,6 +6,7 @@ export const MERCHANT_NOTIFICATION_KINDS = [
   'order_cancelled',
   'order_timed_out',
   'preparation_due',
+  'order_stuck',
   'business_paused',
 ] as const;
 export type MerchantNotificationKind = (typeof MERCHANT_NOTIFICATION_KINDS)[number];

@@ -17,6 +17,7 @@ export function createDevSettings(databaseUrl: string, port: number): ServerSett
     corsOrigins: [],
     commissionBasisPoints: 0,
     payoutHoldDays: 7,
+    dailySmsLimit: 1_000_000,
     mapTileUrl: null,
     metricsToken: null,
     legal: {

@@ -39,7 +39,6 @@ CREATE TABLE "users" (
 	"suspended_at" timestamp (3) with time zone,
 	"deletion_requested_at" timestamp (3) with time zone,
 	"erasure_due_at" timestamp (3) with time zone,
-	"erased_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_language" CHECK ("users"."language" in ('pt-BR', 'en'))
 );
@@ -234,13 +233,15 @@ CREATE TABLE "outgoing_messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"channel" text NOT NULL,
+	"purpose" text NOT NULL,
 	"recipient" text NOT NULL,
 	"subject" text NOT NULL,
 	"text" text NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"send_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "outgoing_messages_channel" CHECK ("outgoing_messages"."channel" in ('sms', 'mail'))
+	CONSTRAINT "outgoing_messages_channel" CHECK ("outgoing_messages"."channel" in ('sms', 'mail')),
+	CONSTRAINT "outgoing_messages_purpose" CHECK ("outgoing_messages"."purpose" in ('backstop', 'notice'))
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -263,7 +264,7 @@ CREATE TABLE "notifications" (
 	"read" boolean DEFAULT false NOT NULL,
 	"backstop_at" timestamp (3) with time zone,
 	"sent_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "notifications_kind" CHECK ("notifications"."kind" in ('pending_payment', 'paid', 'accepted', 'preparing', 'ready', 'out_for_delivery', 'delivered', 'picked_up', 'payment_failed', 'rejected', 'cancelled', 'new_order', 'order_cancelled', 'order_timed_out', 'preparation_due', 'business_paused', 'item_removed', 'refund', 'general'))
+	CONSTRAINT "notifications_kind" CHECK ("notifications"."kind" in ('pending_payment', 'paid', 'accepted', 'preparing', 'ready', 'out_for_delivery', 'delivered', 'picked_up', 'payment_failed', 'rejected', 'cancelled', 'new_order', 'order_cancelled', 'order_timed_out', 'preparation_due', 'order_stuck', 'business_paused', 'item_removed', 'refund', 'general'))
 );
 --> statement-breakpoint
 CREATE TABLE "push_deliveries" (
@@ -276,6 +277,7 @@ CREATE TABLE "push_deliveries" (
 CREATE TABLE "operator_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid,
+	"system_user_name" text,
 	"type" text NOT NULL,
 	"reason" text NOT NULL,
 	"amount_cents" bigint,
@@ -283,7 +285,7 @@ CREATE TABLE "operator_actions" (
 	"business_id" uuid,
 	"account_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "operator_actions_type" CHECK ("operator_actions"."type" in ('grant_operator', 'revoke_operator', 'cancel_order', 'refund_order', 'retry_refund', 'settle_refund', 'dismiss_payment_flag', 'answer_problem_report', 'hide_review', 'keep_review', 'suspend_business', 'restore_business', 'suspend_account', 'restore_account', 'create_payout_batch', 'mark_payout_paid', 'cancel_payout'))
+	CONSTRAINT "operator_actions_type" CHECK ("operator_actions"."type" in ('grant_operator', 'revoke_operator', 'cancel_order', 'refund_order', 'retry_refund', 'take_over_refund', 'hand_back_refund', 'settle_refund', 'dismiss_payment_flag', 'answer_problem_report', 'hide_review', 'keep_review', 'suspend_business', 'restore_business', 'suspend_account', 'restore_account', 'create_payout_batch', 'mark_payout_paid', 'cancel_payout'))
 );
 --> statement-breakpoint
 CREATE TABLE "order_adjustments" (
@@ -472,6 +474,7 @@ CREATE TABLE "refunds" (
 	"due_at" timestamp (3) with time zone,
 	"flagged_at" timestamp (3) with time zone,
 	"flag_reason" text,
+	"taken_over_by" uuid,
 	"manual_reference" text,
 	"completed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -589,6 +592,7 @@ ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_order_id_orders_id
 ALTER TABLE "refund_attempts" ADD CONSTRAINT "refund_attempts_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_capture_id_captures_id_fk" FOREIGN KEY ("capture_id") REFERENCES "public"."captures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_taken_over_by_users_id_fk" FOREIGN KEY ("taken_over_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "author_blocks" ADD CONSTRAINT "author_blocks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -59,6 +59,7 @@ const variablesSchema = z
       .regex(/^\d{1,2}([.,]\d{1,2})?$/, 'must be a percentage from 0 to 99.99')
       .default('0'),
     PAYOUT_HOLD_DAYS: createIntegerSchema(0, 365, 7),
+    DAILY_SMS_LIMIT: createIntegerSchema(10, 10_000_000, 2000),
     MAP_TILE_URL: z.string().startsWith('https://', 'must be an https URL template').optional(),
     WELL_KNOWN_DIRECTORY: z.string().refine(existsSync, 'must name a directory that exists').optional(),
     OPERATOR_NAME: requiredTextSchema,
@@ -97,6 +98,7 @@ function createServerSettings(variables: z.output<typeof variablesSchema>): Serv
     corsOrigins: variables.CORS_ORIGINS,
     commissionBasisPoints: Math.round(Number(variables.COMMISSION_PERCENT.replace(',', '.')) * 100),
     payoutHoldDays: variables.PAYOUT_HOLD_DAYS,
+    dailySmsLimit: variables.DAILY_SMS_LIMIT,
     mapTileUrl: variables.MAP_TILE_URL ?? null,
     metricsToken: variables.METRICS_TOKEN ?? null,
     legal: {

@@ -20,6 +20,8 @@ export interface ServerSettings {
   corsOrigins: string[];
   commissionBasisPoints: number;
   payoutHoldDays: number;
+  /** The most SMS that all processes together send in 24 hours. */
+  dailySmsLimit: number;
   mapTileUrl: string | null;
   /** The bearer token for /metrics; null turns the route off. */
   metricsToken: string | null;

@@ -1,5 +1,6 @@
 import { accountCleanupWorker, codeCleanupWorker } from './accounts/cleanup-worker';
 import { preparationWorker } from './counter/preparation-worker';
+import { stuckOrderWorker } from './counter/stuck-orders';
 import { rateLimitCleanupWorker } from './http/rate-limit';
 import type { Worker } from './jobs/scheduler';
 import { messageWorker } from './messages/message-queue';
@@ -28,6 +29,7 @@ export const workers: Worker[] = [
   acceptTimeoutWorker,
   refundWorker,
   preparationWorker,
+  stuckOrderWorker,
   backstopWorker,
   messageWorker,
   photoCleanupWorker,

@@ -44,6 +44,7 @@ test('each item of the queue is cleared by its own action', async ({ server, ope
   await expect(page.getByRole('button', { name: 'Refunds · 2' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry now' })).toBeVisible();
   await captureScreen(page, 'console-queue-wide');
+  await performAction(page.getByRole('group', { name: belowMinimum.order.code }), 'Take over');
 
   for (const [name, order] of Object.entries(ordersByAction)) {
     await test.step(name, async () => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCounter } from '../support/counter-factories';
+import { createStuckOrder } from '../support/operator-factories';
 import { installBrowserSpies, hideTab, listNotificationTitles } from './support/browser-spies';
 import { clickCardButton } from './support/counter-page';
 import { expect, test } from './support/fixtures';
@@ -114,4 +115,18 @@ test('the bell counts unread notifications until the list is opened', async ({ s
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+});
+
+test('the reminder of a stuck order opens it for the merchant', async ({ server, openApp }) => {
+  const { customer, shop, owner } = await createCounter(server);
+  const order = await createStuckOrder(server, customer, shop);
+  await server.runWorkers();
+  const page = await openApp(owner, '/notifications');
+  const reminder = page.getByRole('button', { name: /Order still open/ });
+  await expect(reminder).toBeVisible();
+  await captureScreen(page, 'notifications-stuck-order');
+
+  await reminder.click();
+
+  await expect(page).toHaveURL(`/app/merchant/order/${order.id}`);
 });

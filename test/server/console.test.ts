@@ -136,6 +136,8 @@ describe('the queue', () => {
     const { order, getOrder } = await createPaidScenario(server, { paymentMethod: 'card' });
     await refundOrder(operator, order, 50);
     const item = await waitForQueueItem(server, operator, order);
+    expect(item.reason).toBe('below_minimum');
+    await operator.api.post(`/operator/refunds/${item.id}/take-over`, REASON);
     await operator.api.post(`/operator/refunds/${item.id}/settle`, { bankReference: 'E77' });
     expect((await getOrder()).refunds).toMatchObject([{ status: 'done' }]);
     expect(await getDetails(order)).toMatchObject({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { userInfo } from 'node:os';
 import { describe, expect, test } from 'vitest';
 import { changeOperatorRole } from '@freguesia/server/operator/role-commands';
 import { routes } from '@freguesia/server/routes';
@@ -30,6 +31,7 @@ describe('the operator role', () => {
     expect(await getLastAction()).toMatchObject({
       type: 'grant_operator',
       operator: null,
+      systemUserName: expect.stringContaining(userInfo().username),
       accountName: 'Nina Reis',
     });
   });

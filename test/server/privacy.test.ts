@@ -4,19 +4,8 @@ import { createStaffMember, signInByPhone } from '../support/account-factories';
 import { listTablesContaining } from '../support/database-dump';
 import { createShop, createUser } from '../support/factories';
 import { createFullScenario } from '../support/full-scenario';
-import {
-  createOperator,
-  createPayableShop,
-  createPayout,
-  markPayoutPaid,
-  PAYOUT_KEY,
-} from '../support/operator-factories';
-import {
-  advanceOrder,
-  createCompletedOrder,
-  createPaidOrder,
-  waitForOrderStatus,
-} from '../support/order-factories';
+import { createPayout, markPayoutPaid } from '../support/operator-factories';
+import { advanceOrder, createPaidOrder, waitForOrderStatus } from '../support/order-factories';
 import { startAuditedServer } from '../support/order-suite';
 
 const server = await startAuditedServer({ payoutHoldDays: 0 });
@@ -176,23 +165,5 @@ describe('erasure', () => {
 
     await server.advanceClock(HOUR_MS);
     expect((await shop.owner.api.get(`/orders/${order.id}`)).customer).toBeNull();
-  });
-
-  test("keeps a merchant's payout key until the balance is paid", async () => {
-    const [shop, customer, operator] = await Promise.all([
-      createPayableShop(server),
-      createUser(server),
-      createOperator(server),
-    ]);
-    const { totalCents } = await createCompletedOrder(server, customer, shop);
-    await shop.owner.api.delete('/me');
-    await server.advanceClock(30 * DAY_MS);
-
-    const payout = await createPayout(operator, shop);
-    expect(payout.amountCents).toBe(totalCents);
-    expect(JSON.stringify(payout)).toContain(PAYOUT_KEY.value);
-    await markPayoutPaid(operator, payout);
-    await server.advanceClock(HOUR_MS);
-    expect(await listTablesContaining(server, new RegExp(PAYOUT_KEY.value))).toEqual([]);
   });
 });

@@ -26,6 +26,8 @@ export const OPERATOR_ACTION_TYPES = [
   'cancel_order',
   'refund_order',
   'retry_refund',
+  'take_over_refund',
+  'hand_back_refund',
   'settle_refund',
   'dismiss_payment_flag',
   'answer_problem_report',
@@ -46,6 +48,8 @@ export const operatorActionSchema = z.object({
   type: z.enum(OPERATOR_ACTION_TYPES),
   /** Null for an action taken on the command line. */
   operator: z.object({ name: z.string(), email: z.string().nullable() }).nullable(),
+  /** The operating-system user who ran the command. */
+  systemUserName: z.string().nullable(),
   reason: z.string(),
   amountCents: z.number().nullable(),
   orderId: z.string().nullable(),
@@ -67,7 +71,8 @@ export const orderSummarySchema = z.object({
 });
 export type OrderSummary = z.output<typeof orderSummarySchema>;
 
-export const QUEUE_KINDS = ['refund', 'payment', 'stuck_order', 'problem_report', 'review'] as const;
+const ORDER_QUEUE_KINDS = ['refund', 'payment', 'stuck_order', 'problem_report', 'review'] as const;
+export const QUEUE_KINDS = [...ORDER_QUEUE_KINDS, 'closed_business'] as const;
 export type QueueKind = (typeof QUEUE_KINDS)[number];
 const FLAG_REASONS = [
   'below_minimum',
@@ -82,18 +87,37 @@ const FLAG_REASONS = [
 export const queueQuerySchema = pageQuerySchema.extend({ kind: z.enum(QUEUE_KINDS).optional() });
 export type QueueQuery = z.output<typeof queueQuerySchema>;
 
-export const queueItemSchema = z.object({
+const orderQueueItemSchema = z.object({
   /** The id of the refund, problem report or review. For the other kinds it is the order's. */
   id: z.string(),
-  kind: z.enum(QUEUE_KINDS),
+  kind: z.enum(ORDER_QUEUE_KINDS),
   reason: z.enum([...FLAG_REASONS, ...PROBLEM_CATEGORIES, ...REVIEW_REPORT_REASONS]),
   /** The provider's last answer, the customer's message or the review's comment. */
   detail: z.string().nullable(),
   /** The refund's amount, else the order's total. */
   amountCents: z.number(),
+  /** The name of the operator who took the refund over. */
+  takenOverBy: z.string().nullable(),
   order: orderSummarySchema,
   waitingSince: instantSchema,
 });
+export type OrderQueueItem = z.output<typeof orderQueueItemSchema>;
+
+/** A business that is owed money, whose deleted owner's data is not erased yet. */
+const closedBusinessQueueItemSchema = z.object({
+  id: z.string(),
+  kind: z.literal('closed_business'),
+  businessName: z.string(),
+  amountCents: z.number(),
+  erasureAt: instantSchema,
+  waitingSince: instantSchema,
+});
+export type ClosedBusinessQueueItem = z.output<typeof closedBusinessQueueItemSchema>;
+
+export const queueItemSchema = z.discriminatedUnion('kind', [
+  orderQueueItemSchema,
+  closedBusinessQueueItemSchema,
+]);
 export type QueueItem = z.output<typeof queueItemSchema>;
 
 export const overviewSchema = z.object({
@@ -140,7 +164,7 @@ export const orderDetailsSchema = z.object({
     reversed: z.number(),
   }),
   moneyEvents: z.array(moneyEventSchema),
-  queueItems: z.array(queueItemSchema),
+  queueItems: z.array(orderQueueItemSchema),
   problemReports: z.array(problemReportSchema),
   review: z
     .object({

@@ -48,13 +48,32 @@ export const balanceSchema = balanceAmountsSchema.extend({
   businessName: z.string(),
   paidOutCents: z.number(),
   holdDays: z.number(),
+  /** True once the owner has deleted their account. */
+  isClosed: z.boolean(),
   blockers: z.array(z.enum(PAYOUT_BLOCKERS)),
 });
 export type Balance = z.output<typeof balanceSchema>;
 
-/** Whether a batch would pay the business. A batch that names a suspended business pays it too. */
-export function isPayable({ availableCents, blockers }: Balance, { isNamed = false } = {}): boolean {
-  return availableCents > 0 && blockers.every((blocker) => isNamed && blocker === 'suspended');
+/** A longer hold leaves under a week to pay a closed business before its payout key is erased. */
+const MAX_CLOSED_HOLD_DAYS = 21;
+
+/** Whether a batch for all businesses would pay this one. */
+export function isPayable({ availableCents, blockers }: Balance): boolean {
+  return availableCents > 0 && blockers.length === 0;
+}
+
+/**
+ * What a batch that names the business pays. It ignores a suspension and, because no one is left to
+ * provide them, a closed business's missing details.
+ */
+export function calculateNamedPayoutCents(balance: Balance): number {
+  const { blockers, isClosed, availableCents, heldCents, holdDays } = balance;
+  const isBlocked = isClosed
+    ? blockers.includes('payout_pending')
+    : blockers.some((blocker) => blocker !== 'suspended');
+  if (isBlocked) return 0;
+  const isHoldWaived = isClosed && holdDays > MAX_CLOSED_HOLD_DAYS;
+  return Math.max(0, availableCents + (isHoldWaived ? heldCents : 0));
 }
 
 export const balanceTotalsSchema = balanceAmountsSchema.extend({
@@ -95,7 +114,7 @@ export const payoutSchema = z.object({
   businessId: z.string(),
   businessName: z.string(),
   amountCents: z.number(),
-  /** As frozen by the batch. Null once the owner's data is erased. */
+  /** As frozen by the batch. Null if a closed business had none, and once the owner's data is erased. */
   payee: payeeSchema.nullable(),
   /** True if the payout is pending and the owner has since set another key. */
   isKeyOutdated: z.boolean(),
@@ -108,7 +127,7 @@ export type Payout = z.output<typeof payoutSchema>;
 
 export const payoutBatchInputSchema = z.object({
   reason: reasonSchema,
-  /** Pays this business alone, even if it is suspended. */
+  /** Pays this business alone, even if it is suspended, or closed with no payee. */
   businessId: idSchema.optional(),
 });
 export type PayoutBatchInput = z.output<typeof payoutBatchInputSchema>;

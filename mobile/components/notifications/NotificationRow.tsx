@@ -27,6 +27,7 @@ const KIND_STYLES: Record<NotificationKind, { tone: StatusTone; icon: LucideIcon
   order_cancelled: ORDER_STATUS_STYLES.cancelled,
   order_timed_out: { tone: 'danger', icon: TimerOff },
   preparation_due: { tone: 'warning', icon: AlarmClock },
+  order_stuck: { tone: 'warning', icon: AlarmClock },
   business_paused: { tone: 'warning', icon: CirclePause },
   item_removed: { tone: 'warning', icon: PackageMinus },
   refund: { tone: 'info', icon: Undo2 },

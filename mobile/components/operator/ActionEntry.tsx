@@ -23,6 +23,8 @@ const ICONS: Record<OperatorActionType, LucideIcon> = {
   cancel_order: Ban,
   refund_order: Undo2,
   retry_refund: Undo2,
+  take_over_refund: Undo2,
+  hand_back_refund: Undo2,
   settle_refund: Undo2,
   dismiss_payment_flag: ShieldAlert,
   answer_problem_report: LifeBuoy,
@@ -56,7 +58,7 @@ export function ActionEntry({ action, subject, timeZone }: ActionEntryProps): Re
   const signature = [
     formatDateTime(action.createdAt, timeZone),
     operator?.name ?? t('operator.log.commandLine'),
-    operator?.email,
+    operator?.email ?? action.systemUserName,
   ];
   return (
     <View className="shrink grow flex-row gap-3">

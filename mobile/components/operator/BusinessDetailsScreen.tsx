@@ -1,5 +1,5 @@
 import type { BusinessDetails } from '@freguesia/core/api/operator';
-import { isPayable } from '@freguesia/core/api/payouts';
+import { calculateNamedPayoutCents } from '@freguesia/core/api/payouts';
 import type { Review } from '@freguesia/core/api/reviews';
 import { formatMoney } from '@freguesia/core/money';
 import { formatPixKey } from '@freguesia/core/pix-key';
@@ -48,6 +48,7 @@ function ContactsCard({ business }: { business: BusinessDetails }): ReactNode {
 function PayeeCard({ business }: { business: BusinessDetails }): ReactNode {
   const { t } = useTranslation();
   const { key, taxId, balance } = business;
+  const payoutCents = calculateNamedPayoutCents(balance);
   const missing = t('operator.businesses.missing');
   return (
     <Card title={t('operator.businesses.payoutDetails')} className="wide:flex-1">
@@ -60,14 +61,14 @@ function PayeeCard({ business }: { business: BusinessDetails }): ReactNode {
           <DetailRow label={t('operator.businesses.keyUpdatedAt')} value={formatDateTime(key.updatedAt)} />
         )}
       </View>
-      {isPayable(balance, { isNamed: true }) && (
+      {payoutCents > 0 && (
         <ButtonRow>
           <ActionButton
             label={t('operator.businesses.payAlone')}
             action={{
               type: 'create_payout_batch',
               businessId: business.id,
-              subject: `${business.name} · ${formatMoney(balance.availableCents)}`,
+              subject: `${business.name} · ${formatMoney(payoutCents)}`,
             }}
           />
         </ButtonRow>

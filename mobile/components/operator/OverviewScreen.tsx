@@ -13,6 +13,7 @@ import { FigureCard, FigureRow } from '@/components/ui/FigureCard';
 import { Text } from '@/components/ui/Text';
 import { useOverview, useQueue } from '@/hooks/useConsole';
 import { formatNumber } from '@/lib/format';
+import { ClosedBusinessCard } from './ClosedBusinessCard';
 import { ConsoleList } from './ConsoleList';
 import { ListSummary } from './ListSummary';
 import { QueueCard } from './QueueCard';
@@ -53,7 +54,7 @@ function TodayFigures({ overview: { today, activeOrderCount } }: { overview: Ove
 }
 
 function renderQueueItem(item: QueueItem): ReactElement {
-  return <QueueCard item={item} />;
+  return item.kind === 'closed_business' ? <ClosedBusinessCard item={item} /> : <QueueCard item={item} />;
 }
 
 export function OverviewScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import type { QueueItem, QueueKind } from '@freguesia/core/api/operator';
+import type { OrderQueueItem } from '@freguesia/core/api/operator';
 import { formatMoney } from '@freguesia/core/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,16 +15,17 @@ import type { TextActionType } from './console-actions';
 import { QUEUE_STYLES } from './queue-styles';
 import { Quote } from './Quote';
 
-const ACTIONS_BY_KIND: Record<QueueKind, TextActionType[]> = {
-  refund: ['retry_refund', 'settle_refund'],
+const ACTIONS_BY_KIND: Record<OrderQueueItem['kind'], TextActionType[]> = {
+  refund: ['retry_refund', 'take_over_refund'],
   payment: ['dismiss_payment_flag'],
   stuck_order: ['cancel_order'],
   problem_report: ['answer_problem_report'],
   review: ['hide_review', 'keep_review'],
 };
 
-function listActionTypes({ kind, reason }: QueueItem): TextActionType[] {
-  return reason === 'below_minimum' ? ['settle_refund'] : ACTIONS_BY_KIND[kind];
+function listActionTypes({ kind, reason, takenOverBy }: OrderQueueItem): TextActionType[] {
+  if (takenOverBy) return ['settle_refund', 'hand_back_refund'];
+  return reason === 'below_minimum' ? ['take_over_refund'] : ACTIONS_BY_KIND[kind];
 }
 
 /** `isOnOrderScreen` leaves out the link to the order and highlights the card. */
@@ -32,11 +33,11 @@ export function QueueCard({
   item,
   isOnOrderScreen = false,
 }: {
-  item: QueueItem;
+  item: OrderQueueItem;
   isOnOrderScreen?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, kind, order, detail } = item;
+  const { id, kind, order, detail, takenOverBy } = item;
   const title = t(`operator.queue.kinds.${kind}`);
   const orderName = t('orders.orderCode', { code: order.code });
   const amount = formatMoney(item.amountCents);
@@ -62,7 +63,11 @@ export function QueueCard({
         </View>
       </View>
       <View className="grow gap-2">
-        <Text variant="label">{t(`operator.queue.reasons.${item.reason}`)}</Text>
+        <Text variant="label">
+          {takenOverBy
+            ? t('operator.queue.takenOver', { name: takenOverBy })
+            : t(`operator.queue.reasons.${item.reason}`)}
+        </Text>
         <Quote text={detail} />
       </View>
       <ButtonRow>

@@ -15,6 +15,8 @@ const TEXT_ACTIONS = {
   cancel_order: { path: 'orders/:id/cancel', field: 'reason', isDestructive: true },
   dismiss_payment_flag: { path: 'orders/:id/dismiss-payment-flag', field: 'reason' },
   retry_refund: { path: 'refunds/:id/retry', field: 'reason' },
+  take_over_refund: { path: 'refunds/:id/take-over', field: 'reason' },
+  hand_back_refund: { path: 'refunds/:id/hand-back', field: 'reason', isDestructive: true },
   settle_refund: { path: 'refunds/:id/settle', field: 'bankReference' },
   answer_problem_report: { path: 'problem-reports/:id/answer', field: 'answer' },
   hide_review: { path: 'reviews/:id/hide', field: 'reason', isDestructive: true },

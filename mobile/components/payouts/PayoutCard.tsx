@@ -57,6 +57,7 @@ export function PayoutCard({ payout, title, timeZone, children }: PayoutCardProp
         ) : null}
       </View>
       {payout.isKeyOutdated && <Notice tone="warning" message={t('payouts.transfers.keyOutdated')} />}
+      {!payee && status === 'pending' && <Notice message={t('payouts.transfers.noPayee')} />}
       {children}
     </Card>
   );

@@ -7,23 +7,25 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useUser } from '@/hooks/useUser';
 import { deleteAccount, downloadAccountData } from '@/lib/account';
 import { confirm } from '@/lib/confirm';
+import { fetchDeletionMessage } from '@/lib/deletion-message';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { ProfileSection } from './ProfileSection';
 
 export function PrivacySection(): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useUser().memberships.some(({ role }) => role === 'owner');
+  const user = useUser();
   const download = useMutation({ mutationFn: downloadAccountData, onError: showErrorToast });
+  const deletionMessage = useMutation({ mutationFn: fetchDeletionMessage, onError: showErrorToast });
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast(t('profile.deleted')),
     onError: showErrorToast,
   });
 
-  async function confirmDeletion(): Promise<void> {
+  async function confirmDeletion(message: string): Promise<void> {
     const isConfirmed = await confirm({
       title: t('profile.deleteTitle'),
-      message: t('profile.deleteMessage') + (isOwner ? `\n\n${t('profile.deleteOwnerMessage')}` : ''),
+      message,
       confirmLabel: t('profile.delete'),
       destructive: true,
     });
@@ -42,8 +44,10 @@ export function PrivacySection(): ReactNode {
         destructive
         icon={Trash}
         label={t('profile.delete')}
-        loading={deletion.isPending}
-        onPress={confirmDeletion}
+        loading={deletionMessage.isPending || deletion.isPending}
+        onPress={() =>
+          deletionMessage.mutate(user, { onSuccess: (message) => void confirmDeletion(message) })
+        }
       />
     </ProfileSection>
   );

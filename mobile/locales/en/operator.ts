@@ -23,6 +23,11 @@ export const operator = {
   queue: {
     title: 'Needs attention',
     openOrder: 'View order',
+    openBusiness: 'View business',
+    takenOver:
+      '{{name}} took this refund over, to pay the customer another way. Automatic attempts have stopped.',
+    payBeforeErasure:
+      'The owner deleted their account. Pay the balance before {{date}}, when their contact and payout details are erased.',
     empty: 'Nothing needs you',
     emptyHint: 'Failing refunds, late orders and reports appear here as they happen.',
     kinds: {
@@ -31,6 +36,7 @@ export const operator = {
       stuck_order: 'Stuck order',
       problem_report: 'Problem report',
       review: 'Reported review',
+      closed_business: 'Closed business',
     },
     filters: {
       refund: 'Refunds',
@@ -38,15 +44,16 @@ export const operator = {
       stuck_order: 'Stuck orders',
       problem_report: 'Problems',
       review: 'Reviews',
+      closed_business: 'Closed businesses',
     },
     reasons: {
-      below_minimum: 'Too small for the card gateway. Pay the customer another way.',
+      below_minimum: 'Too small for the card gateway. Take it over, then pay the customer another way.',
       failing: 'The provider keeps failing this refund.',
       needs_review: 'The provider asks for a check in its own dashboard.',
       unconfirmed: 'The provider has not confirmed this refund for days.',
       reversed: 'The provider took the money back after a dispute.',
       unresolved: 'The provider has not said how this charge ended.',
-      overdue: 'Over an hour past its estimate. Call the business before cancelling.',
+      overdue: 'Over an hour past its estimate. Only the business can finish it, so call before cancelling.',
       not_received: 'The customer says the order didn’t arrive.',
       wrong_items: 'The customer reports a wrong or missing item.',
       poor_quality: 'The customer reports poor quality.',
@@ -205,9 +212,19 @@ export const operator = {
       effect: 'Asks the provider again, without waiting for the next automatic attempt.',
       done: 'Refund retry requested',
     },
+    take_over_refund: {
+      label: 'Take over',
+      effect: 'Stops the automatic attempts. Only after this, pay the customer yourself and record it here.',
+      done: 'Refund taken over',
+    },
+    hand_back_refund: {
+      label: 'Hand back',
+      effect: 'Only do this if nobody has paid the customer: the automatic attempts start again.',
+      done: 'Refund handed back',
+    },
     settle_refund: {
       label: 'Paid another way',
-      effect: 'Records that you paid the customer yourself, and stops the automatic attempts.',
+      effect: 'Do this once your bank confirms the payment. The customer sees the refund as done.',
       done: 'Refund recorded as paid',
     },
     dismiss_payment_flag: {

@@ -86,6 +86,8 @@ export const payouts = {
     taxId: 'CPF or CNPJ',
     bankReference: 'Bank reference',
     paidAt: 'Confirmed',
+    noPayee:
+      'This closed business has no payout details, so it is not in the file. Pay its owner as you agreed with them.',
     keyOutdated:
       'The PIX key was changed after this payout was created. It still goes to the key shown here.',
     empty: 'No payouts yet',

@@ -25,6 +25,11 @@ export const operator: typeof en = {
   queue: {
     title: 'Pendências',
     openOrder: 'Ver pedido',
+    openBusiness: 'Ver loja',
+    takenOver:
+      '{{name}} assumiu este reembolso para pagar o cliente por outro meio. As tentativas automáticas pararam.',
+    payBeforeErasure:
+      'O responsável excluiu a conta. Pague o saldo antes de {{date}}, quando os contatos e os dados de repasse serão apagados.',
     empty: 'Nenhuma pendência',
     emptyHint: 'Reembolsos com falha, pedidos parados e denúncias aparecem aqui assim que acontecem.',
     kinds: {
@@ -33,6 +38,7 @@ export const operator: typeof en = {
       stuck_order: 'Pedido parado',
       problem_report: 'Problema relatado',
       review: 'Avaliação denunciada',
+      closed_business: 'Loja encerrada',
     },
     filters: {
       refund: 'Reembolsos',
@@ -40,15 +46,17 @@ export const operator: typeof en = {
       stuck_order: 'Pedidos parados',
       problem_report: 'Problemas',
       review: 'Avaliações',
+      closed_business: 'Lojas encerradas',
     },
     reasons: {
-      below_minimum: 'Valor abaixo do mínimo do cartão. Pague o cliente por outro meio.',
+      below_minimum: 'Valor abaixo do mínimo do cartão. Assuma o reembolso e pague o cliente por outro meio.',
       failing: 'O provedor não está conseguindo fazer este reembolso.',
       needs_review: 'O provedor pede uma conferência no painel dele.',
       unconfirmed: 'O provedor está há dias sem confirmar este reembolso.',
       reversed: 'O provedor devolveu o dinheiro após uma contestação.',
       unresolved: 'O provedor não informou o resultado desta cobrança.',
-      overdue: 'Mais de uma hora além da previsão. Ligue para a loja antes de cancelar.',
+      overdue:
+        'Mais de uma hora além da previsão. Só a loja pode concluir o pedido; ligue antes de cancelar.',
       not_received: 'O cliente diz que o pedido não chegou.',
       wrong_items: 'O cliente relata item errado ou faltando.',
       poor_quality: 'O cliente reclama da qualidade.',
@@ -206,9 +214,19 @@ export const operator: typeof en = {
       effect: 'Pede de novo ao provedor, sem esperar a próxima tentativa automática.',
       done: 'Nova tentativa solicitada',
     },
+    take_over_refund: {
+      label: 'Assumir',
+      effect: 'Interrompe as tentativas automáticas. Só depois disso, pague o cliente e registre aqui.',
+      done: 'Reembolso assumido',
+    },
+    hand_back_refund: {
+      label: 'Voltar ao automático',
+      effect: 'Só faça isso se ninguém pagou o cliente: as tentativas automáticas recomeçam.',
+      done: 'Reembolso de volta ao automático',
+    },
     settle_refund: {
       label: 'Paguei por fora',
-      effect: 'Registra que você pagou o cliente por outro meio e encerra as tentativas automáticas.',
+      effect: 'Faça isso depois que o banco confirmar o pagamento. O cliente vê o reembolso como concluído.',
       done: 'Reembolso registrado como pago',
     },
     dismiss_payment_flag: {

@@ -89,6 +89,8 @@ export const payouts: typeof en = {
     taxId: 'CPF ou CNPJ',
     bankReference: 'ID da transação',
     paidAt: 'Confirmação',
+    noPayee:
+      'Esta loja encerrada não tem dados de repasse e fica fora do arquivo. Pague o responsável como vocês combinaram.',
     keyOutdated:
       'A chave PIX foi trocada depois que este repasse foi criado. Ele será enviado para a chave que aparece aqui.',
     empty: 'Nenhum repasse ainda',

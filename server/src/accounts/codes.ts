@@ -7,6 +7,7 @@ import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { enforceRateLimit } from '../http/rate-limit';
+import { consumeSmsQuota } from '../messages/sms-quota';
 import { type CodePurpose, formatCodeMessage } from './code-texts';
 import { CODES_PER_RECIPIENT } from './rate-limits';
 import { type OneTimeCodeRow, oneTimeCodes } from './tables';
@@ -49,10 +50,13 @@ export async function enforceCodeLimits(
 }
 
 /** Replaces the scope's code. It bypasses the message queue, which would store the code in clear text. */
-export async function sendCode({ db, gateways, clock }: AppContext, delivery: CodeDelivery): Promise<void> {
+export async function sendCode(context: AppContext, delivery: CodeDelivery): Promise<void> {
+  const { db, gateways, clock } = context;
   const { purpose, channel, recipient, language, userId } = delivery;
   const gateway = gateways[channel];
   if (!gateway) throw new ApiError('sms_unavailable', 'This server has no SMS gateway');
+  if (channel === 'sms' && !(await consumeSmsQuota(context, 'code')))
+    throw new ApiError('sms_unavailable', 'The daily limit on SMS codes is exhausted');
 
   const key = createKey(delivery);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

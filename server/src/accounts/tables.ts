@@ -23,8 +23,6 @@ export const users = pgTable(
     deletionRequestedAt: instant(),
     /** When the erasure job next runs for this account. Null once nothing is left to erase. */
     erasureDueAt: instant(),
-    /** When everything but the payout details of unpaid businesses was erased. */
-    erasedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [

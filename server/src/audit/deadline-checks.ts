@@ -21,7 +21,7 @@ export const deadlineChecks: AuditCheck[] = [
       where status in ('open', 'processing', 'needs_review') and (reconcile_at >= ${overdueCutoff}) is not true
       union
       select order_id from refunds
-      where status = 'pending' and flag_reason is distinct from 'below_minimum'
+      where status = 'pending' and flag_reason is distinct from 'below_minimum' and taken_over_by is null
         and (due_at >= ${overdueCutoff}) is not true`,
   },
 ];

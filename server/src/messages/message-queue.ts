@@ -1,12 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@freguesia/core/durations';
+import { getUser } from '../accounts/find-user';
 import type { UserRow } from '../accounts/tables';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { isGatewayError } from '../gateways/gateway-error';
 import { calculateBackoffMs, processDueRows } from '../jobs/due-rows';
 import type { Worker } from '../jobs/scheduler';
-import { outgoingMessages } from './tables';
+import { consumeSmsQuota } from './sms-quota';
+import { type OutgoingMessageRow, outgoingMessages } from './tables';
 
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const MAX_MESSAGE_AGE_MS = DAY_MS;
@@ -18,7 +20,7 @@ export async function enqueueMessage(
   context: AppContext,
   executor: Executor,
   user: MessageRecipient,
-  content: { subject: string; text: string },
+  content: Pick<OutgoingMessageRow, 'purpose' | 'subject' | 'text'>,
 ): Promise<void> {
   const channel = context.gateways.sms && user.isPhoneVerified ? 'sms' : 'mail';
   const recipient = channel === 'sms' ? user.phone : user.email;
@@ -29,9 +31,33 @@ export async function enqueueMessage(
     .values({ ...content, userId: user.id, channel, recipient, sendAt: now, createdAt: now });
 }
 
-async function sendMessage({ db, gateways, clock, logger }: AppContext, id: string): Promise<void> {
+/** Turns an SMS over the quota into an e-mail, or deletes it if there is no address. Retries are not counted. */
+async function applySmsQuota(
+  context: AppContext,
+  message: OutgoingMessageRow,
+): Promise<OutgoingMessageRow | undefined> {
+  const isNewSms = message.channel === 'sms' && message.failureCount === 0;
+  if (!isNewSms || (await consumeSmsQuota(context, message.purpose))) return message;
+
+  const isThisMessage = eq(outgoingMessages.id, message.id);
+  const { email } = await getUser(context.db, message.userId);
+  if (!email) {
+    await context.db.delete(outgoingMessages).where(isThisMessage);
+    return undefined;
+  }
+  const [mail] = await context.db
+    .update(outgoingMessages)
+    .set({ channel: 'mail', recipient: email })
+    .where(isThisMessage)
+    .returning();
+  return mail;
+}
+
+async function sendMessage(context: AppContext, id: string): Promise<void> {
+  const { db, gateways, clock, logger } = context;
   const isThisMessage = eq(outgoingMessages.id, id);
-  const [message] = await db.select().from(outgoingMessages).where(isThisMessage);
+  const [queuedMessage] = await db.select().from(outgoingMessages).where(isThisMessage);
+  const message = queuedMessage && (await applySmsQuota(context, queuedMessage));
   if (!message) return;
 
   try {

@@ -3,6 +3,7 @@ import { users } from '../accounts/tables';
 import { instant, isOneOf } from '../database/columns';
 
 const CHANNELS = ['sms', 'mail'] as const;
+const PURPOSES = ['backstop', 'notice'] as const;
 
 /** The queue of SMS and mail. A row is deleted once it is sent. */
 export const outgoingMessages = pgTable(
@@ -13,6 +14,8 @@ export const outgoingMessages = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     channel: text({ enum: CHANNELS }).notNull(),
+    /** Selects the daily SMS quota. */
+    purpose: text({ enum: PURPOSES }).notNull(),
     recipient: text().notNull(),
     subject: text().notNull(),
     text: text().notNull(),
@@ -23,5 +26,7 @@ export const outgoingMessages = pgTable(
   (table) => [
     index('outgoing_messages_due').on(table.sendAt),
     check('outgoing_messages_channel', isOneOf(table.channel, CHANNELS)),
+    check('outgoing_messages_purpose', isOneOf(table.purpose, PURPOSES)),
   ],
 );
+export type OutgoingMessageRow = typeof outgoingMessages.$inferSelect;

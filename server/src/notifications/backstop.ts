@@ -32,6 +32,7 @@ async function sendBackstop(context: AppContext, notificationId: string): Promis
     const isRequired = notification.kind === 'new_order' ? orderStatus === 'paid' : user.notificationsEnabled;
     if (!isRequired) return;
     await enqueueMessage(context, tx, user, {
+      purpose: 'backstop',
       subject: notification.title,
       text: `Freguesia: ${notification.body}`,
     });

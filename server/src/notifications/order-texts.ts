@@ -14,7 +14,8 @@ export interface OrderTextValues extends Pick<OrderRow, 'code' | 'mode' | 'payme
 }
 
 export type OrderTextKind =
-  Exclude<OrderStatus, 'pending_payment'> | Exclude<MerchantNotificationKind, 'business_paused'>;
+  | Exclude<OrderStatus, 'pending_payment'>
+  | Exclude<MerchantNotificationKind, 'business_paused' | 'order_stuck'>;
 
 /** The other refunds are announced by the notification of the event that caused them. */
 export type StandaloneRefundReason = Exclude<RefundReason, 'rejected' | 'cancelled' | 'missing_item'>;

@@ -4,7 +4,13 @@ import { problemAnswerSchema } from '@freguesia/core/api/problem-reports';
 import type { Route } from '../http/route';
 import { defineActionRoute } from './define-action-route';
 import { answerProblemReport, cancelOrder, dismissPaymentFlag } from './order-actions';
-import { recordManualRefund, refundOrder, requestRefundRetry } from './refund-actions';
+import {
+  cancelManualRefund,
+  recordManualRefund,
+  refundOrder,
+  requestRefundRetry,
+  startManualRefund,
+} from './refund-actions';
 import { hideReviewAsOperator, keepReview } from './review-actions';
 import { changeAccountSuspension, changeBusinessSuspension } from './suspension-actions';
 
@@ -35,8 +41,20 @@ export const operatorActionRoutes: Route[] = [
     apply: requestRefundRetry,
   }),
   defineActionRoute({
+    path: '/operator/refunds/:id/take-over',
+    summary: "Stop a flagged refund's retries, in order to pay it outside the provider",
+    body: reasonInputSchema,
+    apply: startManualRefund,
+  }),
+  defineActionRoute({
+    path: '/operator/refunds/:id/hand-back',
+    summary: 'Resume the retries of a refund that was taken over',
+    body: reasonInputSchema,
+    apply: cancelManualRefund,
+  }),
+  defineActionRoute({
     path: '/operator/refunds/:id/settle',
-    summary: 'Record a refund that was paid outside the provider',
+    summary: 'Record a refund that was taken over and paid outside the provider',
     body: bankReferenceInputSchema,
     apply: recordManualRefund,
   }),

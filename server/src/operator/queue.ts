@@ -1,7 +1,9 @@
-import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { and, count, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema, instantInputSchema } from '@freguesia/core/api/fields';
 import {
+  type OrderQueueItem,
   type Overview,
   QUEUE_KINDS,
   type QueueItem,
@@ -9,20 +11,20 @@ import {
   type QueueQuery,
 } from '@freguesia/core/api/operator';
 import type { Page } from '@freguesia/core/api/pages';
-import { HOUR_MS } from '@freguesia/core/durations';
-import { IN_PROGRESS_STATUSES } from '@freguesia/core/order-states';
+import { MAX_ERASURE_DELAY_MS } from '@freguesia/core/durations';
+import { users } from '../accounts/tables';
+import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
-import { isOneOf } from '../database/columns';
+import { isOrderStuck } from '../counter/stuck-orders';
+import { requireFound } from '../http/errors';
 import { createPage, decodeCursor } from '../http/pagination';
 import { orders } from '../orders/tables';
 import { payments } from '../payments/tables';
+import { merchantBalances } from '../payouts/tables';
 import { problemReports } from '../problem-reports/tables';
 import { refunds } from '../refunds/tables';
 import { reviewReports, reviews } from '../reviews/tables';
 import { orderSummaryColumns } from './find-orders';
-
-/** An accepted order is stuck when it is still unfinished this long after its estimate. */
-const STUCK_AFTER_MS = HOUR_MS;
 
 const cursorSchema = z.tuple([instantInputSchema, idSchema, z.enum(QUEUE_KINDS)]);
 
@@ -41,11 +43,15 @@ function selectQueue(now: Date): SQL {
     from ${payments} where ${isPaymentInQueue}
     union all
     select id, 'stuck_order', id, 'overdue', null, null, estimated_at
-    from ${orders} where ${isOneOf(orders.status, IN_PROGRESS_STATUSES)}
-      and estimated_at < ${new Date(now.getTime() - STUCK_AFTER_MS)}
+    from ${orders} where ${isOrderStuck(now)}
     union all
     select id, 'problem_report', order_id, category, message, null, created_at
     from ${problemReports} where answered_at is null
+    union all
+    select business.id, 'closed_business', null, null, null, balance.owed_cents, account.deletion_requested_at
+    from ${users} account join ${businesses} business on business.owner_id = account.id
+      join ${merchantBalances} balance on balance.business_id = business.id
+    where account.erasure_due_at is not null and balance.owed_cents > 0
     union all (
       select distinct on (review.id) review.id, 'review', review.order_id, report.reason, review.comment,
         null::int, report.created_at
@@ -76,31 +82,42 @@ export async function listQueueItems(
     .select({
       id: sql<string>`queue.id`,
       kind: sql<QueueKind>`queue.kind`,
-      reason: sql<QueueItem['reason']>`queue.reason`,
+      orderId: sql<string | null>`queue.order_id`,
+      reason: sql<OrderQueueItem['reason']>`queue.reason`,
       detail: sql<string | null>`queue.detail`,
-      amountCents: sql<number>`coalesce(queue.amount_cents, ${orders.totalCents})`,
+      amountCents: sql<number | null>`queue.amount_cents::float8`,
       waitingSince: sql`queue.waiting_since`.mapWith(orders.createdAt),
-      order: orderSummaryColumns,
+      businessName: sql<string>`(select name from ${businesses} where id = queue.id)`,
+      takenOverBy: sql<string | null>`(
+        select name from ${users} where id = (select taken_over_by from ${refunds} where id = queue.id)
+      )`,
     })
-    .from(orders)
-    .innerJoin(selectQueue(clock.now()), sql`queue.order_id = ${orders.id}`)
+    .from(selectQueue(clock.now()))
     .where(
       and(
         kind && sql`queue.kind = ${kind}`,
-        orderId ? eq(orders.id, orderId) : undefined,
+        orderId ? sql`queue.order_id = ${orderId}` : undefined,
         isAfterCursor(cursor),
       ),
     )
     .orderBy(sql`queue.waiting_since, queue.id, queue.kind`)
     .limit(limit + 1);
-  return createPage(
-    rows,
-    limit,
-    (row) => [row.waitingSince, row.id, row.kind],
-    ({ order, ...row }) => ({
+  const orderIds = rows.flatMap((row) => row.orderId ?? []);
+  const summaries = await db.select(orderSummaryColumns).from(orders).where(inArray(orders.id, orderIds));
+
+  function presentItem(row: (typeof rows)[number]): QueueItem {
+    const summary = summaries.find(({ id }) => id === row.orderId);
+    const item = {
       ...row,
-      order: { ...order, createdAt: order.createdAt.toISOString() },
+      amountCents: row.amountCents ?? requireFound(summary, 'Order').totalCents,
       waitingSince: row.waitingSince.toISOString(),
-    }),
-  );
+    };
+    if (row.kind === 'closed_business') {
+      const erasureAt = addMilliseconds(row.waitingSince, MAX_ERASURE_DELAY_MS).toISOString();
+      return { ...item, kind: row.kind, erasureAt };
+    }
+    const order = requireFound(summary, 'Order');
+    return { ...item, kind: row.kind, order: { ...order, createdAt: order.createdAt.toISOString() } };
+  }
+  return createPage(rows, limit, (row) => [row.waitingSince, row.id, row.kind], presentItem);
 }

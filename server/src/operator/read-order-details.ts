@@ -66,7 +66,7 @@ export async function readOrderDetails(context: AppContext, orderId: string): Pr
     refundableCents: await readRefundableCents(db, orderId),
     moneyEvents: await listMoneyEvents(db, orderId),
     problemReports: await listProblemReports(db, orderId),
-    queueItems: (await listQueueItems(context, page)).items,
+    queueItems: (await listQueueItems(context, page)).items.filter((item) => item.kind !== 'closed_business'),
     actions: (await listActions(db, page)).items,
   };
 }

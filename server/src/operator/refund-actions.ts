@@ -1,9 +1,11 @@
 import type { OperatorActionType } from '@freguesia/core/api/operator';
 import {
   createOperatorRefund,
+  handBackRefund,
   type OperatorRefundResult,
   retryRefund,
   settleRefundManually,
+  takeOverRefund,
 } from '../refunds/operator-refunds';
 import type { ActionRequest, ActionResult } from './record-action';
 
@@ -31,6 +33,14 @@ export async function refundOrder({
 
 export async function requestRefundRetry({ context, tx, id, body }: ActionRequest): Promise<ActionResult> {
   return describeResult(await retryRefund(context, tx, id), 'retry_refund', body.reason);
+}
+
+export async function startManualRefund({ tx, operatorId, id, body }: ActionRequest): Promise<ActionResult> {
+  return describeResult(await takeOverRefund(tx, id, operatorId), 'take_over_refund', body.reason);
+}
+
+export async function cancelManualRefund({ context, tx, id, body }: ActionRequest): Promise<ActionResult> {
+  return describeResult(await handBackRefund(context, tx, id), 'hand_back_refund', body.reason);
 }
 
 export async function recordManualRefund({

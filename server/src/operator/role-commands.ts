@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import { eq } from 'drizzle-orm';
 import { emailSchema } from '@freguesia/core/api/fields';
 import { lockUser } from '../accounts/find-user';
@@ -5,6 +6,21 @@ import { users } from '../accounts/tables';
 import { type Command, CommandError } from '../cli/command';
 import { type Database, runTransaction } from '../database/connection';
 import { recordAction } from './record-action';
+
+function getProcessUserName(): string {
+  try {
+    return userInfo().username;
+  } catch {
+    // A container may run under a uid that has no passwd entry.
+    return `uid ${process.getuid?.()}`;
+  }
+}
+
+/** Under sudo the process belongs to a service account, so the person who invoked it is named too. */
+function getSystemUserName(): string {
+  const { SUDO_USER } = process.env;
+  return SUDO_USER ? `${getProcessUserName()} (sudo: ${SUDO_USER})` : getProcessUserName();
+}
 
 /** The only writer of `users.isOperator`. Sessions read the role on every request, so it applies at once. */
 export async function changeOperatorRole(
@@ -29,6 +45,7 @@ export async function changeOperatorRole(
       type: `${verb}_operator`,
       reason: `npm run operator -- ${verb}`,
       accountId: user.id,
+      systemUserName: getSystemUserName(),
     });
   });
 }

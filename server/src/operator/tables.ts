@@ -12,6 +12,8 @@ export const operatorActions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Null for an action taken on the command line. */
     operatorId: uuid().references(() => users.id),
+    /** The operating-system user who ran the command. */
+    systemUserName: text(),
     type: text({ enum: OPERATOR_ACTION_TYPES }).notNull(),
     reason: text().notNull(),
     amountCents: bigint({ mode: 'number' }),

@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { isPayable, type PayoutBatch, type PayoutBatchInput } from '@freguesia/core/api/payouts';
+import {
+  calculateNamedPayoutCents,
+  isPayable,
+  type PayoutBatch,
+  type PayoutBatchInput,
+} from '@freguesia/core/api/payouts';
 import type { AppContext } from '../context';
-import { runTransaction } from '../database/connection';
+import { runTransaction, type Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { recordAction } from '../operator/record-action';
@@ -12,6 +17,10 @@ import { payoutBatches, payouts } from './tables';
 /** Keeps one INSERT under PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;
 
+export async function lockBatchCreation(tx: Transaction): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('payout-batch', 0))`);
+}
+
 /** Freezes the key and the available amount of every payable business. The ledger changes when each is marked paid. */
 export function createBatch(
   context: AppContext,
@@ -20,10 +29,10 @@ export function createBatch(
 ): Promise<PayoutBatch> {
   return runTransaction(context.db, async (tx) => {
     // Balances are read after the lock, so they include the payouts of a concurrent batch.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('payout-batch', 0))`);
+    await lockBatchCreation(tx);
     const balances = await loadBalances(context, tx, businessId ? [businessId] : undefined);
     const payableBalances = balances.filter((balance) =>
-      isPayable(balance, { isNamed: businessId !== undefined }),
+      businessId ? calculateNamedPayoutCents(balance) > 0 : isPayable(balance),
     );
     if (payableBalances.length === 0) throw new ApiError('nothing_payable', 'No business can be paid now');
 
@@ -32,7 +41,7 @@ export function createBatch(
     const rows = payableBalances.map((balance) => ({
       batchId,
       businessId: balance.businessId,
-      amountCents: balance.availableCents,
+      amountCents: businessId ? calculateNamedPayoutCents(balance) : balance.availableCents,
       payee: balance.payee,
       createdAt,
     }));

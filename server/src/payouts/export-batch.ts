@@ -25,20 +25,13 @@ export async function exportBatch(
 ): Promise<Response> {
   const { header, keyTypes } = TEXTS[language];
   const batch = await readBatch(executor, batchId);
-  const rows = (await listPendingPayouts(executor, batchId)).map(
-    ({ id, businessName, payee, amountCents }) => {
-      if (!payee) throw new Error(`Pending payout ${id} has no payee`);
-      const { legalName, taxId, key } = payee;
-      return [
-        businessName,
-        legalName,
-        formatTaxId(taxId),
-        keyTypes[key.type],
-        formatPixKey(key),
-        { cents: amountCents },
-        id,
-      ];
-    },
-  );
+  const pendingPayouts = await listPendingPayouts(executor, batchId);
+  const rows = pendingPayouts.flatMap(({ id, businessName, payee, amountCents }) => {
+    // A payout with no payee is settled outside the bank file.
+    if (!payee) return [];
+    const { legalName, taxId, key } = payee;
+    const payeeCells = [legalName, formatTaxId(taxId), keyTypes[key.type], formatPixKey(key)];
+    return [[businessName, ...payeeCells, { cents: amountCents }, id]];
+  });
   return createCsvResponse(`payout-batch-${batch.number}.csv`, formatCsvRows([header, ...rows]));
 }

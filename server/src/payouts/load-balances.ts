@@ -65,6 +65,7 @@ export async function loadBalances(
       key: { type: payoutKeys.type, value: payoutKeys.value },
       isSuspended: sql<boolean>`${businesses.suspendedAt} is not null
         or ${businesses.ownerId} in (select id from ${users} where suspended_at is not null)`,
+      isClosed: sql<boolean>`${businesses.closedAt} is not null`,
       owedCents: businessOwedCents,
       paidOutCents: sql`coalesce(${merchantBalances.paidOutCents}, 0)`.mapWith(Number),
       heldCents: sql`coalesce(held.cents, 0)`.mapWith(Number),

@@ -27,7 +27,8 @@ async function loadPayouts(
   const rows = await (limit === undefined ? query : query.limit(limit));
   return rows.map(({ currentKey, ...payout }) => ({
     ...payout,
-    isKeyOutdated: payout.status === 'pending' && payout.payee?.key.value !== currentKey,
+    isKeyOutdated:
+      payout.status === 'pending' && payout.payee !== null && payout.payee.key.value !== currentKey,
     closedAt: payout.closedAt?.toISOString() ?? null,
     createdAt: payout.createdAt.toISOString(),
   }));

@@ -59,7 +59,11 @@ export async function changePayoutKey(
     );
     const texts = buildKeyChangeTexts(business.name);
     const { title, body } = texts[account.language];
-    await enqueueMessage(context, tx, account, { subject: title, text: `Freguesia: ${body}` });
+    await enqueueMessage(context, tx, account, {
+      purpose: 'notice',
+      subject: title,
+      text: `Freguesia: ${body}`,
+    });
     await notifyUser(context, tx, { userId: owner.id, businessId, texts });
   });
 }

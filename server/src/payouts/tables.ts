@@ -49,7 +49,7 @@ export const payouts = pgTable(
       .notNull()
       .references(() => businesses.id),
     amountCents: bigint({ mode: 'number' }).notNull(),
-    /** Frozen with the amount. Null once the owner's data is erased. */
+    /** Frozen with the amount. Null if a closed business had none, and once the owner's data is erased. */
     payee: jsonb().$type<Payee>(),
     status: text({ enum: PAYOUT_STATUSES }).notNull().default('pending'),
     bankReference: text(),

@@ -2,11 +2,12 @@ import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { addresses } from '../addresses/tables';
 import { businesses } from '../businesses/tables';
 import { items, sections } from '../catalog/tables';
-import type { Executor } from '../database/connection';
+import { type Database, type Executor, runTransaction } from '../database/connection';
 import { searchWords } from '../discovery/tables';
 import { operatorActions } from '../operator/tables';
 import { orders } from '../orders/tables';
-import { merchantBalances, payoutKeys, payouts } from '../payouts/tables';
+import { lockBatchCreation } from '../payouts/create-batch';
+import { payoutKeys, payouts } from '../payouts/tables';
 import { photos } from '../photos/tables';
 import { reviews } from '../reviews/tables';
 import { isBusinessOf } from './close-businesses';
@@ -68,23 +69,16 @@ export async function eraseMerchantData(executor: Executor, ownerId: string): Pr
   await eraseActionReasons(executor, isBusinessOf(ownerId, operatorActions.businessId));
 }
 
-/** Erases who a business's payee is, unless the operator still has to pay it. Returns whether all are erased. */
-export async function erasePayoutDetails(executor: Executor, ownerId: string): Promise<boolean> {
-  const ownedBusinesses = await executor
-    .select({ id: businesses.id, owedCents: merchantBalances.owedCents, pendingPayoutId: payouts.id })
-    .from(businesses)
-    .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
-    .leftJoin(payouts, and(eq(payouts.businessId, businesses.id), eq(payouts.status, 'pending')))
-    .where(eq(businesses.ownerId, ownerId));
-  const settledIds = ownedBusinesses
-    .filter(({ owedCents, pendingPayoutId }) => (owedCents ?? 0) <= 0 && !pendingPayoutId)
-    .map(({ id }) => id);
-
-  await executor
-    .update(businesses)
-    .set({ legalName: null, taxId: null, contactEmail: null })
-    .where(inArray(businesses.id, settledIds));
-  await executor.update(payouts).set({ payee: null }).where(inArray(payouts.businessId, settledIds));
-  await executor.delete(payoutKeys).where(inArray(payoutKeys.businessId, settledIds));
-  return settledIds.length === ownedBusinesses.length;
+/** Erases who the payee is. Balances and payouts keep their amounts. */
+export function erasePayoutDetails(db: Database, ownerId: string): Promise<void> {
+  return runTransaction(db, async (tx) => {
+    // A concurrent batch would copy the details into a new payout.
+    await lockBatchCreation(tx);
+    await tx
+      .update(businesses)
+      .set({ legalName: null, taxId: null, contactEmail: null })
+      .where(eq(businesses.ownerId, ownerId));
+    await tx.update(payouts).set({ payee: null }).where(isBusinessOf(ownerId, payouts.businessId));
+    await tx.delete(payoutKeys).where(isBusinessOf(ownerId, payoutKeys.businessId));
+  });
 }

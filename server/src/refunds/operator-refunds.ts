@@ -6,7 +6,8 @@ import { postOrderEntries } from '../ledger/post-order-entries';
 import { createOrderNotifications } from '../notifications/order-notifications';
 import { lockOrder } from '../orders/locks';
 import { readRefundableCents, refundAppliedCapture } from './create-refund';
-import { closeRefund, isAttemptInFlight, lockRefund } from './lock-refund';
+import { closeRefund, isAttemptInFlight, type LockedRefund, lockRefund } from './lock-refund';
+import { readExcessCents } from './start-attempt';
 import { type RefundRow, refunds } from './tables';
 
 export interface OperatorRefundRequest {
@@ -76,11 +77,54 @@ export async function retryRefund(
 ): Promise<OperatorRefundResult> {
   const { refund } = await lockRefund(tx, refundId);
   if (refund.status !== 'pending') return { refund, isRepeated: true };
+  if (refund.takenOverBy) throw new ApiError('already_resolved', 'An operator has taken the refund over');
   await tx.update(refunds).set({ dueAt: context.clock.now() }).where(eq(refunds.id, refundId));
   return { refund, isRepeated: false };
 }
 
-/** Records that the operator paid a refund by other means. Refused while the provider might pay it too. */
+function requireIdleRefund({ refund, attempt }: LockedRefund): void {
+  if (refund.status !== 'pending')
+    throw new ApiError('already_resolved', `The refund is already ${refund.status}`);
+  if (isAttemptInFlight(attempt) || !refund.flaggedAt)
+    throw new ApiError('refund_in_flight', 'The provider may still carry this refund out');
+}
+
+/** Stops the retries of a flagged refund, so that `operatorId` alone pays it by other means. */
+export async function takeOverRefund(
+  tx: Transaction,
+  refundId: string,
+  operatorId: string,
+): Promise<OperatorRefundResult> {
+  const locked = await lockRefund(tx, refundId);
+  const { refund } = locked;
+  requireIdleRefund(locked);
+  if (refund.takenOverBy === operatorId) return { refund, isRepeated: true };
+  if (refund.takenOverBy)
+    throw new ApiError('already_resolved', 'Another operator has taken the refund over');
+  if ((await readExcessCents(tx, refund)) > 0)
+    throw new ApiError('already_resolved', 'A reversal has returned some of this money');
+  await tx.update(refunds).set({ takenOverBy: operatorId, dueAt: null }).where(eq(refunds.id, refundId));
+  return { refund, isRepeated: false };
+}
+
+/** Resumes the retries of a refund that was taken over and not paid. */
+export async function handBackRefund(
+  context: AppContext,
+  tx: Transaction,
+  refundId: string,
+): Promise<OperatorRefundResult> {
+  const { refund } = await lockRefund(tx, refundId);
+  if (!refund.takenOverBy) return { refund, isRepeated: true };
+  if (refund.status !== 'pending')
+    throw new ApiError('already_resolved', `The refund is already ${refund.status}`);
+  await tx
+    .update(refunds)
+    .set({ takenOverBy: null, dueAt: context.clock.now() })
+    .where(eq(refunds.id, refundId));
+  return { refund, isRepeated: false };
+}
+
+/** Records that the operator paid a refund that was taken over. */
 export async function settleRefundManually(
   context: AppContext,
   tx: Transaction,
@@ -90,10 +134,9 @@ export async function settleRefundManually(
   const locked = await lockRefund(tx, refundId);
   const { refund } = locked;
   if (refund.manualReference === manualReference) return { refund, isRepeated: true };
-  if (refund.status !== 'pending')
-    throw new ApiError('status_conflict', `The refund is already ${refund.status}`);
-  if (isAttemptInFlight(locked.attempt))
-    throw new ApiError('refund_in_flight', 'The provider may still carry this refund out');
+  requireIdleRefund(locked);
+  if (!refund.takenOverBy)
+    throw new ApiError('refund_not_taken_over', 'Take the refund over before paying it');
   await closeRefund(tx, locked, { status: 'done', manualReference }, context.clock.now());
   return { refund, isRepeated: false };
 }

@@ -6,13 +6,18 @@ import { createProviderId } from '../gateways/payment-gateway';
 import { calculateUnclaimedCents, readCaptureTotals } from '../payments/capture-totals';
 import { insertRefund } from './create-refund';
 import { closeRefund, isAttemptInFlight, type LockedRefund } from './lock-refund';
-import { type RefundAttemptRow, refundAttempts, refunds } from './tables';
+import { type RefundAttemptRow, refundAttempts, type RefundRow, refunds } from './tables';
+
+/** How far the refunds and reversals of the refund's capture exceed it. Positive only after a reversal. */
+export async function readExcessCents(tx: Transaction, { orderId, captureId }: RefundRow): Promise<number> {
+  const captures = await readCaptureTotals(tx, orderId);
+  return -calculateUnclaimedCents(getOnlyRow(captures.filter(({ id }) => id === captureId)));
+}
 
 /** If a reversal has returned some of the same money, replaces the refund with one for the rest. */
 async function supersedeIfReversed(tx: Transaction, locked: LockedRefund, now: Date): Promise<boolean> {
   const { orderId, captureId, reason } = locked.refund;
-  const captures = await readCaptureTotals(tx, orderId);
-  const excessCents = -calculateUnclaimedCents(getOnlyRow(captures.filter(({ id }) => id === captureId)));
+  const excessCents = await readExcessCents(tx, locked.refund);
   if (excessCents <= 0) return false;
 
   const amountCents = locked.refund.amountCents - excessCents;
@@ -31,6 +36,11 @@ export async function startAttempt(
   const now = context.clock.now();
   if (refund.status !== 'pending') return null;
   if (isAttemptInFlight(attempt)) return attempt;
+  // The operator may have paid already, so not even a reversal supersedes the refund.
+  if (refund.takenOverBy) {
+    await tx.update(refunds).set({ dueAt: null }).where(eq(refunds.id, refund.id));
+    return null;
+  }
   if (await supersedeIfReversed(tx, locked, now)) return null;
 
   if (refund.amountCents < (context.gateways[order.paymentMethod]?.minimumRefundCents ?? 0)) {

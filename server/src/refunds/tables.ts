@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { REFUND_REASONS } from '@freguesia/core/api/orders';
+import { users } from '../accounts/tables';
 import { instant, isOneOf } from '../database/columns';
 import { orders } from '../orders/tables';
 import { captures } from '../payments/tables';
@@ -34,6 +35,8 @@ export const refunds = pgTable(
     /** Set while the refund needs the operator. Retries go on, except for `below_minimum`. */
     flaggedAt: instant(),
     flagReason: text({ enum: REFUND_FLAG_REASONS }),
+    /** The operator who pays it outside the provider. No attempt starts while this is set. */
+    takenOverBy: uuid().references(() => users.id),
     /** The bank reference of a refund that the operator paid outside the provider. */
     manualReference: text(),
     completedAt: instant(),
