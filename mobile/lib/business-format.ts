@@ -18,7 +18,7 @@ export interface DeliveryDescription {
 
 /** "0,4 km", or "12 km" from ten up. */
 export function formatDistance(distanceKm: number): string {
-  return `${formatNumber(Math.max(distanceKm, 0.1), distanceKm < 10 ? 1 : 0)} km`;
+  return `${formatNumber(Math.max(distanceKm, 0.1), distanceKm < 10 ? 1 : 0)}\u00a0km`;
 }
 
 export function describeDistance(business: Coordinates, origin: Origin | null): string | null {

@@ -14,6 +14,15 @@ export async function callPhone(phone: string): Promise<void> {
   }
 }
 
+/** Opens the mail app with a new message to `email`. */
+export async function composeEmail(email: string): Promise<void> {
+  try {
+    await openURL(`mailto:${email}`);
+  } catch {
+    showToast(i18n.t('legal.noMailApp', { email }), 'info');
+  }
+}
+
 /** Shows a pin in the phone's own maps app. */
 export async function openMapsApp({ lat, lng }: Coordinates, label: string): Promise<void> {
   const url =

@@ -68,6 +68,11 @@ export function formatNumber(value: number, fractionDigits = 0): string {
   });
 }
 
+/** Portuguese weekday names are lowercase, also where they start a label. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** "Curitiba, PR". */
 export function formatCity({ name, state }: { name: string; state: string }): string {
   return `${name}, ${state}`;

@@ -143,9 +143,7 @@ test.describe('card', () => {
     await page.getByRole('button', { name: 'Insufficient funds' }).click();
     await page.getByRole('button', { name: /^Pay R\$/ }).click();
 
-    await expect(
-      page.getByText('The card doesn’t have enough balance or limit. You were not charged.'),
-    ).toBeVisible();
+    await expect(page.getByText('The card has insufficient funds. You were not charged.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Try a card again' })).toBeVisible();
     await captureScreen(page, 'payment-declined');
     await page.getByRole('button', { name: 'Pay with PIX instead' }).click();

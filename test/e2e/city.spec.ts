@@ -56,6 +56,21 @@ test('a newcomer can pick a city that already has businesses', async ({ server, 
   expect((await customer.api.get('/me')).cityId).toBe(city.id);
 });
 
+test('the search lists cities with businesses first', async ({ server, openApp }) => {
+  await createShop(server);
+  const page = await openApp(await createUser(server, { cityId: null }));
+
+  // By name alone, the cities that start with "Ur" would come first.
+  await searchForCity(page, 'ur');
+
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: /, [A-Z]{2}/ })
+      .first(),
+  ).toHaveText(/^Curitiba, PR\d+ business/);
+});
+
 test('changing to a city with no business shows the empty message', async ({ server, openApp }) => {
   const page = await openApp(await createUser(server), '/profile');
   await page.getByRole('button', { name: 'City, Curitiba, PR' }).click();

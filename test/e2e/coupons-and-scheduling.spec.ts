@@ -125,7 +125,7 @@ test('a customer whose slot was taken picks another, and tracking shows it', asy
   const { startsAt, date } = slots.find((slot: Json) => slot.daysAhead === 3 && slot.time === '09:00');
   async function openDay() {
     await page.getByRole('button', { name: /^Change time/ }).click();
-    await page.getByRole('button', { name: new RegExp(`^\\w+, \\w+ ${Number(date.slice(8))}$`) }).click();
+    await page.getByRole('button', { name: new RegExp(`^\\w{3} ${Number(date.slice(8))}$`) }).click();
   }
   const page = await openCart(shop);
   await openDay();

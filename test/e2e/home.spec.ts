@@ -15,7 +15,7 @@ test('a card shows every fact, with the distance from the city centre', async ({
 
   const page = await openApp(await city.addCustomer());
 
-  await expect(getCards(page)).toHaveText(/Open.*Cantina.*4\.5.*2\.0 km.*R\$\s7,00.*Min\. R\$\s20,00/);
+  await expect(getCards(page)).toHaveText(/Open.*Cantina.*4\.5.*2\.0\skm.*R\$\s7,00.*Min\. R\$\s20,00/);
   await expect(page.getByText('Distances from the city centre')).toBeVisible();
   await captureScreen(page, 'home');
 });
@@ -41,12 +41,12 @@ test('the delivery fee follows the chosen address', async ({ server, openApp }) 
   await customer.api.post('/me/addresses', { ...city.buildAddress(8), label: 'Sítio' });
   await customer.api.post('/me/addresses', city.buildAddress(1));
   const page = await openApp(customer);
-  await expect(getCards(page)).toHaveText(/1\.0 kmR\$\s3,00/);
+  await expect(getCards(page)).toHaveText(/1\.0\skmR\$\s3,00/);
 
   await page.getByRole('button', { name: /^Deliver to/ }).click();
   await page.getByRole('radio', { name: /Sítio/ }).click();
 
-  await expect(getCards(page)).toHaveText(/8\.0 kmOut of range/);
+  await expect(getCards(page)).toHaveText(/8\.0\skmOut of range/);
 });
 
 test('the category chips and the sort combine', async ({ server, openApp }) => {

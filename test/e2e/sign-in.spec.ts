@@ -4,6 +4,7 @@ import { createShop, createUser, generateEmail, generatePhone } from '../support
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screens';
 import { submitCredentials, submitPhone, submitRegistration } from './support/sign-in-page';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 test('sign-up leads to City select, where the phone can be verified', async ({ server, openApp }) => {
   const phone = generatePhone();
@@ -193,6 +194,23 @@ test("the operator's terms, privacy notice and contact are readable before sign-
     await expect(page.getByText(text)).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
   }
+});
+
+test('Contact offers to send an e-mail', async ({ openApp }) => {
+  const page = await openApp(null, '/legal/contact');
+
+  await expect(page.getByRole('button', { name: 'Send an e-mail' })).toBeEnabled();
+});
+
+test('the sign-in tabs stay in place when the method changes', async ({ openApp }) => {
+  const page = await openApp(null, '/sign-in', { viewport: SMALL_PHONE_VIEWPORT });
+  const phoneTab = page.getByRole('tab', { name: 'Phone' });
+  const initialBox = await phoneTab.boundingBox();
+
+  await phoneTab.click();
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  expect((await phoneTab.boundingBox())?.y).toBe(initialBox?.y);
 });
 
 test('Back leads to the first screen after a link with no history', async ({ openApp }) => {

@@ -22,8 +22,8 @@ test.describe('Order tracking', () => {
     const order = await createPaidOrder(server, customer, await createShop(server));
     server.standIns.bank.queueRefundOutcomes(order.paymentId, ['pending']);
     const page = await openApp(customer, `/order/${order.id}`);
-    await expect(page.getByRole('button', { name: 'Call Pizzaria Central, (41) 3333-4444' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Pick up at, Rua das Flores, 100/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Call the business, (41) 3333-4444' })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Pickup address, Rua das Flores, 100/ })).toBeVisible();
     await captureScreen(page, 'tracking-paid');
 
     await page.getByRole('button', { name: 'Cancel order' }).click();
@@ -89,6 +89,15 @@ test.describe('Order tracking', () => {
     await captureScreen(page, 'tracking-completed');
   });
 
+  test("Home's banner names an accepted order's estimate", async ({ server, customer, openApp }) => {
+    const shop = await createShop(server);
+    await advanceOrder(shop, await createPaidOrder(server, customer, shop), 'accepted');
+
+    const page = await openApp(customer);
+
+    await expect(page.getByText(/^Expected at \d\d:\d\d · Pizzaria Central$/)).toBeVisible();
+  });
+
   test("opens from Home's banner", async ({ server, customer, openApp }) => {
     const order = await createPaidOrder(server, customer, await createShop(server));
     const page = await openApp(customer);
@@ -104,6 +113,7 @@ test.describe('Orders', () => {
     const page = await openApp(customer, '/orders');
 
     await expect(page.getByText('No orders yet')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'In progress' })).toBeHidden();
     await captureScreen(page, 'orders-empty');
   });
 

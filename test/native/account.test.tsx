@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { savePreferences } from '@/lib/preferences';
@@ -38,6 +39,15 @@ test('a link opened while signed out resumes after sign-in', async () => {
   await signIn(user.email);
 
   expect(await screen.findByText(item.name)).toBeOnTheScreen();
+});
+
+test("Contact opens the mail app with the operator's address", async () => {
+  const { contact } = await server.api.get('/legal');
+  await renderApp(null, '/legal/contact');
+
+  await pressButton('Send an e-mail');
+
+  expect(openURL).toHaveBeenCalledWith(`mailto:${contact}`);
 });
 
 test("a permanently refused location permission leads to the device's settings", async () => {

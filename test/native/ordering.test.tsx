@@ -67,7 +67,7 @@ test("tracking's call action opens the dialer", async () => {
   const order = await createPaidOrder(server, customer, await createShop(server));
   await renderApp(customer, `/order/${order.id}`);
 
-  await pressControl(/^Call Pizzaria Central/);
+  await pressControl(/^Call the business/);
 
   expect(openURL).toHaveBeenCalledWith('tel:+554133334444');
 });

@@ -21,6 +21,7 @@ import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { SUGGESTED_LABELS } from './address-labels';
 import { AddressFields } from './AddressFields';
+import { AddressFormSkeleton } from './AddressFormSkeleton';
 
 const formSchema = z.object({ address: addressInputSchema });
 
@@ -88,8 +89,11 @@ export function EditAddressScreen(): ReactNode {
   if (address) return <AddressForm key={id} address={address} />;
   if (addresses.isSuccess && !addresses.isFetching) return <Redirect href="/addresses" />;
   return (
-    <Screen header={<BackHeader title={t('addresses.editTitle')} fallbackHref="/addresses" />}>
-      <QueryFallback query={addresses} />
+    <Screen
+      background="white"
+      header={<BackHeader title={t('addresses.editTitle')} fallbackHref="/addresses" />}
+    >
+      <QueryFallback query={addresses} skeleton={<AddressFormSkeleton />} />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function AuthScreen({ title, onBack, children }: AuthScreenProps): ReactN
                 {t('common.appName')}
               </Text>
             </View>
-            <Text variant="small" tone="white" className="text-center">
+            <Text variant="small" tone="white" maxFontSizeMultiplier={1.4} className="text-center">
               {t('auth.tagline')}
             </Text>
           </View>

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -46,12 +47,19 @@ export function SignInScreen(): ReactNode {
           onChange={setStep}
         />
       )}
-      {step === 'email' ? (
-        <EmailSignInForm />
-      ) : (
-        <PhoneNumberForm initialPhone={phone} onSent={showCodeStep} />
-      )}
-      <Button variant="outline" label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
+      {/* As tall as the e-mail form, so that the sheet and its tabs stay in place on a switch. */}
+      <View className="min-h-[336px] gap-4">
+        {step === 'email' ? (
+          <EmailSignInForm />
+        ) : (
+          <PhoneNumberForm initialPhone={phone} onSent={showCodeStep} />
+        )}
+        <Button
+          variant="outline"
+          label={t('auth.createAccount')}
+          onPress={() => router.navigate('/sign-up')}
+        />
+      </View>
     </AuthScreen>
   );
 }

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { formatAddress, formatPostalCode } from '@/lib/address-format';
 import { describeDayHours, describeModes, formatFee, listDeliveryFees } from '@/lib/business-format';
 import { callPhone, openMapsApp } from '@/lib/external-links';
-import { formatWeekday } from '@/lib/format';
+import { capitalizeFirstLetter, formatWeekday } from '@/lib/format';
 
 interface AboutSheetProps {
   business: Business;
@@ -35,11 +35,11 @@ function DetailRow({
 }): ReactNode {
   const emphasis = isHighlighted ? ({ tone: 'brand', weight: 'semibold' } as const) : {};
   return (
-    <View accessible className="flex-row justify-between gap-4">
-      <Text variant="small" className="max-w-[60%]" {...emphasis}>
+    <View accessible className="flex-row flex-wrap gap-x-4">
+      <Text variant="small" className="max-w-full" {...emphasis}>
         {label}
       </Text>
-      <Text selectable variant="label" tone="ink" className="flex-1 text-right" {...emphasis}>
+      <Text selectable variant="label" tone="ink" className="max-w-full grow text-right" {...emphasis}>
         {value}
       </Text>
     </View>
@@ -88,10 +88,6 @@ function SellerCard({
       />
     </Card>
   );
-}
-
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function AboutSheet({ business, today, onClose }: AboutSheetProps): ReactNode {

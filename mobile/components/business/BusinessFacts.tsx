@@ -28,7 +28,7 @@ export function BusinessLogo({ business, className }: BusinessPictureProps): Rea
   );
 }
 
-/** Without a photo, draws the category's icon as a watermark. */
+/** Without a photo, draws the category's icon as a watermark, clear of the logo and the favorite button. */
 export function BusinessCover({
   business,
   url = business.coverThumbnailUrl,
@@ -46,8 +46,8 @@ export function BusinessCover({
   const Icon = CATEGORY_ICONS[business.category];
   return (
     <View className={`overflow-hidden bg-brand-soft ${className}`}>
-      <View className="absolute -bottom-5 right-3 -rotate-12">
-        <Icon size={88} strokeWidth={1.25} color={colors.pink} />
+      <View className="absolute -bottom-3 left-[42%] -rotate-12">
+        <Icon size={80} strokeWidth={1.25} color={colors.pink} />
       </View>
     </View>
   );

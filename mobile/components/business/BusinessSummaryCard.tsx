@@ -99,10 +99,12 @@ export const BusinessSummaryCard = memo(function BusinessSummaryCard({
           <Text role="heading" variant="heading" weight="bold">
             {business.name}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-1">
-            <RatingFact business={business} />
-            {ratingCount > 0 && <Text variant="caption">{`(${formatNumber(ratingCount)})`}</Text>}
-            <Text variant="caption">{`· ${details.join(' · ')}`}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="flex-row items-center gap-1">
+              <RatingFact business={business} />
+              {ratingCount > 0 && <Text variant="caption">{`(${formatNumber(ratingCount)})`}</Text>}
+            </View>
+            <Text variant="caption">{details.join(' · ')}</Text>
           </View>
         </View>
       </View>

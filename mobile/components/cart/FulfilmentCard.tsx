@@ -13,7 +13,6 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { formatAddress } from '@/lib/address-format';
 import { formatDistance } from '@/lib/business-format';
 import { patchCart } from '@/lib/cart/cart-store';
@@ -36,12 +35,13 @@ function DeliveryAddressRow({ quote }: { quote: CartQuote }): ReactNode {
       />
     );
   }
+  const rowContent = describeAddress(address);
   return (
     <>
       <ListRow
-        {...describeAddress(address)}
+        {...rowContent}
+        label={`${rowContent.label} · ${formatDistance(distanceKm)}`}
         accessibilityLabel={t('cart.fulfilment.changeAddress', { address: formatAddress(address) })}
-        trailing={<Text variant="caption">{formatDistance(distanceKm)}</Text>}
         onPress={() => setIsPickerOpen(true)}
       />
       <AddressPickerSheet visible={isPickerOpen} business={business} onClose={() => setIsPickerOpen(false)} />

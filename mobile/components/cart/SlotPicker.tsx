@@ -9,8 +9,9 @@ import { ChoiceCard } from '@/components/ui/Choice';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSlots } from '@/hooks/useSlots';
-import { formatDay, formatInstant } from '@/lib/format';
+import { capitalizeFirstLetter, formatDay, formatInstant } from '@/lib/format';
 
 interface SlotPickerProps {
   business: Business;
@@ -21,7 +22,18 @@ interface SlotPickerProps {
 
 function formatSlotDay({ startsAt, daysAhead }: Slot, timeZone: string): string {
   if (daysAhead <= 1) return formatDay(startsAt, timeZone);
-  return formatInstant(startsAt, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
+  const weekday = capitalizeFirstLetter(formatInstant(startsAt, { weekday: 'short', timeZone }));
+  return `${weekday} ${formatInstant(startsAt, { day: 'numeric', timeZone })}`;
+}
+
+/** Wraps in a wide window, because a mouse cannot drag a row sideways. */
+function DayRow({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  return isWide ? (
+    <View className="flex-row flex-wrap gap-x-2">{children}</View>
+  ) : (
+    <ChipRow>{children}</ChipRow>
+  );
 }
 
 function SlotGrid({ slots, business, value, onChange }: SlotPickerProps & { slots: Slot[] }): ReactNode {
@@ -35,7 +47,7 @@ function SlotGrid({ slots, business, value, onChange }: SlotPickerProps & { slot
       <Text role="heading" aria-level={3} variant="subheading">
         {t('cart.schedule.pickTime')}
       </Text>
-      <ChipRow>
+      <DayRow>
         {firstSlotOfEachDay.map((slot) => (
           <Chip
             key={slot.date}
@@ -44,7 +56,7 @@ function SlotGrid({ slots, business, value, onChange }: SlotPickerProps & { slot
             onPress={() => setChosenDate(slot.date)}
           />
         ))}
-      </ChipRow>
+      </DayRow>
       <View className="flex-row flex-wrap rounded-panel bg-field p-2">
         {slots
           .filter((slot) => slot.date === date)

@@ -19,6 +19,7 @@ import { useCartQuote } from '@/hooks/useCartQuote';
 import { useConfig } from '@/hooks/useConfig';
 import { usePlaceOrder } from '@/hooks/usePlaceOrder';
 import { buildOrderRequest } from '@/lib/cart/quote';
+import { CheckoutSkeleton } from './CheckoutSkeleton';
 import { CheckoutSummary } from './CheckoutSummary';
 
 interface PaymentMethodPickerProps {
@@ -61,7 +62,7 @@ export function CheckoutScreen(): ReactNode {
     return (
       <Screen header={header}>
         {cart ? (
-          <QueryFallback query={quote ? configQuery : businessQuery} />
+          <QueryFallback query={quote ? configQuery : businessQuery} skeleton={<CheckoutSkeleton />} />
         ) : (
           <EmptyCart onBrowse={() => router.dismissTo('/')} />
         )}

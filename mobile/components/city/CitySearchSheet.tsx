@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Store from 'lucide-react-native/icons/store';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -10,9 +11,8 @@ import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCityList } from '@/hooks/useCityList';
+import { useCitySearch } from '@/hooks/useCitySearch';
 import { formatCity } from '@/lib/format';
-
-const MAX_RESULT_COUNT = 20;
 
 interface CitySearchSheetProps {
   onSelect: (cityId: string) => void;
@@ -24,7 +24,7 @@ export function CitySearchSheet({ onSelect, onClose }: CitySearchSheetProps): Re
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const cityList = useCityList();
-  const cities = cityList.data?.searchCities(query, MAX_RESULT_COUNT);
+  const cities = useCitySearch(query);
   const hasQuery = query.trim() !== '';
   return (
     <Sheet
@@ -46,7 +46,15 @@ export function CitySearchSheet({ onSelect, onClose }: CitySearchSheetProps): Re
       )}
       <View>
         {cities?.map((city) => (
-          <ListRow key={city.id} icon={MapPin} label={formatCity(city)} onPress={() => onSelect(city.id)} />
+          <ListRow
+            key={city.id}
+            icon={city.businessCount > 0 ? Store : MapPin}
+            label={formatCity(city)}
+            description={
+              city.businessCount > 0 ? t('city.businessCount', { count: city.businessCount }) : undefined
+            }
+            onPress={() => onSelect(city.id)}
+          />
         ))}
       </View>
     </Sheet>

@@ -1,6 +1,7 @@
 import type { Business } from '@freguesia/core/api/businesses';
 import type { Order } from '@freguesia/core/api/orders';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
@@ -34,7 +35,8 @@ export function OrderList({ business, query, rows, empty }: OrderListProps): Rea
       query={{ ...query, items: query.items && rows }}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      empty={empty}
+      // The wrapper keeps the states at the top, so that they align across the board's columns.
+      empty={<View>{empty}</View>}
     />
   );
 }

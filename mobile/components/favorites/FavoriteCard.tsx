@@ -8,6 +8,7 @@ import { ReorderButton } from '@/components/orders/ReorderButton';
 import { Text } from '@/components/ui/Text';
 import type { Origin } from '@/lib/business-format';
 import { formatDay } from '@/lib/format';
+import { summarizeLines } from '@/lib/orders/order-texts';
 import { FavoriteButton } from './FavoriteButton';
 
 export const FavoriteCard = memo(function FavoriteCard({
@@ -32,7 +33,7 @@ export const FavoriteCard = memo(function FavoriteCard({
                   {t('favorites.lastOrder', { day: formatDay(lastOrder.createdAt) })}
                 </Text>
                 <Text variant="label" tone="ink" numberOfLines={2}>
-                  {lastOrder.lines.map((line) => `${line.qty}× ${line.name}`).join(', ')}
+                  {summarizeLines(lastOrder.lines)}
                 </Text>
               </View>
               <Text variant="label" weight="semibold" tone="ink">

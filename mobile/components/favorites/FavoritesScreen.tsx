@@ -12,6 +12,7 @@ import { useColumnCount } from '@/hooks/useColumnCount';
 import { useFavorites } from '@/hooks/useFavorites';
 import { useOrigin } from '@/hooks/useOrigin';
 import { FavoriteCard } from './FavoriteCard';
+import { FavoritesSkeleton } from './FavoritesSkeleton';
 
 const MIN_CARD_WIDTH = 320;
 
@@ -33,6 +34,7 @@ export function FavoritesScreen(): ReactNode {
         renderItem={renderItem}
         keyExtractor={(favorite) => favorite.id}
         columnCount={columnCount}
+        skeleton={<FavoritesSkeleton columnCount={columnCount} />}
         empty={
           <EmptyState
             icon={Heart}

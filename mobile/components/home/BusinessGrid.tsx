@@ -11,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { useBusinessList } from '@/hooks/useBusinessList';
 import { useColumnCount } from '@/hooks/useColumnCount';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import type { BusinessFilters } from '@/lib/business-filters';
 
@@ -24,6 +25,7 @@ export function BusinessGrid({ filters, sortBar, onClearFilters }: HomeListProps
   const { t } = useTranslation();
   const { category, origin } = filters;
   const query = useBusinessList(filters);
+  const isOnline = useIsOnline();
   const columnCount = useColumnCount();
   const listRef = useScrollReset<BusinessSummary>(category);
   const renderItem = useCallback(
@@ -31,6 +33,8 @@ export function BusinessGrid({ filters, sortBar, onClearFilters }: HomeListProps
     [origin],
   );
 
+  const isLoading = isOnline && !query.error;
+  const isSortable = query.items ? query.items.length > 0 : isLoading;
   const empty = category ? (
     <EmptyState
       icon={CATEGORY_ICONS[category]}
@@ -56,7 +60,7 @@ export function BusinessGrid({ filters, sortBar, onClearFilters }: HomeListProps
       header={
         <>
           <ActiveOrderBanner />
-          {query.items?.length !== 0 && sortBar}
+          {isSortable && sortBar}
         </>
       }
       skeleton={<CardGridSkeleton />}

@@ -36,15 +36,17 @@ export function BusinessRow({
           {business.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <RatingFact business={business} />
-          {distance && <Text variant="caption">{distance}</Text>}
+          <View className="flex-row items-center gap-1">
+            <RatingFact business={business} />
+            {distance && <Text variant="caption">{`· ${distance}`}</Text>}
+          </View>
           <DeliveryFact business={business} origin={origin} />
         </View>
         <Text variant="caption">
           <Text variant="caption" weight="medium" tone={business.isOpen ? 'success' : 'maroon'}>
             {describeOpenStatus(business)}
           </Text>
-          {` · ${describeMinimum(business)}`}
+          <Text variant="caption">{` · ${describeMinimum(business)}`}</Text>
         </Text>
       </View>
       <ChevronRight size={20} color={colors.outline} />

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { colors } from '@/constants/theme';
-import { useDeliveryAddress } from '@/hooks/useAddresses';
+import { useAddresses, useDeliveryAddress } from '@/hooks/useAddresses';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useUser } from '@/hooks/useUser';
 import { formatStreetLine } from '@/lib/address-format';
@@ -70,11 +70,12 @@ function LocationButton({ label, value, onPress, className }: LocationButtonProp
 const LocationBar = memo(function LocationBar(): ReactNode {
   const { t } = useTranslation();
   const { city } = useUser();
-  const { address, addresses, isPending } = useDeliveryAddress();
+  const { address } = useDeliveryAddress();
+  const hasNoAddress = useAddresses().data?.length === 0;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const missingAddressText = isPending ? '…' : t('home.addAddress');
+  const missingAddressText = t(hasNoAddress ? 'home.addAddress' : 'home.chooseAddress');
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2">
       <LocationButton
         label={t('home.city')}
         value={city?.name ?? ''}
@@ -85,10 +86,8 @@ const LocationBar = memo(function LocationBar(): ReactNode {
       <LocationButton
         label={t('home.deliverTo')}
         value={address ? formatStreetLine(address) : missingAddressText}
-        onPress={() =>
-          isPending || addresses.length > 0 ? setIsPickerOpen(true) : router.navigate('/addresses/new')
-        }
-        className="flex-1"
+        onPress={() => (hasNoAddress ? router.navigate('/addresses/new') : setIsPickerOpen(true))}
+        className="mr-auto shrink"
       />
       <NotificationBell />
       <AddressPickerSheet visible={isPickerOpen} onClose={() => setIsPickerOpen(false)} />

@@ -71,7 +71,13 @@ export function ItemSheet({
   const footer = (
     <>
       {hint && (
-        <Text aria-live="polite" variant="small" numberOfLines={2} className="text-center">
+        <Text
+          aria-live="polite"
+          variant="small"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           {hint}
         </Text>
       )}

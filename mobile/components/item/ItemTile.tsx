@@ -71,7 +71,7 @@ export const ItemTile = memo(function ItemTile({ item, layout, onPress }: ItemTi
             {item.description}
           </Text>
         ) : null}
-        <View className="mt-auto flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+        <View className="mt-auto flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1 pt-1">
           <ItemPrice item={item} variant="label" />
           <StockBadge item={item} />
         </View>

@@ -26,7 +26,7 @@ interface OptionRowProps
 }
 
 function describeLimits({ min, max }: OptionGroup): string {
-  if (min === max) return i18n.t('business.item.chooseExactly', { max });
+  if (min === max) return i18n.t('business.item.chooseExactly', { count: max });
   return min === 0
     ? i18n.t('business.item.chooseUpTo', { max })
     : i18n.t('business.item.chooseRange', { min, max });

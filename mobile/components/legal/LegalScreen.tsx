@@ -6,10 +6,23 @@ import { BackHeader } from '@/components/ui/BackHeader';
 import { Logo } from '@/components/ui/Logo';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { LEGAL_DOCUMENTS, useLegal } from '@/hooks/useLegal';
+import { SendEmailButton } from './SendEmailButton';
 
 const FIELDS = { terms: 'terms', privacy: 'privacyNotice', contact: 'contact' } as const;
+
+function DocumentSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="gap-3">
+      <Skeleton className="mb-2 h-20 rounded-card" />
+      <Skeleton className="h-3.5 rounded-full" />
+      <Skeleton className="h-3.5 rounded-full" />
+      <Skeleton className="h-3.5 w-3/5 rounded-full" />
+    </SkeletonGroup>
+  );
+}
 
 export function LegalScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +31,7 @@ export function LegalScreen(): ReactNode {
   const query = useLegal();
   return (
     <Screen background="white" header={<BackHeader title={t(`legal.${documentName}`)} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DocumentSkeleton />}>
         {(legal) => (
           <>
             <View className="flex-row items-center gap-3 rounded-card bg-page p-4">
@@ -34,6 +47,7 @@ export function LegalScreen(): ReactNode {
                 {paragraph.trim()}
               </Text>
             ))}
+            {documentName === 'contact' && <SendEmailButton contact={legal.contact} />}
           </>
         )}
       </QueryState>

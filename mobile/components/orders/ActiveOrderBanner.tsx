@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { statusColors } from '@/constants/theme';
 import { useActiveOrders } from '@/hooks/useOrders';
-import { getExpectedTime, getOrderHeadline } from '@/lib/orders/order-texts';
+import { getOrderHeadline, summarizeExpectedTime } from '@/lib/orders/order-texts';
 import { ORDER_STATUS_STYLES } from './order-status-styles';
 
 /** Leads to the customer's newest live order. Renders nothing when there is none. */
@@ -19,7 +19,7 @@ export function ActiveOrderBanner({ className = '' }: { className?: string }): R
   const { tone, icon: Icon } = ORDER_STATUS_STYLES[order.status];
   const { foreground, background } = statusColors[tone];
   const headline = getOrderHeadline(order);
-  const summary = [getExpectedTime(order)?.time, order.business.name].filter(Boolean).join(' · ');
+  const summary = [summarizeExpectedTime(order), order.business.name].filter(Boolean).join(' · ');
   const otherOrdersLabel = t('orders.moreActive', { count: otherOrders.length });
   return (
     <View className={`rounded-card ${className}`} style={{ backgroundColor: background }}>
@@ -35,7 +35,7 @@ export function ActiveOrderBanner({ className = '' }: { className?: string }): R
           <Text variant="label" weight="semibold" tone="ink">
             {headline}
           </Text>
-          <Text variant="small" tone="body" numberOfLines={1}>
+          <Text variant="caption" tone="body" numberOfLines={1}>
             {summary}
           </Text>
         </View>

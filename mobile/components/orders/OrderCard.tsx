@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDateTime } from '@/lib/format';
 import { getOrderQueryKey } from '@/lib/orders/order-queries';
+import { summarizeLines } from '@/lib/orders/order-texts';
 import { OrderStatusBadge } from './OrderStatusBadge';
 import { ReorderButton } from './ReorderButton';
 
@@ -51,14 +52,14 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }): R
             className="h-12 w-12 rounded-card"
           />
           <View className="flex-1">
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={2}>
               {business.name}
             </Text>
             <Text variant="caption">{`${placedAt} · ${code}`}</Text>
           </View>
         </View>
         <Text variant="small" tone="body" numberOfLines={2}>
-          {order.lines.map((line) => `${line.qty}× ${line.name}`).join(', ')}
+          {summarizeLines(order.lines)}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <OrderStatusBadge status={status} className="shrink" />

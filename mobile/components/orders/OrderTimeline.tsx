@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
-import { formatDateTime } from '@/lib/format';
+import { formatDate, formatDateTime, formatTime } from '@/lib/format';
 import { listTimelineSteps, type TimelineStep } from '@/lib/orders/timeline';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
@@ -18,16 +18,23 @@ const STEP_STYLES = {
 
 interface TimelineRowProps {
   step: TimelineStep;
+  previousStep: TimelineStep | undefined;
   nextStep: TimelineStep | undefined;
   isCurrent: boolean;
   timeZone: string | undefined;
 }
 
-function TimelineRow({ step, nextStep, isCurrent, timeZone }: TimelineRowProps): ReactNode {
+/** Omits the day when the previous step has the same one. */
+function formatStepTime(at: string, previousAt: string | undefined, timeZone: string | undefined): string {
+  const isSameDay = previousAt !== undefined && formatDate(previousAt, timeZone) === formatDate(at, timeZone);
+  return isSameDay ? formatTime(at, timeZone) : formatDateTime(at, timeZone);
+}
+
+function TimelineRow({ step, previousStep, nextStep, isCurrent, timeZone }: TimelineRowProps): ReactNode {
   const { t } = useTranslation();
   const { marker, icon: Icon } = STEP_STYLES[step.state];
   const label = t(`common.orderStatuses.${step.status}`);
-  const time = step.at && formatDateTime(step.at, timeZone);
+  const time = step.at && formatStepTime(step.at, previousStep?.at, timeZone);
   return (
     <View
       accessible
@@ -50,7 +57,11 @@ function TimelineRow({ step, nextStep, isCurrent, timeZone }: TimelineRowProps):
               {label}
             </Text>
           )}
-          {time ? <Text variant="caption">{time}</Text> : null}
+          {time ? (
+            <Text variant="caption" className="ml-auto">
+              {time}
+            </Text>
+          ) : null}
         </View>
         {step.actorName ? (
           <Text variant="caption" className="px-2.5">
@@ -71,6 +82,7 @@ export function OrderTimeline({ order, timeZone }: { order: Order; timeZone?: st
         <TimelineRow
           key={step.status}
           step={step}
+          previousStep={steps[index - 1]}
           nextStep={steps[index + 1]}
           isCurrent={step.status === order.status}
           timeZone={timeZone}

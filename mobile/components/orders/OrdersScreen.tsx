@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ORDER_FILTERS, useOrderHistory, type OrderFilter } from '@/hooks/useOrders';
 import { OrderCard } from './OrderCard';
+import { OrdersSkeleton } from './OrdersSkeleton';
 
 function renderOrder(order: Order): ReactElement {
   return <OrderCard order={order} />;
@@ -19,6 +20,7 @@ export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<OrderFilter>('all');
   const orders = useOrderHistory(filter);
+  const hasNeverOrdered = filter === 'all' && orders.items?.length === 0;
   return (
     <Screen scroll={false} header={<GradientHeader title={t('orders.title')} />}>
       <PagedList
@@ -26,13 +28,16 @@ export function OrdersScreen(): ReactNode {
         renderItem={renderOrder}
         keyExtractor={(order) => order.id}
         header={
-          <SegmentedControl
-            accessibilityLabel={t('orders.filters.label')}
-            options={ORDER_FILTERS.map((value) => ({ value, label: t(`orders.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          !hasNeverOrdered && (
+            <SegmentedControl
+              accessibilityLabel={t('orders.filters.label')}
+              options={ORDER_FILTERS.map((value) => ({ value, label: t(`orders.filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          )
         }
+        skeleton={<OrdersSkeleton />}
         empty={
           <EmptyState
             icon={ReceiptText}

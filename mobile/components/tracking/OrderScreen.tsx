@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useOrder } from '@/hooks/useOrder';
 import { OrderReceipt } from './OrderReceipt';
 import { OrderRefunds } from './OrderRefunds';
+import { OrderSkeleton } from './OrderSkeleton';
 import { OrderTracking } from './OrderTracking';
 
 function OrderPayment({ order }: { order: Order }): ReactNode {
@@ -57,7 +58,7 @@ export function OrderScreen(): ReactNode {
         />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<OrderSkeleton />}>
         {(order) =>
           UNPAID_STATUSES.includes(order.status) ? (
             <OrderPayment order={order} />

@@ -43,7 +43,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
         {addressSnapshot && <FulfilmentAddressRow mode="delivery" address={addressSnapshot} />}
         <ListRow
           icon={Phone}
-          label={t('orders.tracking.call', { business: business.name })}
+          label={t('orders.tracking.call')}
           description={formatPhone(business.phone)}
           onPress={() => callPhone(business.phone)}
         />

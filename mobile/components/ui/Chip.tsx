@@ -48,7 +48,7 @@ export function Chip({
       {...{ [SELECTED_ATTRIBUTE]: selected }}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${container}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border ${Icon ? 'pl-2.5 pr-3' : 'px-3.5'} ${container}`}
       >
         {Icon && <Icon size={16} color={colors[tone]} />}
         <Text variant="label" tone={tone} numberOfLines={1}>

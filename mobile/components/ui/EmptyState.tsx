@@ -18,11 +18,17 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   return (
     <View className="w-full max-w-form grow items-center justify-center gap-2 self-center p-6">
       <IconDisc icon={icon} tone={tone} size={88} />
-      <Text role="heading" aria-level={2} variant="heading" className="mt-3 text-center">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        textBreakStrategy="balanced"
+        className="mt-3 text-center web:text-balance"
+      >
         {title}
       </Text>
       {message ? (
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" textBreakStrategy="balanced" className="text-center web:text-balance">
           {message}
         </Text>
       ) : null}

@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { QueryFallback } from './QueryState';
 
 // Each cell has 6 points of padding, which makes gaps of 12 and gutters of 16.
-const CONTENT_STYLE = { padding: 10 };
+const CONTENT_STYLE = { padding: 10, flexGrow: 1 };
 // Otherwise a new first row would be inserted above the visible area.
 export const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -70,7 +70,7 @@ export function PagedList<Item>({
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={header ? <View className="gap-3 p-1.5">{header}</View> : null}
       ListEmptyComponent={
-        <View className="p-1.5">
+        <View className="grow p-1.5">
           {query.items ? (
             empty
           ) : (

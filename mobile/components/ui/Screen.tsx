@@ -3,6 +3,7 @@ import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { HeaderColumnContext } from './HeaderBar';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -54,7 +55,7 @@ export function Screen({
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <KeyboardSafeView keyboardVerticalOffset={topOffset} className="flex-1">
-        {header}
+        <HeaderColumnContext value={columnClasses}>{header}</HeaderColumnContext>
         {showOfflineBanner && (
           <View className={columnClasses}>
             <OfflineBanner />

@@ -34,3 +34,15 @@ export function getExpectedTime(order: Order): { label: string; time: string } |
     time: formatDateTime(instant, order.business.timeZone),
   };
 }
+
+/** "Expected at 14:18", or the day and time of a scheduled order. */
+export function summarizeExpectedTime(order: Order): string | undefined {
+  const expectedTime = getExpectedTime(order);
+  if (!expectedTime || order.scheduledFor || !order.estimatedAt) return expectedTime?.time;
+  return i18n.t('orders.times.expectedAt', { time: formatTime(order.estimatedAt, order.business.timeZone) });
+}
+
+/** "1× Margherita, 2× Guaraná". The no-break space keeps each quantity with its name. */
+export function summarizeLines(lines: readonly { qty: number; name: string }[]): string {
+  return lines.map(({ qty, name }) => `${qty}×\u00a0${name}`).join(', ');
+}

@@ -12,7 +12,7 @@ export const addresses = {
   edit: 'Edit {{name}}',
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete this address?',
-  deleteMessage: '{{name}} leaves your list. Orders already placed are not affected.',
+  deleteMessage: '{{name}} will be removed from your list. Orders already placed are not affected.',
   outsideArea: '{{name}} doesn’t deliver this far.',
   labels: { home: 'Home', work: 'Work' },
   fields: {
@@ -20,7 +20,7 @@ export const addresses = {
     number: 'Number',
     noNumber: 'No number',
     complement: 'Complement (optional)',
-    complementExample: 'Apartment, block, back house',
+    complementExample: 'Apartment, block, floor',
     district: 'District',
     postalCode: 'Postal code',
     reference: 'Reference (optional)',

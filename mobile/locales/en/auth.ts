@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'The businesses of your city, a few taps away',
+  tagline: 'Your city’s businesses, a few taps away',
   welcome: 'Welcome',
   signIn: 'Sign in',
   signUp: 'Sign up',
@@ -42,7 +42,7 @@ export const auth = {
   },
   verification: {
     offerTitle: 'Protect your account',
-    offerMessage: 'Confirm your details to always get back in. You can also do it later, in Profile.',
+    offerMessage: 'Verify your details so you never lose access. You can also do it later, in Profile.',
     submit: 'Confirm',
     willSend: 'We’ll send a 6-digit code to confirm it.',
     restart: 'Didn’t get it? Start again',

@@ -41,7 +41,7 @@ export const business = {
     reviews: 'Reviews',
   },
   emptyCatalog: {
-    title: 'Nothing on sale yet',
+    title: 'No products yet',
     message: 'This business is still setting up its catalog. Check back soon.',
   },
   unavailable: {
@@ -69,9 +69,10 @@ export const business = {
     note: 'Note',
     notePlaceholder: 'Anything the business should know?',
     required: 'Required',
-    chooseExactly: 'Choose {{max}}',
+    chooseExactly_one: 'Choose {{count}} option',
+    chooseExactly_other: 'Choose {{count}} options',
     chooseUpTo: 'Optional · choose up to {{max}}',
-    chooseRange: 'Choose {{min}} to {{max}}',
+    chooseRange: 'Choose {{min}} to {{max}} options',
     too_few_choices: 'Choose {{min}} in “{{name}}” to continue',
     too_many_choices: 'Choose at most {{max}} in “{{name}}”',
     soldOut: 'This item is sold out for now.',

@@ -1,7 +1,7 @@
 export const checkout = {
   title: 'Checkout',
   paymentMethod: 'How do you want to pay?',
-  methodHints: { pix: 'Copy a code into your bank’s app', card: 'Credit or debit' },
+  methodHints: { pix: 'Pay in your bank’s app', card: 'Credit or debit' },
   pay: { pix: 'Pay with PIX', card: 'Pay by card' },
   retry: { pix: 'Get a new PIX code', card: 'Try a card again' },
   switchTo: { pix: 'Pay with PIX instead', card: 'Pay by card instead' },
@@ -18,13 +18,13 @@ export const checkout = {
     copied: 'Code copied. Paste it in your bank’s app.',
     copyFailed: 'We couldn’t copy it. Select the code under the QR code and copy it.',
     instructions: 'Paste it under “Pix Copia e Cola” in your bank’s app. This screen updates by itself.',
-    scan: 'Or scan it with another phone',
+    scan: 'Or scan the QR code',
     qrCode: 'PIX QR code',
   },
   card: {
     open: 'Enter card details',
     instructions:
-      'Your card goes straight to the payment provider. If you have already paid, this screen updates by itself.',
+      'Your card details go straight to the payment provider. If you have already paid, this screen updates by itself.',
   },
   failures: {
     expired: { title: 'The time to pay ran out', message: 'The order was not sent to the business.' },
@@ -36,7 +36,7 @@ export const checkout = {
     replaced: { title: 'This order was replaced', message: 'You started another payment in its place.' },
   },
   declines: {
-    insufficientFunds: 'The card doesn’t have enough balance or limit.',
+    insufficientFunds: 'The card has insufficient funds.',
     expiredCard: 'The card has expired.',
     incorrectDetails: 'Some of the card’s details are incorrect.',
   },

@@ -2,6 +2,7 @@ export const home = {
   city: 'City',
   deliverTo: 'Deliver to',
   addAddress: 'Add address',
+  chooseAddress: 'Choose address',
   search: 'Search businesses and products',
   categories: {
     all: 'All',
@@ -31,7 +32,7 @@ export const home = {
   moreBusinesses: 'More businesses',
   emptyCity: {
     title: 'No businesses in this city yet.',
-    message: 'Try a city nearby. If you run a business, you can open it here from Profile.',
+    message: 'Try a nearby city. Own a business? Add it from Profile.',
     action: 'Change city',
   },
   emptyCategory: {

@@ -4,4 +4,6 @@ export const legal = {
   contact: 'Contact',
   operatedBy: 'Operated by',
   contactHint: 'For questions about your account or your data, get in touch:',
+  sendEmail: 'Send an e-mail',
+  noMailApp: 'This device has no mail app. Write to {{email}}.',
 };

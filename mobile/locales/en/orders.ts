@@ -48,6 +48,7 @@ export const orders = {
   },
   times: {
     scheduled: 'Scheduled for',
+    expectedAt: 'Expected at {{time}}',
     pickup: 'Estimated pickup',
     delivery: 'Estimated delivery',
   },
@@ -55,9 +56,9 @@ export const orders = {
     title: 'Order',
     items: 'Items',
     paymentMethod: 'Payment: {{method}}',
-    deliverTo: 'Deliver to',
-    pickUpAt: 'Pick up at',
-    call: 'Call {{business}}',
+    deliverTo: 'Delivery address',
+    pickUpAt: 'Pickup address',
+    call: 'Call the business',
     callFailed: 'This device can’t make calls. The number is {{phone}}.',
   },
   cancel: {

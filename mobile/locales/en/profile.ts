@@ -7,7 +7,7 @@ export const profile = {
   },
   account: 'Account',
   changeName: 'Change name',
-  addEmail: 'Add an address',
+  addEmail: 'Add an e-mail',
   notVerified: 'Not verified',
   addresses: 'Addresses',
   changePassword: 'Change password',

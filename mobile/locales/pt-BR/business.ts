@@ -44,7 +44,7 @@ export const business: typeof en = {
   },
   emptyCatalog: {
     title: 'Ainda não há produtos',
-    message: 'Esta loja ainda está montando o catálogo. Volte em breve.',
+    message: 'Esta loja está montando o catálogo. Volte em breve.',
   },
   unavailable: {
     title: 'Esta loja não está disponível',
@@ -71,9 +71,10 @@ export const business: typeof en = {
     note: 'Observação',
     notePlaceholder: 'Algum detalhe para a loja?',
     required: 'Obrigatório',
-    chooseExactly: 'Escolha {{max}}',
+    chooseExactly_one: 'Escolha {{count}} opção',
+    chooseExactly_other: 'Escolha {{count}} opções',
     chooseUpTo: 'Opcional · escolha até {{max}}',
-    chooseRange: 'Escolha de {{min}} a {{max}}',
+    chooseRange: 'Escolha de {{min}} a {{max}} opções',
     too_few_choices: 'Escolha {{min}} em “{{name}}” para continuar',
     too_many_choices: 'Escolha no máximo {{max}} em “{{name}}”',
     soldOut: 'Este item está esgotado no momento.',

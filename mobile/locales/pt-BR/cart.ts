@@ -74,7 +74,7 @@ export const cart: typeof en = {
     },
   },
   blockers: {
-    offline: 'Você poderá pedir assim que a conexão voltar.',
+    offline: 'Dá para pedir quando a conexão voltar.',
     business_closed: '{{openStatus}}. Seu carrinho fica salvo.',
     lines_blocked: 'Revise os itens destacados para continuar.',
     below_minimum: 'Faltam {{shortfall}} para o pedido mínimo de {{minimum}}.',

@@ -10,7 +10,7 @@ export const checkout: typeof en = {
   backToCart: 'Voltar ao carrinho',
   seeOrders: 'Ver meus pedidos',
   noReply:
-    'Não conseguimos confirmar o pedido. Confira sua internet e tente de novo: não haverá cobrança em dobro.',
+    'Não conseguimos confirmar o pedido. Confira sua internet e tente de novo: você não vai pagar duas vezes.',
   timeLeft: 'Tempo para pagar',
   timeUp: {
     title: 'O tempo acabou',
@@ -21,7 +21,7 @@ export const checkout: typeof en = {
     copied: 'Código copiado. Agora cole no app do seu banco.',
     copyFailed: 'Não deu para copiar. Selecione o código abaixo do QR Code e copie.',
     instructions: 'Cole em “Pix Copia e Cola” no app do seu banco. Esta tela atualiza sozinha.',
-    scan: 'Ou escaneie com outro celular',
+    scan: 'Ou escaneie o QR Code',
     qrCode: 'QR Code do PIX',
   },
   card: {

@@ -12,7 +12,7 @@ export const city: typeof en = {
   name: 'Nome da cidade',
   searchHint: 'Digite o nome de qualquer cidade do Brasil.',
   noResults: 'Nenhuma cidade encontrada',
-  noResultsHint: 'Confira a grafia ou digite só uma parte do nome.',
+  noResultsHint: 'Confira o que digitou ou tente só uma parte do nome.',
   confirmTitle: 'Esta é a sua cidade?',
   confirm: 'Confirmar cidade',
   served: 'Já estão no Freguesia',

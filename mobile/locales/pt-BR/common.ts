@@ -33,7 +33,7 @@ export const common: typeof en = {
   noConnection: 'Você está sem internet',
   noConnectionHint: 'Vamos carregar assim que a conexão voltar.',
   offlineError: 'Sem conexão. Confira sua internet e tente de novo.',
-  timeoutError: 'O servidor demorou para responder. Tente de novo.',
+  timeoutError: 'Está demorando mais que o normal. Tente de novo.',
   discard: {
     title: 'Descartar alterações?',
     message: 'O que você alterou ainda não foi salvo.',

@@ -7,7 +7,7 @@ export const favorites: typeof en = {
   lastOrder: 'Último pedido · {{day}}',
   empty: {
     title: 'Nenhum favorito ainda',
-    message: 'Toque no coração de uma loja para guardá-la aqui e pedir de novo em segundos.',
+    message: 'Toque no coração para salvar suas lojas preferidas e pedir de novo em segundos.',
     action: 'Ver lojas',
   },
 };

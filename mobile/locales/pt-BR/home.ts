@@ -4,6 +4,7 @@ export const home: typeof en = {
   city: 'Cidade',
   deliverTo: 'Entregar em',
   addAddress: 'Informar endereço',
+  chooseAddress: 'Escolher endereço',
   search: 'Buscar lojas e produtos',
   categories: {
     all: 'Tudo',
@@ -33,7 +34,7 @@ export const home: typeof en = {
   moreBusinesses: 'Ver mais lojas',
   emptyCity: {
     title: 'Ainda não há lojas nesta cidade.',
-    message: 'Tente uma cidade vizinha. Se você tem um negócio, cadastre-o pelo Perfil.',
+    message: 'Tente uma cidade vizinha. Tem um negócio? Abra sua loja pelo Perfil.',
     action: 'Trocar de cidade',
   },
   emptyCategory: {

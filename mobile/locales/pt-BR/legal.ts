@@ -6,4 +6,6 @@ export const legal: typeof en = {
   contact: 'Contato',
   operatedBy: 'Operado por',
   contactHint: 'Para dúvidas sobre sua conta ou seus dados, fale com a gente:',
+  sendEmail: 'Enviar e-mail',
+  noMailApp: 'Este aparelho não tem app de e-mail. Escreva para {{email}}.',
 };

@@ -50,6 +50,7 @@ export const orders: typeof en = {
   },
   times: {
     scheduled: 'Agendado para',
+    expectedAt: 'Previsão: {{time}}',
     pickup: 'Previsão de retirada',
     delivery: 'Previsão de entrega',
   },
@@ -57,9 +58,9 @@ export const orders: typeof en = {
     title: 'Pedido',
     items: 'Itens',
     paymentMethod: 'Pagamento: {{method}}',
-    deliverTo: 'Entregar em',
-    pickUpAt: 'Retirar em',
-    call: 'Ligar para {{business}}',
+    deliverTo: 'Endereço de entrega',
+    pickUpAt: 'Local de retirada',
+    call: 'Ligar para a loja',
     callFailed: 'Este aparelho não faz ligações. O número é {{phone}}.',
   },
   cancel: {
@@ -71,7 +72,7 @@ export const orders: typeof en = {
   },
   rate: {
     title: 'Como foi seu pedido?',
-    message: 'Sua avaliação ajuda a vizinhança a escolher.',
+    message: 'Sua opinião ajuda toda a vizinhança.',
     action: 'Avaliar pedido',
     done: 'Você avaliou este pedido. Valeu!',
   },

@@ -58,7 +58,10 @@ export function LeafletMap(props: MapProps): ReactNode {
           {deliveryArea && <AreaLayer map={map} {...deliveryArea} />}
           {shop && <ShopLayer map={map} shop={shop} />}
           <PinLayer map={map} pin={pin} onPinChange={onPinChange} />
-          <View className="absolute bottom-2 right-2 rounded-full bg-white" style={shadows.card}>
+          <View
+            className="absolute bottom-2 right-2 rounded-full border border-divider bg-white"
+            style={shadows.card}
+          >
             <IconButton
               icon={Plus}
               accessibilityLabel={t('addresses.map.zoomIn')}
