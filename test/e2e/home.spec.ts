@@ -115,7 +115,8 @@ test('Acceptance check 11: offline, Home shows cached businesses and Checkout is
   await expect(page.getByText('Pizza Margherita')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await restartOffline(page, ['distanceKm', 'Forno a lenha', 'Pizza Margherita']);
+  // One text each that only the list, the business and its catalog contain.
+  await restartOffline(page, ['distanceKm', 'isAutoPaused', 'Pizza Margherita']);
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(getCards(page)).toContainText('Pizzaria Central');
