@@ -19,6 +19,13 @@ export interface SeededBusiness {
 }
 
 const ALL_DAY_HOURS = Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [['00:00', '00:00']]]));
+// The lengths are coprime, so the first 35 owners have different names.
+const FIRST_NAMES = ['Helena', 'Marcos', 'Lúcia', 'André', 'Sônia', 'Caio', 'Denise'];
+const SURNAMES = ['Teixeira', 'Barbosa', 'Campos', 'Vieira', 'Fonseca'];
+
+function getOwnerName(index: number): string {
+  return `${FIRST_NAMES[index % FIRST_NAMES.length]} ${SURNAMES[index % SURNAMES.length]}`;
+}
 
 export async function seedBusiness(
   context: AppContext,
@@ -29,7 +36,7 @@ export async function seedBusiness(
   const { profile, hue, ownerEmail: email = `loja${index}@freguesia.test` } = sample;
   const address = createSampleAddress(sample.street, sample.houseNumber);
   const name =
-    Object.values(SAMPLE_LOGINS).find((login) => login.email === email)?.name ?? `Gerência ${profile.name}`;
+    Object.values(SAMPLE_LOGINS).find((login) => login.email === email)?.name ?? getOwnerName(index);
   const owner = await seedAccount(context, { name, email, cityId: address.cityId });
 
   // The pictures are small WebP files already, so re-encoding them through the API would only slow the start.
