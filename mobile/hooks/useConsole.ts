@@ -27,7 +27,12 @@ const OVERVIEW_INTERVAL_MS = 30 * SECOND_MS;
 /** Refunds settle in the background, seconds after the action that requested them. */
 const ORDER_INTERVAL_MS = 5 * SECOND_MS;
 
-export interface DirectoryFilter {
+export interface DirectoryRecords {
+  accounts: AccountRecord;
+  businesses: BusinessRecord;
+}
+
+interface DirectoryFilter {
   q: string;
   suspendedOnly: boolean;
 }
@@ -59,8 +64,11 @@ export function useOrderDetails(orderId: string): UseQueryResult<OrderDetails> {
   });
 }
 
-export function useBusinessDirectory(filter: DirectoryFilter): PagedQuery<BusinessRecord> {
-  return useFocusedPagedQuery(CONSOLE_SCOPE, '/operator/businesses', { params: { ...filter } });
+export function useDirectory<Name extends keyof DirectoryRecords>(
+  name: Name,
+  filter: DirectoryFilter,
+): PagedQuery<DirectoryRecords[Name]> {
+  return useFocusedPagedQuery(CONSOLE_SCOPE, `/operator/${name}`, { params: { ...filter } });
 }
 
 export function useBusinessDetails(businessId: string): UseQueryResult<BusinessDetails> {
@@ -69,10 +77,6 @@ export function useBusinessDetails(businessId: string): UseQueryResult<BusinessD
 
 export function useBusinessReviews(businessId: string): PagedQuery<Review> {
   return useFocusedPagedQuery(CONSOLE_SCOPE, `/operator/businesses/${businessId}/reviews`);
-}
-
-export function useAccountDirectory(filter: DirectoryFilter): PagedQuery<AccountRecord> {
-  return useFocusedPagedQuery(CONSOLE_SCOPE, '/operator/accounts', { params: { ...filter } });
 }
 
 export function useBalanceTotals(): UseQueryResult<BalanceTotals> {

@@ -22,15 +22,18 @@ export function formatTime(instant: Instant, timeZone?: string): string {
   return formatInstant(instant, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone });
 }
 
+function getDayAndMonthOptions(): Intl.DateTimeFormatOptions {
+  return i18n.language === 'en' ? { day: 'numeric', month: 'short' } : { day: '2-digit', month: '2-digit' };
+}
+
+/** "08/01" or "Jan 8". */
+export function formatDayAndMonth(instant: Instant, timeZone?: string): string {
+  return formatInstant(instant, { ...getDayAndMonthOptions(), timeZone });
+}
+
 /** "08/01/2027" or "Jan 8, 2027". */
 export function formatDate(instant: Instant, timeZone?: string): string {
-  const isEnglish = i18n.language === 'en';
-  return formatInstant(instant, {
-    day: isEnglish ? 'numeric' : '2-digit',
-    month: isEnglish ? 'short' : '2-digit',
-    year: 'numeric',
-    timeZone,
-  });
+  return formatInstant(instant, { ...getDayAndMonthOptions(), year: 'numeric', timeZone });
 }
 
 /** "Today", "Yesterday", "Tomorrow" or the date, by the server's clock. */

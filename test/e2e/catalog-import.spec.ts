@@ -62,7 +62,7 @@ test('the merchant picks a sheet and maps an unrecognised column', async ({ serv
   expect((await listCatalogItems(shop)).at(-1)).toMatchObject({ name: 'Item de Bebidas', priceCents: 550 });
 });
 
-for (const buttonName of ['Export to Excel', 'Export as CSV']) {
+for (const buttonName of ['Export to Excel', 'Export to CSV']) {
   test(`a file from "${buttonName}" previews as unchanged`, async ({ server, openApp }) => {
     const page = await openApp((await createShop(server)).owner, '/merchant/import');
     const download = page.waitForEvent('download');

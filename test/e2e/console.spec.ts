@@ -90,7 +90,7 @@ test('an order found by phone is refunded in part, once, by a double tap', async
   await captureScreen(page, 'console-refund');
   await submitButton.dblclick();
 
-  await expect(page.getByText('Refund requested · R$ 12,50')).toBeVisible();
+  await expect(page.getByText(/^Refund requestedR\$\s12,50$/)).toBeVisible();
   await waitForRefunds();
   expect(provider.getTotals(chargeId).refundedCents).toBe(1250);
 });
@@ -112,7 +112,7 @@ test("a full refund shows in the order's record and in the action log", async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Action log' }).click();
   await expect(page.getByRole('article').filter({ hasText: order.code })).toContainText(
-    /R\$\s40,00Food poisoning claim.*\d\d:\d\d · Olga Prado/,
+    /R\$\s40,00.*Food poisoning claim.*\d\d:\d\d · Olga Prado/,
   );
   await captureScreen(page, 'console-log-wide');
 });
@@ -159,6 +159,17 @@ test('a business is found, suspended and restored', async ({ server, operator, o
 
   await performAction(page, 'Restore business');
   expect(await getPublicStatus()).toBe(200);
+});
+
+test('the suspended filter leaves out businesses in good standing', async ({ server, operator, openApp }) => {
+  const { business } = await createShop(server, { name: 'Quitanda da Praça' });
+  const page = await openApp(operator, '/operator/businesses');
+  await expect(page.getByRole('button', { name: business.name })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Only suspended' }).click();
+
+  await expect(page.getByText('No suspended businesses')).toBeVisible();
+  await captureScreen(page, 'console-none-suspended');
 });
 
 test("a review is hidden from its business's page", async ({ server, operator, openApp }) => {

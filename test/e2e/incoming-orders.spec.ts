@@ -78,6 +78,22 @@ test('an order moves across the columns of a wide screen, one button a step', as
   await expect(page.getByRole('region', { name: 'In progress' })).toContainText('Nothing in progress');
 });
 
+test('a wide board that fails to load shows one error until the next poll succeeds', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, payOrder } = await createCounter(server);
+  const order = await payOrder();
+  const page = await openApp(owner, '/merchant/profile', { viewport: WIDE_VIEWPORT });
+  await page.route('**/businesses/*/orders?*', (route) => route.fulfill({ status: 400 }));
+
+  await page.getByRole('button', { name: 'Incoming orders' }).click();
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByRole('region', { name: 'New' })).toContainText(order.code);
+});
+
 test('Map shows the delivery pin in a sheet, with its coordinates to copy', async ({ server, openApp }) => {
   const { owner, order } = await createDetailedOrder(server);
   const page = await openApp(owner, '/merchant/orders', {
@@ -223,7 +239,7 @@ test('a scheduled order waits in the agenda until it is time to prepare', async 
   const page = await openApp(owner, '/merchant/orders');
 
   await clickCardButton(page, order, 'Accept');
-  await page.getByRole('tab', { name: 'Agenda (1)' }).click();
+  await page.getByRole('tab', { name: 'Scheduled (1)' }).click();
   await expect(getOrderCard(page, order)).toContainText('Scheduled:');
   await captureScreen(page, 'incoming-orders-agenda');
   await server.advanceClock(60 * MINUTE_MS);

@@ -61,7 +61,7 @@ async function signUpAsOperator(page: Page) {
   expect(await runOperatorCommand(production.databaseUrl, 'grant', email)).toMatchObject({ exitCode: 0 });
   await page.reload();
   await page.getByRole('tab', { name: 'Operator' }).click();
-  await expect(page.getByText('Nothing needs you')).toBeVisible();
+  await expect(page.getByText('All caught up')).toBeVisible();
 }
 
 async function signUpAsMerchant(page: Page) {

@@ -96,6 +96,6 @@ test('a reply takes the review out of the unanswered filter', async ({ server, o
 
   await expect(page.getByText('You are all caught up')).toBeVisible();
   await page.getByRole('button', { name: 'All', exact: true }).click();
-  await expect(page.getByRole('article')).toHaveText(/Replied.*Desculpe!/);
+  await expect(page.getByRole('article')).toHaveText(/Desculpe!.*Replied/);
   await captureScreen(page, 'merchant-reviews');
 });

@@ -112,7 +112,7 @@ const ROUTES: Record<string, () => Promise<RouteCase>> = {
   '/merchant/sales': async () => ({
     actor: (await createShop(server)).owner,
     path: '/merchant/sales?from=2026-01-01&to=2026-01-31',
-    expectedText: 'No order adds to this figure',
+    expectedText: 'No orders to show',
   }),
   '/operator': () => createConsoleCase('Sales today'),
   '/operator/orders': async () => createConsoleCase(`Order ${(await createSale()).order.code}`),

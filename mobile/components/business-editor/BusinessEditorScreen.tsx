@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { PayoutKeyCard } from '@/components/payouts/PayoutKeyCard';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useUpdateBusiness } from '@/hooks/useBusinessMutations';
@@ -80,8 +81,8 @@ export function BusinessEditorScreen(): ReactNode {
   const query = useMyBusiness();
   if (query.data) return <BusinessForm key={query.data.id} business={query.data} />;
   return (
-    <Screen>
-      <QueryFallback query={query} />
+    <Screen width="wide">
+      <QueryFallback query={query} skeleton={<CardsSkeleton variant="form" />} />
     </Screen>
   );
 }

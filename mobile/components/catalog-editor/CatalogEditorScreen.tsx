@@ -7,6 +7,7 @@ import { SearchPill } from '@/components/ui/SearchPill';
 import { usePermission } from '@/hooks/useMyBusiness';
 import { useMyCatalog } from '@/hooks/useMyCatalog';
 import type { ItemFilter } from '@/lib/catalog-editor/editor-rows';
+import { CatalogEditorSkeleton } from './CatalogEditorSkeleton';
 import { CatalogToolbar } from './CatalogToolbar';
 import { EditorList } from './EditorList';
 import { EmptyCatalog } from './EmptyCatalog';
@@ -34,8 +35,8 @@ export function CatalogEditorScreen(): ReactNode {
 
   if (!catalog) {
     return (
-      <Screen>
-        <QueryFallback query={catalogQuery} />
+      <Screen width="wide">
+        <QueryFallback query={catalogQuery} skeleton={<CatalogEditorSkeleton columnCount={columnCount} />} />
       </Screen>
     );
   }

@@ -44,7 +44,7 @@ export function EditorListRow({ row, columnCount, actions }: EditorListRowProps)
   if (row.type === 'section') {
     return (
       <View className="min-h-12 flex-row items-center gap-2 pl-1.5 pt-1">
-        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} className="shrink">
+        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} className="my-2 shrink">
           {row.name}
         </Text>
         <Text variant="small" className="shrink-0 grow">

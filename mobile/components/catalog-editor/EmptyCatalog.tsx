@@ -18,7 +18,7 @@ export function EmptyCatalog({ canEdit }: { canEdit: boolean }): ReactNode {
         message={t(canEdit ? 'catalogEditor.empty.message' : 'catalogEditor.empty.staffMessage')}
       />
       {canEdit && (
-        <View className="-mt-4 gap-2 px-6">
+        <View className="gap-2 px-6">
           <Button
             icon={Plus}
             label={t('catalogEditor.empty.action')}

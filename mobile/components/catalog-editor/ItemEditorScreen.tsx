@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/ui/BackHeader';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -36,6 +37,7 @@ export function ItemEditorScreen(): ReactNode {
   }
   return (
     <Screen
+      width="wide"
       header={
         <BackHeader
           title={t(isNew ? 'catalogEditor.item.new' : 'catalogEditor.item.edit')}
@@ -46,7 +48,7 @@ export function ItemEditorScreen(): ReactNode {
       {catalog && !catalogQuery.isFetching ? (
         <EmptyState icon={SearchX} title={t('catalogEditor.item.notFound')} />
       ) : (
-        <QueryFallback query={catalogQuery} />
+        <QueryFallback query={catalogQuery} skeleton={<CardsSkeleton variant="form" />} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { LIMITS } from '@freguesia/core/limits';
 import { FormikProvider } from 'formik';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Field } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
@@ -28,39 +29,43 @@ import { SectionField } from './SectionField';
 function ItemFields({ sections }: { sections: Section[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Card>
-        <PhotoField
-          name="photo"
-          label={t('catalogEditor.item.photo')}
-          hint={t('catalogEditor.item.photoHint')}
-        />
-        <Field name="name" label={t('catalogEditor.item.name')} />
-        <MoneyField name="priceCents" label={t('catalogEditor.item.price')} />
-        <SectionField sections={sections} />
-        <Field
-          name="description"
-          label={t('catalogEditor.item.description')}
-          multiline
-          maxLength={LIMITS.descriptionLength}
-        />
-      </Card>
-      <OptionGroupsField />
-      <Card title={t('catalogEditor.item.inventory')}>
-        <NumberField
-          name="stock"
-          label={t('catalogEditor.stock.label')}
-          hint={t('catalogEditor.stock.hint')}
-        />
-        <Field
-          name="code"
-          label={t('catalogEditor.item.code')}
-          hint={t('catalogEditor.item.codeHint')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Card>
-    </>
+    <View className="gap-4 wide:flex-row">
+      <View className="wide:flex-1">
+        <Card>
+          <PhotoField
+            name="photo"
+            label={t('catalogEditor.item.photo')}
+            hint={t('catalogEditor.item.photoHint')}
+          />
+          <Field name="name" label={t('catalogEditor.item.name')} />
+          <MoneyField name="priceCents" label={t('catalogEditor.item.price')} />
+          <SectionField sections={sections} />
+          <Field
+            name="description"
+            label={t('catalogEditor.item.description')}
+            multiline
+            maxLength={LIMITS.descriptionLength}
+          />
+        </Card>
+      </View>
+      <View className="gap-4 wide:flex-1">
+        <OptionGroupsField />
+        <Card title={t('catalogEditor.item.inventory')}>
+          <NumberField
+            name="stock"
+            label={t('catalogEditor.stock.label')}
+            hint={t('catalogEditor.stock.hint')}
+          />
+          <Field
+            name="code"
+            label={t('catalogEditor.item.code')}
+            hint={t('catalogEditor.item.codeHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
+      </View>
+    </View>
   );
 }
 
@@ -101,6 +106,7 @@ export function ItemForm({ sections, item, initialSectionId }: ItemFormProps): R
   return (
     <FormikProvider value={form}>
       <Screen
+        width="wide"
         header={
           <BackHeader
             title={t(item ? 'catalogEditor.item.edit' : 'catalogEditor.item.new')}
@@ -112,7 +118,13 @@ export function ItemForm({ sections, item, initialSectionId }: ItemFormProps): R
             }
           />
         }
-        footer={<SubmitButton label={t('catalogEditor.item.save')} disabled={isUploadingPhoto} />}
+        footer={
+          <SubmitButton
+            label={t('catalogEditor.item.save')}
+            disabled={isUploadingPhoto}
+            className="wide:w-80 wide:self-end"
+          />
+        }
       >
         <ItemFields sections={sections} />
       </Screen>

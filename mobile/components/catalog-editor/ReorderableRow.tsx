@@ -32,7 +32,7 @@ export function ReorderableRow({
       <Touchable
         accessibilityLabel={`${t('catalogEditor.editNamed', { name })}, ${description}`}
         onPress={onEdit}
-        className={`${ROW_CLASSES} flex-1 px-3`}
+        className={`${ROW_CLASSES} flex-1 pl-3 pr-1`}
       >
         <RowContent label={name} description={description} />
         <Pencil size={18} color={colors.brand} />

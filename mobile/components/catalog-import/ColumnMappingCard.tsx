@@ -23,6 +23,14 @@ export function ColumnMappingCard({ columns, mapping, onChange }: ColumnMappingC
     return columns[column]?.header || t('catalogImport.columnNumber', { number: column + 1 });
   }
 
+  /** A header often equals the field's name, so the example shows what will be read. */
+  function describeColumn(column: number | undefined): string {
+    const example = column === undefined ? undefined : columns[column]?.example;
+    return [getColumnLabel(column), example && t('catalogImport.columnExample', { example })]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   function selectColumn(field: ImportField, column: number | undefined): void {
     const otherEntries = Object.entries(mapping).filter(([, mappedColumn]) => mappedColumn !== column);
     onChange({ ...Object.fromEntries(otherEntries), [field]: column });
@@ -36,7 +44,7 @@ export function ColumnMappingCard({ columns, mapping, onChange }: ColumnMappingC
           <ListRow
             key={field}
             label={t(`catalogImport.fields.${field}`)}
-            description={getColumnLabel(mapping[field])}
+            description={describeColumn(mapping[field])}
             onPress={() => setEditedField(field)}
           />
         ))}

@@ -26,7 +26,7 @@ function ContactRow({ icon: Icon, text, detail, actionLabel, onPress }: ContactR
     <Touchable
       accessibilityLabel={[actionLabel, text, detail].filter(Boolean).join(', ')}
       onPress={onPress}
-      className="min-h-11 flex-row items-center gap-3 py-2"
+      className="min-h-11 flex-row items-center gap-3 py-1"
     >
       <Icon size={18} color={colors.muted} />
       <View className="flex-1">

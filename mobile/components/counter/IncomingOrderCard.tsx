@@ -29,7 +29,7 @@ function OrderContents({ order }: { order: Order }): ReactNode {
   const refundedCents = sumCents(order.refunds.map((refund) => refund.amountCents));
   return (
     <View className="rounded-field bg-white px-3">
-      <View className="gap-2 py-3">
+      <View className="gap-2 py-2">
         <OrderLines lines={order.lines} highlightsNotes isPackingList />
         {order.discountCents > 0 && (
           <AmountRow
@@ -56,6 +56,7 @@ function OrderContents({ order }: { order: Order }): ReactNode {
 function OrderCard({ order, prepMinutes }: IncomingOrderCardProps): ReactNode {
   const { t } = useTranslation();
   const isNew = order.status === 'paid';
+  const isFinished = isFinalStatus(order.status);
   const title = t('orders.orderCode', { code: order.code });
   const summary = [
     title,
@@ -69,12 +70,12 @@ function OrderCard({ order, prepMinutes }: IncomingOrderCardProps): ReactNode {
       <Touchable
         accessibilityLabel={summary.filter(Boolean).join(', ')}
         onPress={openDetails}
-        className="p-3"
+        className={`px-3 pt-3 ${isFinished ? 'pb-3' : 'pb-2'}`}
       >
         <OrderSummary order={order} />
       </Touchable>
-      {!isFinalStatus(order.status) && (
-        <View className="gap-3 px-3 pb-3">
+      {!isFinished && (
+        <View className="gap-2 px-3 pb-3">
           <OrderBadges order={order} />
           <OrderContents order={order} />
           {/* The list recycles cards; the key keeps one order's estimate and sheet from reaching another. */}

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useBusinessOrders } from '@/hooks/useBusinessOrders';
+import { useHasLoadFailed } from '@/hooks/useHasLoadFailed';
 import { useMembership, useMyBusiness } from '@/hooks/useMyBusiness';
 import { useStore } from '@/hooks/useStore';
 import { boardResetStore } from '@/lib/counter/counter-navigation';
@@ -23,6 +25,15 @@ function OrderBoard({ business }: { business: BoardBusiness }): ReactNode {
   const activeQuery = useBusinessOrders(business.id, 'active');
   const scheduledQuery = useBusinessOrders(business.id, 'scheduled');
   const [selectedTab, setSelectedTab] = useState<BoardTab>();
+  const hasLoadFailed = useHasLoadFailed(activeQuery);
+  // Otherwise every column would repeat the same error.
+  if (hasLoadFailed) {
+    return (
+      <ScrollView contentContainerClassName="grow">
+        <QueryFallback query={activeQuery} />
+      </ScrollView>
+    );
+  }
 
   function formatTabLabel(tab: BoardTab): string {
     const query = { active: activeQuery, scheduled: scheduledQuery, finished: undefined }[tab];

@@ -11,6 +11,7 @@ import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OrderLines } from '@/components/orders/OrderLines';
 import { OrderTimeline } from '@/components/orders/OrderTimeline';
 import { OrderTotals } from '@/components/orders/OrderTotals';
@@ -18,7 +19,7 @@ import { RefundList } from '@/components/orders/RefundList';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryState';
@@ -55,51 +56,56 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
   const isCancellable = findTransition(order, 'cancelled', 'merchant') !== undefined;
   const closeSheet = (): void => setOpenSheet(null);
   return (
-    <>
-      <Card>
-        <OrderSummary order={order} />
-        <OrderBadges order={order} />
-        {REFUNDED_STATUSES.includes(order.status) && <RefundCauseNotice order={order} />}
-        <CustomerContact order={order} />
-      </Card>
-      <Card title={t('orders.tracking.items')}>
-        <OrderLines lines={order.lines} highlightsNotes />
-        {isAdjustable && (
+    <View className="gap-4 wide:flex-row">
+      <View className="gap-4 wide:flex-1">
+        <Card>
+          <OrderSummary order={order} />
+          <OrderBadges order={order} />
+          {REFUNDED_STATUSES.includes(order.status) && <RefundCauseNotice order={order} />}
+          <CustomerContact order={order} />
+        </Card>
+        <Card title={t('orders.tracking.items')}>
+          <OrderLines lines={order.lines} highlightsNotes />
+          {isAdjustable && (
+            <Button
+              variant="soft"
+              size="small"
+              icon={PackageMinus}
+              label={t('counter.missing.action')}
+              onPress={() => setOpenSheet('missing_item')}
+            />
+          )}
+        </Card>
+      </View>
+      <View className="gap-4 wide:flex-1">
+        <Card title={t('counter.payment')}>
+          <OrderTotals order={order} />
+          <Text variant="small">{t(`counter.ticket.paid.${order.paymentMethod}`)}</Text>
+        </Card>
+        {order.refunds.length > 0 && (
+          <Card title={t('orders.refunds.title', { count: order.refunds.length })}>
+            <RefundList refunds={order.refunds} />
+          </Card>
+        )}
+        <Card title={t('orders.timeline.title')}>
+          <OrderTimeline order={order} timeZone={order.business.timeZone} />
+        </Card>
+        {isCancellable && (
           <Button
-            variant="soft"
-            size="small"
-            icon={PackageMinus}
-            label={t('counter.missing.action')}
-            onPress={() => setOpenSheet('missing_item')}
+            variant="text"
+            icon={Ban}
+            label={t('counter.cancelled.action')}
+            onPress={() => setOpenSheet('cancel')}
           />
         )}
-        <Divider />
-        <OrderTotals order={order} />
-        <Text variant="small">{t(`counter.ticket.paid.${order.paymentMethod}`)}</Text>
-      </Card>
-      {order.refunds.length > 0 && (
-        <Card title={t('orders.refunds.title', { count: order.refunds.length })}>
-          <RefundList refunds={order.refunds} />
-        </Card>
-      )}
-      <Card title={t('orders.timeline.title')}>
-        <OrderTimeline order={order} timeZone={order.business.timeZone} />
-      </Card>
-      {isCancellable && (
-        <Button
-          variant="text"
-          icon={Ban}
-          label={t('counter.cancelled.action')}
-          onPress={() => setOpenSheet('cancel')}
-        />
-      )}
+      </View>
       {isAdjustable && openSheet === 'missing_item' && (
         <MissingItemSheet order={order} onClose={closeSheet} />
       )}
       {isCancellable && openSheet === 'cancel' && (
         <ReasonSheet order={order} status="cancelled" onClose={closeSheet} />
       )}
-    </>
+    </View>
   );
 }
 
@@ -112,6 +118,7 @@ export function MerchantOrderScreen(): ReactNode {
   return (
     <Screen
       key={id}
+      width="wide"
       onRefresh={query.refetch}
       header={
         <BackHeader
@@ -135,7 +142,11 @@ export function MerchantOrderScreen(): ReactNode {
         )
       }
     >
-      {order ? <OrderDetails order={order} /> : <QueryFallback query={query} />}
+      {order ? (
+        <OrderDetails order={order} />
+      ) : (
+        <QueryFallback query={query} skeleton={<CardsSkeleton variant="details" />} />
+      )}
     </Screen>
   );
 }

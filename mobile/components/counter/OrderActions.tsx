@@ -20,11 +20,17 @@ const MERCHANT_STEPS = [
   'picked_up',
 ] as const;
 
+/** A card stacks its estimate and buttons; a wide screen's footer has room for both on one line. */
+const SIZES = {
+  small: { container: '', buttons: '' },
+  large: { container: 'wide:flex-row wide:items-center wide:justify-end wide:gap-8', buttons: 'wide:w-96' },
+} as const;
+
 interface OrderActionsProps {
   order: Order;
   /** The business's default estimate; undefined until it has loaded. */
   prepMinutes: number | undefined;
-  size: 'small' | 'large';
+  size: keyof typeof SIZES;
   /** Icon buttons shown before the step's button. */
   children?: ReactNode;
 }
@@ -42,7 +48,7 @@ export function OrderActions({ order, prepMinutes, size, children }: OrderAction
   const estimateMinutes = isNew && !order.scheduledFor ? (chosenMinutes ?? prepMinutes) : undefined;
   const stepVariant = order.prepareAt ? 'outline' : 'primary';
   return (
-    <View className="gap-2">
+    <View className={`gap-2 ${SIZES[size].container}`}>
       {estimateMinutes !== undefined && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label">{t(`counter.estimate.${order.mode}`)}</Text>
@@ -57,7 +63,7 @@ export function OrderActions({ order, prepMinutes, size, children }: OrderAction
           />
         </View>
       )}
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className={`flex-row flex-wrap items-center gap-2 ${SIZES[size].buttons}`}>
         {children}
         {isNew && (
           <Button

@@ -16,7 +16,10 @@ import { formatCountdown, formatDateTime, formatTime } from '@/lib/format';
 
 const URGENT_THRESHOLD_MS = 3 * MINUTE_MS;
 const LATENESS_INTERVAL_MS = 30 * SECOND_MS;
-const MODE_ICONS = { pickup: Store, delivery: Bike };
+const MODE_STYLES = {
+  pickup: { icon: Store, tone: 'info' },
+  delivery: { icon: Bike, tone: 'neutral' },
+} as const;
 
 /** A component of its own, so that each tick redraws only the badge. */
 function AcceptCountdownBadge({ deadline }: { deadline: string }): ReactNode {
@@ -46,7 +49,7 @@ export function OrderBadges({ order }: { order: Order }): ReactNode {
   const { status, mode, acceptExpiresAt, estimatedAt, scheduledFor } = order;
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <Badge icon={MODE_ICONS[mode]} label={t(`common.modes.${mode}`)} />
+      <Badge {...MODE_STYLES[mode]} label={t(`common.modes.${mode}`)} />
       {status === 'paid' && acceptExpiresAt && <AcceptCountdownBadge deadline={acceptExpiresAt} />}
       {IN_PROGRESS_STATUSES.includes(status) && estimatedAt && (
         <EstimateBadge order={order} estimatedAt={estimatedAt} />
@@ -56,7 +59,6 @@ export function OrderBadges({ order }: { order: Order }): ReactNode {
           icon={CalendarClock}
           tone="info"
           label={t('counter.scheduledFor', { time: formatDateTime(scheduledFor, order.business.timeZone) })}
-          className="shrink"
         />
       )}
     </View>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { BoardRow } from '@/lib/counter/board-rows';
 import { IncomingOrderCard } from './IncomingOrderCard';
+import { OrderCardsSkeleton } from './OrderCardsSkeleton';
 
 /** The business whose orders are listed. Only its id is known until it has loaded. */
 export type BoardBusiness = Pick<Business, 'id'> & Partial<Business>;
@@ -37,6 +38,7 @@ export function OrderList({ business, query, rows, empty }: OrderListProps): Rea
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       // The wrapper keeps the states at the top, so that they align across the board's columns.
       empty={<View>{empty}</View>}
+      skeleton={<OrderCardsSkeleton />}
     />
   );
 }

@@ -56,7 +56,7 @@ export const CouponCard = memo(function CouponCard({ coupon, timeZone, onEdit }:
         <View className="flex-row items-center gap-3">
           <IconDisc icon={TicketPercent} tone={status === 'active' ? 'brand' : 'neutral'} size={44} />
           <View className="flex-1">
-            <Text selectable variant="heading">
+            <Text selectable variant="subheading">
               {code}
             </Text>
             <Text variant="label" tone={status === 'active' ? 'brand' : 'muted'}>
@@ -87,7 +87,10 @@ export const CouponCard = memo(function CouponCard({ coupon, timeZone, onEdit }:
           onPress={() => saveCoupon.mutate({ isActive: !isActive }, { onError: showErrorToast })}
           className="min-h-11 min-w-11 items-end justify-center"
         >
-          <SwitchIndicator value={saveCoupon.isPending ? saveCoupon.variables.isActive === true : isActive} />
+          <SwitchIndicator
+            tone="success"
+            value={saveCoupon.isPending ? saveCoupon.variables.isActive === true : isActive}
+          />
         </Touchable>
       </View>
     </Card>

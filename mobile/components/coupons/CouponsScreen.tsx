@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCoupons } from '@/hooks/useCoupons';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -17,10 +18,9 @@ import { useMyBusiness } from '@/hooks/useMyBusiness';
 import { CouponCard } from './CouponCard';
 import { CouponFormSheet } from './CouponFormSheet';
 
-function CouponList({ business }: { business: Business }): ReactNode {
+function CouponList({ business, columnCount }: { business: Business; columnCount: number }): ReactNode {
   const { t } = useTranslation();
   const coupons = useCoupons(business.id);
-  const isWide = useIsWide();
   const [editor, setEditor] = useState<{ coupon?: Coupon }>();
   const editCoupon = useCallback((coupon: Coupon) => setEditor({ coupon }), []);
   const renderCoupon = useCallback(
@@ -34,7 +34,7 @@ function CouponList({ business }: { business: Business }): ReactNode {
         query={coupons}
         renderItem={renderCoupon}
         keyExtractor={(coupon) => coupon.id}
-        columnCount={isWide ? 2 : 1}
+        columnCount={columnCount}
         header={
           Boolean(coupons.items?.length) && (
             <View className="flex-row flex-wrap items-center gap-3">
@@ -63,9 +63,14 @@ function CouponList({ business }: { business: Business }): ReactNode {
 
 export function CouponsScreen(): ReactNode {
   const business = useMyBusiness();
+  const columnCount = useIsWide() ? 2 : 1;
   return (
     <Screen scroll={!business.data} width="wide">
-      {business.data ? <CouponList business={business.data} /> : <QueryFallback query={business} />}
+      {business.data ? (
+        <CouponList business={business.data} columnCount={columnCount} />
+      ) : (
+        <QueryFallback query={business} skeleton={<SkeletonList columnCount={columnCount} />} />
+      )}
     </Screen>
   );
 }

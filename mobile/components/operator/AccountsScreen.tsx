@@ -1,23 +1,18 @@
 import type { AccountRecord } from '@freguesia/core/api/operator';
 import { formatPhone } from '@freguesia/core/phone';
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { RowContent } from '@/components/ui/ListRow';
-import { useAccountDirectory } from '@/hooks/useConsole';
-import { useSearchParam } from '@/hooks/useSearchParam';
 import { formatDate } from '@/lib/format';
 import { ActionButton, ButtonRow } from './ActionButton';
-import { ConsoleList } from './ConsoleList';
-import { DirectorySearch } from './DirectorySearch';
+import { DirectoryList } from './DirectoryList';
 
 function AccountCard({ account }: { account: AccountRecord }): ReactNode {
   const { t } = useTranslation();
@@ -50,8 +45,15 @@ function AccountCard({ account }: { account: AccountRecord }): ReactNode {
         ) : null}
       </View>
       <ButtonRow>
+        <Button
+          size="small"
+          variant="outline"
+          label={t('operator.accounts.orders')}
+          onPress={() => router.navigate({ pathname: '/operator/orders', params: { q: contact } })}
+        />
         {!isOperator && (
           <ActionButton
+            variant="neutral"
             action={{
               type: isSuspended ? 'restore_account' : 'suspend_account',
               id,
@@ -59,12 +61,6 @@ function AccountCard({ account }: { account: AccountRecord }): ReactNode {
             }}
           />
         )}
-        <Button
-          size="small"
-          variant="text"
-          label={t('operator.accounts.orders')}
-          onPress={() => router.navigate({ pathname: '/operator/orders', params: { q: contact } })}
-        />
       </ButtonRow>
     </Card>
   );
@@ -75,31 +71,5 @@ function renderAccount(account: AccountRecord): ReactElement {
 }
 
 export function AccountsScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { text, setText, q } = useSearchParam();
-  const [suspendedOnly, setSuspendedOnly] = useState(false);
-  const query = useAccountDirectory({ q, suspendedOnly });
-  return (
-    <ConsoleList
-      query={query}
-      renderItem={renderAccount}
-      keyExtractor={(account) => account.id}
-      header={
-        <DirectorySearch
-          label={t('operator.accounts.search')}
-          text={text}
-          onChangeText={setText}
-          suspendedOnly={suspendedOnly}
-          onChangeSuspendedOnly={setSuspendedOnly}
-        />
-      }
-      empty={
-        <EmptyState
-          icon={SearchX}
-          title={t('operator.accounts.empty')}
-          message={t('operator.accounts.emptyHint')}
-        />
-      }
-    />
-  );
+  return <DirectoryList name="accounts" renderItem={renderAccount} />;
 }

@@ -50,11 +50,6 @@ interface ActionEntryProps {
 export function ActionEntry({ action, subject, timeZone }: ActionEntryProps): ReactNode {
   const { t } = useTranslation();
   const { operator, amountCents } = action;
-  const heading = [
-    t(`operator.actions.${action.type}.done`),
-    subject,
-    amountCents && formatMoney(amountCents),
-  ];
   const signature = [
     formatDateTime(action.createdAt, timeZone),
     operator?.name ?? t('operator.log.commandLine'),
@@ -64,13 +59,27 @@ export function ActionEntry({ action, subject, timeZone }: ActionEntryProps): Re
     <View className="shrink grow flex-row gap-3">
       <IconDisc icon={ICONS[action.type]} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" weight="semibold" tone="ink">
-          {heading.filter(Boolean).join(' · ')}
-        </Text>
-        <Text selectable variant="small" tone="body">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="label" weight="semibold" tone="ink" className="shrink">
+            {t(`operator.actions.${action.type}.done`)}
+          </Text>
+          {amountCents ? (
+            <Text variant="label" weight="semibold" tone="ink">
+              {formatMoney(amountCents)}
+            </Text>
+          ) : null}
+        </View>
+        {subject ? (
+          <Text variant="small" tone="body">
+            {subject}
+          </Text>
+        ) : null}
+        <Text selectable variant="small">
           {action.reason}
         </Text>
-        <Text variant="caption">{signature.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption" className="mt-1">
+          {signature.filter(Boolean).join(' · ')}
+        </Text>
       </View>
     </View>
   );

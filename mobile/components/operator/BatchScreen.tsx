@@ -23,6 +23,7 @@ function BatchSummary({ batch }: { batch: PayoutBatch }): ReactNode {
     <>
       <FigureRow>
         <FigureCard
+          isCompact
           icon={Send}
           tone="warning"
           label={t('operator.batches.pending')}
@@ -30,10 +31,12 @@ function BatchSummary({ batch }: { batch: PayoutBatch }): ReactNode {
           hint={t('operator.payouts.businessCount', { count: batch.pendingCount })}
         />
         <FigureCard
+          isCompact
           icon={CircleCheck}
           tone="success"
           label={t('operator.batches.paid')}
           value={formatMoney(batch.paidCents)}
+          hint={t('operator.batches.ofTotal', { amount: formatMoney(batch.paidCents + batch.pendingCents) })}
         />
       </FigureRow>
       {batch.pendingCount > 0 && (
@@ -51,18 +54,28 @@ function BatchSummary({ batch }: { batch: PayoutBatch }): ReactNode {
   );
 }
 
-function renderPayout(payout: Payout): ReactElement {
+function BatchPayoutCard({ payout }: { payout: Payout }): ReactNode {
+  const { t } = useTranslation();
   const target = { id: payout.id, subject: `${payout.businessName} · ${formatMoney(payout.amountCents)}` };
   return (
     <PayoutCard payout={payout} title={payout.businessName}>
       {payout.status === 'pending' && (
         <ButtonRow>
           <ActionButton variant="primary" action={{ ...target, type: 'mark_payout_paid' }} className="grow" />
-          <ActionButton variant="text" action={{ ...target, type: 'cancel_payout' }} className="grow" />
+          <ActionButton
+            variant="neutral"
+            label={t('common.cancel')}
+            accessibilityLabel={t('operator.actions.cancel_payout.label')}
+            action={{ ...target, type: 'cancel_payout' }}
+          />
         </ButtonRow>
       )}
     </PayoutCard>
   );
+}
+
+function renderPayout(payout: Payout): ReactElement {
+  return <BatchPayoutCard payout={payout} />;
 }
 
 export function BatchScreen(): ReactNode {

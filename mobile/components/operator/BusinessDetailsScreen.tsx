@@ -90,7 +90,7 @@ export function BusinessDetailsScreen(): ReactNode {
         <ActionButton
           variant="neutral"
           action={{ type: 'hide_review', id: review.id, subject: title, quote: review.comment }}
-          className="self-start"
+          className="mt-auto self-start"
         />
       </ReviewCard>
     ),

@@ -2,21 +2,16 @@ import type { BusinessRecord } from '@freguesia/core/api/operator';
 import { formatPhone } from '@freguesia/core/phone';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { RowContent } from '@/components/ui/ListRow';
 import { Photo } from '@/components/ui/Photo';
 import { RECORD_ROW_CLASSES } from '@/components/ui/RecordRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
-import { useBusinessDirectory } from '@/hooks/useConsole';
-import { useSearchParam } from '@/hooks/useSearchParam';
-import { ConsoleList } from './ConsoleList';
-import { DirectorySearch } from './DirectorySearch';
+import { DirectoryList } from './DirectoryList';
 
 function BusinessRow({ business }: { business: BusinessRecord }): ReactNode {
   const { t } = useTranslation();
@@ -48,31 +43,5 @@ function renderBusiness(business: BusinessRecord): ReactElement {
 }
 
 export function BusinessesScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { text, setText, q } = useSearchParam();
-  const [suspendedOnly, setSuspendedOnly] = useState(false);
-  const query = useBusinessDirectory({ q, suspendedOnly });
-  return (
-    <ConsoleList
-      query={query}
-      renderItem={renderBusiness}
-      keyExtractor={(business) => business.id}
-      header={
-        <DirectorySearch
-          label={t('operator.businesses.search')}
-          text={text}
-          onChangeText={setText}
-          suspendedOnly={suspendedOnly}
-          onChangeSuspendedOnly={setSuspendedOnly}
-        />
-      }
-      empty={
-        <EmptyState
-          icon={SearchX}
-          title={t('operator.businesses.empty')}
-          message={t('operator.businesses.emptyHint')}
-        />
-      }
-    />
-  );
+  return <DirectoryList name="businesses" renderItem={renderBusiness} />;
 }

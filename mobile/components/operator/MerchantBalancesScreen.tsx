@@ -3,6 +3,7 @@ import { formatMoney } from '@freguesia/core/money';
 import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import Store from 'lucide-react-native/icons/store';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -110,11 +111,19 @@ export function MerchantBalancesScreen(): ReactNode {
       renderItem={renderBalance}
       keyExtractor={(balance) => balance.businessId}
       empty={
-        <EmptyState
-          icon={Wallet}
-          title={t('operator.payouts.empty')}
-          message={t('operator.payouts.emptyHint')}
-        />
+        q ? (
+          <EmptyState
+            icon={SearchX}
+            title={t('operator.businesses.empty')}
+            message={t('operator.payouts.noMatchesHint')}
+          />
+        ) : (
+          <EmptyState
+            icon={Wallet}
+            title={t('operator.payouts.empty')}
+            message={t('operator.payouts.emptyHint')}
+          />
+        )
       }
       header={
         <>

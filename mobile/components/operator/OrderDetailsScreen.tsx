@@ -10,6 +10,7 @@ import { ProblemReportCard } from '@/components/problems/ProblemReportCard';
 import { OrderReceipt } from '@/components/tracking/OrderReceipt';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Card } from '@/components/ui/Card';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useOrderDetails } from '@/hooks/useConsole';
@@ -113,7 +114,9 @@ export function OrderDetailsScreen(): ReactNode {
         details && (canCancel(details) || details.refundableCents > 0) && <OrderButtons details={details} />
       }
     >
-      <QueryState query={query}>{(data) => <OrderRecord details={data} />}</QueryState>
+      <QueryState query={query} skeleton={<CardsSkeleton variant="details" />}>
+        {(data) => <OrderRecord details={data} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ export function FiguresSkeleton(): ReactNode {
     <SkeletonGroup className="flex-row gap-3">
       <Skeleton className="h-28 flex-1 rounded-panel" />
       <Skeleton className="h-28 flex-1 rounded-panel" />
+      <Skeleton className="hidden h-28 flex-1 rounded-panel wide:flex" />
+      <Skeleton className="hidden h-28 flex-1 rounded-panel wide:flex" />
     </SkeletonGroup>
   );
 }

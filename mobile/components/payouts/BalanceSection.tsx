@@ -22,7 +22,13 @@ function SetupNotice({
     <Notice tone="warning" title={t('payouts.setup.title')} message={t('payouts.setup.message')}>
       <View className="mt-1 flex-row flex-wrap gap-2">
         {needsKey && (
-          <Button variant="outline" size="small" label={t('payouts.key.add')} onPress={onAddKey} />
+          <Button
+            variant="outline"
+            size="small"
+            label={t('payouts.key.add')}
+            onPress={onAddKey}
+            className="grow wide:grow-0"
+          />
         )}
         {needsLegalDetails && (
           <Button
@@ -30,6 +36,7 @@ function SetupNotice({
             size="small"
             label={t('payouts.setup.addLegalDetails')}
             onPress={() => router.navigate('/merchant/business')}
+            className="grow wide:grow-0"
           />
         )}
       </View>

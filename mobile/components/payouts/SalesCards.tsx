@@ -45,7 +45,7 @@ export function FigureLink({
       className="min-h-11 flex-row items-center gap-2 py-1"
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="grow basis-32">
+        <View className="max-w-full">
           <Text variant={isTotal ? 'subheading' : 'label'} numberOfLines={2}>
             {label}
           </Text>
@@ -55,6 +55,7 @@ export function FigureLink({
           variant={isTotal ? 'title' : 'label'}
           weight={isTotal ? 'bold' : 'semibold'}
           tone={isTotal ? 'brand' : 'ink'}
+          className="ml-auto"
         >
           {amount}
         </Text>

@@ -56,7 +56,7 @@ function Plot({ bars, limitCents, selectedBar, onSelect }: PlotProps): ReactNode
             className="flex-1 items-center justify-end"
           >
             <View
-              className={`w-2/3 rounded-t ${bar === selectedBar ? 'bg-maroon' : 'bg-brand/70'}`}
+              className={`w-2/3 rounded-t ${bar === selectedBar ? 'bg-maroon' : 'bg-brand'}`}
               style={{ height: `${(100 * bar.salesCents) / limitCents}%` }}
             />
           </View>

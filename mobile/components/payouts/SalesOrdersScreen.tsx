@@ -64,7 +64,13 @@ function SalesOrderList({ filter, itemName }: { filter: SalesFilter; itemName?: 
         query={query}
         renderItem={renderOrder}
         keyExtractor={(order) => order.id}
-        empty={<EmptyState icon={ReceiptText} title={t('payouts.sales.noOrders')} />}
+        empty={
+          <EmptyState
+            icon={ReceiptText}
+            title={t('payouts.sales.noOrders')}
+            message={t('payouts.sales.noOrdersHint')}
+          />
+        }
       />
     </Screen>
   );

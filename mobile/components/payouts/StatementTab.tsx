@@ -14,7 +14,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { RecordRow, type RecordBadge } from '@/components/ui/RecordRow';
 import { Screen } from '@/components/ui/Screen';
 import { useRefreshPayouts, useStatement } from '@/hooks/usePayouts';
-import { formatDate, formatDateTime } from '@/lib/format';
+import { formatDateTime, formatDayAndMonth } from '@/lib/format';
 import { BalanceSection } from './BalanceSection';
 
 const ENTRY_STYLES = {
@@ -31,7 +31,7 @@ function StatementRow({ entry, timeZone }: { entry: StatementEntry; timeZone: st
   if (entry.isDisputed) badges.push({ label: t('payouts.balance.disputed'), tone: 'danger' });
   else if (heldUntil && entry.kind === 'sale')
     badges.push({
-      label: t('payouts.statement.heldUntil', { date: formatDate(heldUntil, timeZone) }),
+      label: t('payouts.statement.heldUntil', { date: formatDayAndMonth(heldUntil, timeZone) }),
       tone: 'warning',
     });
   return (

@@ -5,6 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -64,7 +65,7 @@ export function SummaryTab({ timeZone }: { timeZone: string }): ReactNode {
         label={formatPeriod(selection.unit, period)}
         onChange={setSelection}
       />
-      <QueryState query={reportQuery}>
+      <QueryState query={reportQuery} skeleton={<CardsSkeleton variant="details" />}>
         {(report) => <SalesSummary report={report} period={period} />}
       </QueryState>
     </Screen>

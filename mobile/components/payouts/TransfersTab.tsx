@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePayoutHistory } from '@/hooks/usePayouts';
 import { formatDate } from '@/lib/format';
 import { PayoutCard } from './PayoutCard';
@@ -12,6 +13,7 @@ import { PayoutKeyCard } from './PayoutKeyCard';
 
 export function TransfersTab({ timeZone }: { timeZone: string }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const query = usePayoutHistory();
   const renderPayout = useCallback(
     (payout: Payout) => (
@@ -24,11 +26,12 @@ export function TransfersTab({ timeZone }: { timeZone: string }): ReactNode {
     [t, timeZone],
   );
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} width="wide">
       <PagedList
         query={query}
         renderItem={renderPayout}
         keyExtractor={(payout) => payout.id}
+        columnCount={isWide ? 2 : 1}
         header={<PayoutKeyCard />}
         empty={
           <EmptyState

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ReplyForm } from './ReplyForm';
@@ -31,23 +32,22 @@ export const MerchantReviewCard = memo(function MerchantReviewCard({
   }
 
   return (
-    <ReviewCard
-      review={review}
-      trailing={
-        review.reply ? <Badge tone="success" icon={Check} label={t('reviews.merchant.replied')} /> : null
-      }
-    >
+    <ReviewCard review={review}>
       {draft === undefined ? (
         <>
           <ReviewReply reply={review.reply} />
-          <Button
-            size="small"
-            variant={review.reply ? 'neutral' : 'soft'}
-            icon={review.reply ? Pencil : Reply}
-            label={t(review.reply ? 'reviews.merchant.editReply' : 'reviews.merchant.reply')}
-            onPress={openForm}
-            className="self-start"
-          />
+          <View className="mt-auto flex-row flex-wrap items-center justify-between gap-2">
+            <Button
+              size="small"
+              variant={review.reply ? 'neutral' : 'soft'}
+              icon={review.reply ? Pencil : Reply}
+              label={t(review.reply ? 'reviews.merchant.editReply' : 'reviews.merchant.reply')}
+              onPress={openForm}
+            />
+            {review.reply ? (
+              <Badge tone="success" icon={Check} label={t('reviews.merchant.replied')} />
+            ) : null}
+          </View>
         </>
       ) : (
         <ReplyForm

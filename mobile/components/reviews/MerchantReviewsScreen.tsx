@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useMembership, useMyBusiness } from '@/hooks/useMyBusiness';
 import { useReviews } from '@/hooks/useReviews';
 import { MerchantReviewCard } from './MerchantReviewCard';
@@ -19,6 +20,7 @@ const FILTERS = ['all', 'unanswered'] as const;
 export function MerchantReviewsScreen(): ReactNode {
   const { t } = useTranslation();
   const { businessId } = useMembership();
+  const columnCount = useIsWide() ? 2 : 1;
   const businessQuery = useMyBusiness();
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const query = useReviews(businessId, filter, useIsFocused());
@@ -42,7 +44,8 @@ export function MerchantReviewsScreen(): ReactNode {
     [draftsById, changeDraft],
   );
 
-  const header = (
+  const hasNoReviews = filter === 'all' && query.items?.length === 0;
+  const header = !hasNoReviews && (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       {businessQuery.data && <RatingSummary business={businessQuery.data} />}
       <View className="flex-row gap-2">
@@ -67,11 +70,14 @@ export function MerchantReviewsScreen(): ReactNode {
   );
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} width="wide">
       <PagedList
+        // FlashList keeps a grid's row heights when the column count changes.
+        key={columnCount}
         query={query}
         renderItem={renderItem}
         keyExtractor={(review) => review.id}
+        columnCount={columnCount}
         onRefresh={() => Promise.all([query.refetch(), businessQuery.refetch()])}
         header={header}
         empty={filter === 'all' ? <NoReviews /> : allAnswered}

@@ -35,7 +35,7 @@ export function ReviewCard({ review, trailing, children }: ReviewCardProps): Rea
   const authorName = review.authorName ?? t('reviews.formerCustomer');
   const [initial] = authorName;
   return (
-    <Card role="article">
+    <Card role="article" className="grow">
       <View className="flex-row items-center gap-3">
         <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-brand-soft">
           <Text variant="subheading" tone="brand" maxFontSizeMultiplier={1} className="uppercase">

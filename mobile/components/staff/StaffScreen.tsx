@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -74,7 +75,7 @@ export function StaffScreen(): ReactNode {
   const query = useStaff();
   return (
     <Screen width="wide" onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<CardsSkeleton variant="details" />}>
         {(staff) => (
           <View className="gap-4 wide:flex-row wide:items-start">
             <StaffLists {...staff} />

@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, className = '' }: B
   const { foreground, background } = statusColors[tone];
   return (
     // The outer row keeps the pill at its own size in both rows and columns.
-    <View className={`flex-row items-center ${className}`}>
+    <View className={`max-w-full flex-row items-center ${className}`}>
       <View
         className="shrink flex-row items-center gap-1 rounded-full px-2.5 py-1"
         style={{ backgroundColor: background }}

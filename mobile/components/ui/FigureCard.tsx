@@ -10,7 +10,8 @@ interface FigureCardProps {
   hint?: string;
   icon?: LucideIcon;
   tone?: StatusTone;
-  className?: string;
+  /** Fits two cards across a phone. By default the second is cropped, which shows that the row scrolls. */
+  isCompact?: boolean;
 }
 
 export function FigureCard({
@@ -19,14 +20,14 @@ export function FigureCard({
   hint,
   icon: Icon,
   tone = 'brand',
-  className = '',
+  isCompact = false,
 }: FigureCardProps): ReactNode {
   const { foreground, background } = statusColors[tone];
   return (
     <View
       role="group"
       aria-label={label}
-      className={`min-w-48 grow gap-1 overflow-hidden rounded-panel border border-divider bg-white p-4 wide:min-w-40 ${className}`}
+      className={`grow gap-1 overflow-hidden rounded-panel border border-divider bg-white p-4 ${isCompact ? 'min-w-36' : 'min-w-48 wide:min-w-40'}`}
     >
       <View
         className="absolute right-0 top-0 h-12 w-12 items-end rounded-bl-[48px] p-2.5"

@@ -7,6 +7,7 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { Button } from './Button';
 import { QueryFallback } from './QueryState';
+import { SkeletonList } from './Skeleton';
 
 // Each cell has 6 points of padding, which makes gaps of 12 and gutters of 16.
 const CONTENT_STYLE = { padding: 10, flexGrow: 1 };
@@ -45,8 +46,8 @@ export function PagedList<Item>({
   empty,
   header,
   footer,
-  skeleton,
   columnCount = 1,
+  skeleton = <SkeletonList columnCount={columnCount} />,
   onRefresh = query.refetch,
   ref,
 }: PagedListProps<Item>): ReactNode {

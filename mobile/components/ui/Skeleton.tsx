@@ -33,19 +33,32 @@ export function SkeletonGroup({
   );
 }
 
-export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+function SkeletonRecord(): ReactNode {
+  return (
+    <View className="flex-1 flex-row items-center gap-3 rounded-card border border-divider bg-white p-4">
+      <Skeleton className="h-14 w-14 rounded-card" />
+      <View className="flex-1 gap-2.5">
+        <Skeleton className="h-4 w-2/3 rounded-full" />
+        <Skeleton className="h-3 w-2/5 rounded-full" />
+      </View>
+    </View>
+  );
+}
+
+export function SkeletonList({
+  rowCount = 4,
+  columnCount = 1,
+}: {
+  rowCount?: number;
+  columnCount?: number;
+}): ReactNode {
   return (
     <SkeletonGroup className="gap-3">
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-3 rounded-card border border-divider bg-white p-4"
-        >
-          <Skeleton className="h-14 w-14 rounded-card" />
-          <View className="flex-1 gap-2.5">
-            <Skeleton className="h-4 w-2/3 rounded-full" />
-            <Skeleton className="h-3 w-2/5 rounded-full" />
-          </View>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-3">
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <SkeletonRecord key={columnIndex} />
+          ))}
         </View>
       ))}
     </SkeletonGroup>

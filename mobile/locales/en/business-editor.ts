@@ -90,7 +90,7 @@ export const businessEditor = {
     title: 'Stop taking orders',
     hint: 'Orders already placed are not affected.',
     duration: 'Pause for {{minutes}} minutes',
-    endsAt: 'Ends by itself at {{time}}',
+    endsAt: 'The pause ends at {{time}}',
     close: 'Close until I reopen',
     closeHint: 'Stays closed even during opening hours',
   },

@@ -68,7 +68,7 @@ export const catalogEditor = {
   },
   groups: {
     title: 'Options',
-    hint: 'Sizes, flavours or extras that the customer chooses.',
+    hint: 'Sizes, flavors or extras that the customer chooses.',
     required_one: 'Required · {{count}} choice',
     required_other: 'Required · {{count}} choices',
     optional_one: 'Optional · {{count}} choice',
@@ -76,7 +76,7 @@ export const catalogEditor = {
     add: 'Add an option group',
     sheetTitle: 'Option group',
     name: 'Group name',
-    namePlaceholder: 'Size, Flavours, Extras…',
+    namePlaceholder: 'Size, Flavors, Extras…',
     min: 'Minimum choices',
     minHint: '0 makes it optional.',
     max: 'Maximum choices',

@@ -11,7 +11,7 @@ export const catalogImport = {
   exportTitle: 'Export your catalog',
   exportHint: 'Edit prices and stock in a spreadsheet, then import it again.',
   exportXlsx: 'Export to Excel',
-  exportCsv: 'Export as CSV',
+  exportCsv: 'Export to CSV',
   exportFileName: 'catalog',
   created: 'New',
   changed: 'Changed',

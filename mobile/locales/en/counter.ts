@@ -4,7 +4,7 @@ export const counter = {
     active: 'Now',
     new: 'New',
     inProgress: 'In progress',
-    scheduled: 'Agenda',
+    scheduled: 'Scheduled',
     finished: 'Finished',
   },
   empty: {
@@ -36,8 +36,9 @@ export const counter = {
   map: 'Map',
   noMapsApp: 'This device has no maps app.',
   call: 'Call',
+  payment: 'Payment',
   moreActions: 'Details and more actions',
-  movedToAgenda: 'Order {{code}} is in the agenda. We’ll tell you when to prepare it.',
+  movedToAgenda: 'Order {{code}} is under Scheduled. We’ll tell you when to prepare it.',
   estimate: { label: 'estimate', pickup: 'Ready in', delivery: 'Deliver in', minutes: '{{minutes}} min' },
   steps: {
     accepted: 'Accept',
@@ -73,10 +74,10 @@ export const counter = {
   missing: {
     action: 'An item is missing',
     title: 'Which item is missing?',
-    hint: 'The customer is told and gets its price back, less any discount. This can’t be undone.',
+    hint: 'We notify the customer and refund what they paid for it. This can’t be undone.',
     units: 'Missing units',
     confirm: 'Remove and refund',
-    done: 'Order adjusted. The customer was told.',
+    done: 'Order adjusted. The customer was notified.',
   },
   conflicts: {
     customer: 'The customer cancelled order {{code}} first. Don’t prepare it.',

@@ -62,8 +62,9 @@ export const payouts = {
     unitCount_one: '{{count}} sold',
     unitCount_other: '{{count, number}} sold',
     empty: 'No sales in this period',
-    emptyHint: 'Paid orders appear here at once. You can also choose another period.',
-    noOrders: 'No order adds to this figure',
+    emptyHint: 'Paid orders appear here right away. You can also choose another period.',
+    noOrders: 'No orders to show',
+    noOrdersHint: 'Go back to the summary and choose another figure or period.',
     fileName: 'sales-{{from}}-to-{{to}}.csv',
   },
   statement: {

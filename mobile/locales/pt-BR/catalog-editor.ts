@@ -29,8 +29,8 @@ export const catalogEditor: typeof en = {
   noMatches: {
     title: 'Nenhum item encontrado',
     message: 'Tente outro nome ou código.',
-    soldOut: 'Nada está esgotado',
-    lowStock: 'Nada está acabando',
+    soldOut: 'Nenhum item esgotado',
+    lowStock: 'Nenhum item acabando',
   },
   item: {
     new: 'Novo item',

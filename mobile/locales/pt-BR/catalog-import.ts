@@ -2,9 +2,9 @@ import type { catalogImport as en } from '../en/catalog-import';
 
 export const catalogImport: typeof en = {
   title: 'Importar e exportar',
-  introTitle: 'Traga sua lista como ela está',
+  introTitle: 'Use a planilha que você já tem',
   intro:
-    'Um arquivo CSV ou Excel com o nome e o preço de cada item. Descrição, seção, código, estoque e disponibilidade são opcionais. Você confere tudo antes de qualquer mudança.',
+    'Basta um arquivo CSV ou Excel com o nome e o preço de cada item. Descrição, seção, código, estoque e disponibilidade são opcionais. Você confere tudo antes de qualquer mudança.',
   updateHint:
     'Os itens que você já tem são atualizados pelo código ou, na falta dele, pelo nome. Fotos, opções e itens fora do arquivo ficam como estão.',
   chooseFile: 'Escolher arquivo',
@@ -17,7 +17,7 @@ export const catalogImport: typeof en = {
   exportFileName: 'catalogo',
   created: 'Novos',
   changed: 'Alterados',
-  unchanged: 'Iguais',
+  unchanged: 'Sem mudança',
   columns: 'Colunas',
   columnNumber: 'Coluna {{number}}',
   columnExample: 'Exemplo: {{example}}',
@@ -28,7 +28,7 @@ export const catalogImport: typeof en = {
   problems_one: '{{count}} linha com problema',
   problems_other: '{{count}} linhas com problema',
   row: 'Linha {{number}}',
-  skipInvalidRows: 'Importar só as linhas certas',
+  skipInvalidRows: 'Pular linhas com problema',
   separatorQuestion: 'Como os números estão escritos neste arquivo?',
   decimalComma: '1.234,56 (vírgula nos centavos)',
   decimalPoint: '1,234.56 (ponto nos centavos)',

@@ -85,7 +85,7 @@ export const operator: typeof en = {
   payment: {
     title: 'Pagamento',
     chargeId: 'ID da cobrança',
-    providerStatus: 'Situação no provedor',
+    providerStatus: 'Código de status do provedor',
     failures: {
       expired: 'Não foi pago a tempo',
       declined: 'Cartão recusado',
@@ -124,6 +124,7 @@ export const operator: typeof en = {
     search: 'Nome, telefone, CPF ou CNPJ',
     empty: 'Nenhuma loja encontrada',
     emptyHint: 'Tente parte do nome, ou o telefone, CPF ou CNPJ completo.',
+    noneSuspended: 'Nenhuma loja suspensa',
     closed: 'Encerrada pelo responsável',
     contacts: 'Loja e responsável',
     payoutDetails: 'Dados para repasse',
@@ -136,6 +137,7 @@ export const operator: typeof en = {
     search: 'Telefone ou e-mail',
     empty: 'Nenhuma conta encontrada',
     emptyHint: 'Digite o e-mail completo ou o telefone com DDD.',
+    noneSuspended: 'Nenhuma conta suspensa',
     since: 'Desde {{date}}',
     operator: 'Operação',
     phone: 'Telefone',
@@ -164,11 +166,13 @@ export const operator: typeof en = {
     defaultReason: 'Repasse periódico',
     empty: 'Nenhum saldo para mostrar',
     emptyHint: 'A loja aparece aqui enquanto tiver valores a receber ou a compensar.',
+    noMatchesHint: 'Tente outro nome. Só as lojas com saldo aparecem aqui.',
   },
   batches: {
     name: 'Lote {{number}}',
     pending: 'Falta enviar',
     paid: 'Já pago',
+    ofTotal: 'de {{amount}}',
     pendingCount_one: '{{count}} a enviar',
     pendingCount_other: '{{count, number}} a enviar',
     closed: 'Concluído',

@@ -66,7 +66,8 @@ export const payouts: typeof en = {
     unitCount_other: '{{count, number}} vendidos',
     empty: 'Nenhuma venda neste período',
     emptyHint: 'Pedidos pagos aparecem aqui na hora. Você também pode escolher outro período.',
-    noOrders: 'Nenhum pedido entra neste valor',
+    noOrders: 'Nenhum pedido para mostrar',
+    noOrdersHint: 'Volte ao resumo e escolha outro valor ou período.',
     fileName: 'vendas-{{from}}-a-{{to}}.csv',
   },
   statement: {

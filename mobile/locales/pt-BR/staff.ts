@@ -20,8 +20,8 @@ export const staff: typeof en = {
   contactKinds: { phone: 'Celular', email: 'E-mail' },
   contactLabels: { phone: 'Celular da pessoa', email: 'E-mail da pessoa' },
   inviteHints: {
-    phone: 'Peça para ela confirmar este número no Freguesia. O convite fica no Perfil dela por 7 dias.',
-    email: 'Peça para ela confirmar este e-mail no Freguesia. O convite fica no Perfil dela por 7 dias.',
+    phone: 'A pessoa precisa confirmar este número no Freguesia. O convite fica no Perfil dela por 7 dias.',
+    email: 'A pessoa precisa confirmar este e-mail no Freguesia. O convite fica no Perfil dela por 7 dias.',
   },
   sendInvitation: 'Convidar',
   invited: 'Convite criado. Peça para a pessoa abrir o Perfil.',
