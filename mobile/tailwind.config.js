@@ -16,8 +16,16 @@ module.exports = {
   content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // `font-semibold` and its siblings select a font family instead.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // `font-semibold` and its siblings select a font family instead.
+    fontWeight: false,
+    // These put a CSS variable in every colour. NativeWind disables them on phones.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
+  // Otherwise a browser computes 51 CSS variables for every element.
+  experimental: { optimizeUniversalDefaults: process.env.NATIVEWIND_OS === 'web' },
   theme: {
     colors: createScale(colors, (color) => color),
     screens: { wide: `${WIDE_BREAKPOINT}px` },
