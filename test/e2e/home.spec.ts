@@ -142,3 +142,15 @@ test('offline, a category filters the cached businesses', async ({ server, openA
 
   await expect(getCards(page)).toHaveText([/Quitanda/]);
 });
+
+test('on a touch screen, taps lead from Home to a filled cart', async ({ server, openApp }) => {
+  const city = await createTestCity(server);
+  await city.addShop();
+  const page = await openApp(await city.addCustomer(), '/', { hasTouch: true });
+
+  await getCards(page).tap();
+  for (const name of [/^Pizza Margherita/, /^Add,/, /^View cart/])
+    await page.getByRole('button', { name }).tap();
+
+  await expect(page.getByRole('listitem')).toContainText('Pizza Margherita');
+});

@@ -81,3 +81,14 @@ test('an item from another business asks before replacing the cart', async ({ se
 
   await expect(page.getByRole('button', { name: 'View cart · 1 item, R$ 6,00' })).toBeVisible();
 });
+
+test('two taps that arrive before a paint both count', async ({ server, openApp }) => {
+  const { page } = await openItemSheet(server, openApp);
+
+  await page.getByRole('button', { name: /^Increase/ }).evaluate((button) => {
+    for (const type of ['pointerdown', 'click', 'pointerdown', 'click'])
+      button.dispatchEvent(new PointerEvent(type, { bubbles: true, pointerType: 'touch' }));
+  });
+
+  await expect(page.getByRole('group', { name: 'quantity' })).toHaveText('3');
+});
