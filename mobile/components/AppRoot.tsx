@@ -1,9 +1,9 @@
 import '../global.css';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { prefetchHome } from '@/components/home/prefetch-home';
 import { GatewaysContext, type Gateways } from '@/context/gateways';
-import { prefetchAddresses } from '@/hooks/useAddresses';
 import { startApp } from '@/lib/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,8 +20,10 @@ export function AppRoot({ apiUrl, gateways, routeContext }: AppRootProps): React
 
   useEffect(() => {
     void startApp(apiUrl).then(() => {
-      prefetchAddresses();
-      setIsStarted(true);
+      // Home repeats a request that failed, and shows the error.
+      prefetchHome().catch(() => undefined);
+      // A transition yields while it renders, so that replies are handled as they arrive.
+      startTransition(() => setIsStarted(true));
     });
   }, [apiUrl]);
 

@@ -2,7 +2,7 @@ import type { Business } from '@freguesia/core/api/businesses';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { quoteCart, type CartQuote } from '@/lib/cart/quote';
 import { useDeliveryAddress } from './useAddresses';
 import { useBusiness } from './useBusiness';
@@ -28,7 +28,12 @@ export function useCartQuote(): { quote: CartQuote | undefined; businessQuery: U
     }, [businessId, refetch]),
   );
 
-  const quote =
-    cart && business && !isAddressLoading ? quoteCart({ cart, business, address, now, isOnline }) : undefined;
+  const quote = useMemo(
+    () =>
+      cart && business && !isAddressLoading
+        ? quoteCart({ cart, business, address, now, isOnline })
+        : undefined,
+    [cart, business, isAddressLoading, address, now, isOnline],
+  );
   return { quote, businessQuery };
 }

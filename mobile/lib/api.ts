@@ -1,6 +1,11 @@
 import { SECOND_MS } from '@freguesia/core/durations';
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { checkConnection } from './connectivity';
 import { getApiError, isNetworkError } from './errors';
 import { recordServerTime } from './server-time';
@@ -11,6 +16,11 @@ export const api = axios.create({ timeout: 15 * SECOND_MS, transitional: { clari
 export function getAuthorizationHeader(): string | undefined {
   const { session } = sessionStore.get();
   return session ? `Bearer ${session.token}` : undefined;
+}
+
+function authorizeRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  config.headers.Authorization ??= getAuthorizationHeader();
+  return config;
 }
 
 function handleResponse(response: AxiosResponse): AxiosResponse {
@@ -34,10 +44,8 @@ async function handleError(error: AxiosError): Promise<never> {
   throw error;
 }
 
-api.interceptors.request.use((config) => {
-  config.headers.Authorization ??= getAuthorizationHeader();
-  return config;
-});
+// Synchronous, so that a request is in flight while the screen that needs it renders.
+api.interceptors.request.use(authorizeRequest, null, { synchronous: true });
 api.interceptors.response.use(handleResponse, handleError);
 
 /** Sends a GET request and returns the response body. */

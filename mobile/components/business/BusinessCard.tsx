@@ -1,5 +1,4 @@
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactNode } from 'react';
@@ -17,6 +16,7 @@ import {
   type Origin,
 } from '@/lib/business-format';
 import { BusinessCover, BusinessLogo, DeliveryFact, RatingFact } from './BusinessFacts';
+import { openBusiness } from './open-business';
 
 interface BusinessCardProps {
   business: BusinessSummary;
@@ -40,7 +40,7 @@ export const BusinessCard = memo(function BusinessCard({
     <Card padded={false} className="grow">
       <Touchable
         accessibilityLabel={describeBusiness(business, origin)}
-        onPress={() => router.navigate(`/business/${business.id}`)}
+        onPress={() => openBusiness(business.id)}
         className="grow"
       >
         <BusinessCover

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GradientHeader } from '@/components/ui/GradientHeader';
@@ -30,7 +30,11 @@ function ShareButton({ business }: { business: { id: string; name: string } }): 
   );
 }
 
-export function BusinessHeader({ business, searchText, onChangeSearchText }: BusinessHeaderProps): ReactNode {
+export const BusinessHeader = memo(function BusinessHeader({
+  business,
+  searchText,
+  onChangeSearchText,
+}: BusinessHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <GradientHeader>
@@ -56,4 +60,4 @@ export function BusinessHeader({ business, searchText, onChangeSearchText }: Bus
       </View>
     </GradientHeader>
   );
-}
+});

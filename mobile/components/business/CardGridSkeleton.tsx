@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -6,7 +6,7 @@ import { useColumnCount } from '@/hooks/useColumnCount';
 
 const ROW_COUNT = 3;
 
-export function CardGridSkeleton(): ReactNode {
+export const CardGridSkeleton = memo(function CardGridSkeleton(): ReactNode {
   const columnCount = useColumnCount();
   return (
     <SkeletonGroup className="gap-3">
@@ -26,4 +26,4 @@ export function CardGridSkeleton(): ReactNode {
       ))}
     </SkeletonGroup>
   );
-}
+});

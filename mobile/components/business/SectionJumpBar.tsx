@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Chip } from '@/components/ui/Chip';
 import { GUTTER } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -14,6 +15,26 @@ interface SectionJumpBarProps {
   navigation: SectionNavigation;
 }
 
+interface SectionChipProps {
+  anchor: SectionAnchor;
+  isActive: boolean;
+  onPress: (anchor: SectionAnchor) => void;
+  onLayout: (anchor: SectionAnchor, offset: number) => void;
+}
+
+const SectionChip = memo(function SectionChip({
+  anchor,
+  isActive,
+  onPress,
+  onLayout,
+}: SectionChipProps): ReactNode {
+  return (
+    <View onLayout={({ nativeEvent }) => onLayout(anchor, nativeEvent.layout.x)}>
+      <Chip label={anchor.name} selected={isActive} onPress={() => onPress(anchor)} />
+    </View>
+  );
+});
+
 export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): ReactNode {
   const { activeSectionId = '', isBarPinned, jumpToSection, handleBarLayout } = navigation;
   const isWide = useIsWide();
@@ -26,6 +47,12 @@ export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): Re
     scrollRef.current?.scrollTo({ x: Math.max(0, activeOffset - ACTIVE_CHIP_INSET) });
   }, [activeSectionId]);
   useEffect(scrollToActiveChip, [scrollToActiveChip]);
+
+  const handleChipPress = useLatestCallback(jumpToSection);
+  const handleChipLayout = useLatestCallback(({ id }: SectionAnchor, offset: number) => {
+    chipOffsetsById.current.set(id, offset);
+    if (id === activeSectionId) scrollToActiveChip();
+  });
 
   return (
     <View
@@ -41,19 +68,13 @@ export function SectionJumpBar({ anchors, navigation }: SectionJumpBarProps): Re
         contentContainerClassName="gap-2 px-4 py-1.5"
       >
         {anchors.map((anchor) => (
-          <View
+          <SectionChip
             key={anchor.id}
-            onLayout={({ nativeEvent: { layout } }) => {
-              chipOffsetsById.current.set(anchor.id, layout.x);
-              if (anchor.id === activeSectionId) scrollToActiveChip();
-            }}
-          >
-            <Chip
-              label={anchor.name}
-              selected={anchor.id === activeSectionId}
-              onPress={() => jumpToSection(anchor)}
-            />
-          </View>
+            anchor={anchor}
+            isActive={anchor.id === activeSectionId}
+            onPress={handleChipPress}
+            onLayout={handleChipLayout}
+          />
         ))}
       </ScrollView>
     </View>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KEEP_SCROLL_OFFSET } from '@/components/ui/PagedList';
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import { useSectionNavigation } from '@/hooks/useSectionNavigation';
@@ -41,6 +42,7 @@ export function SectionedList<Row extends TypedRow>({
   const listRef = useScrollReset<Row>(scrollResetKey);
   const navigation = useSectionNavigation(listRef, anchors);
   const refreshControl = useRefreshControl(onRefresh);
+  const drawDistance = useDrawDistance(listProps.data);
   const jumpBar = anchors.length > 0 ? <SectionJumpBar anchors={anchors} navigation={navigation} /> : null;
   const isPinned = jumpBar !== null && navigation.isBarPinned;
 
@@ -50,6 +52,7 @@ export function SectionedList<Row extends TypedRow>({
         ref={listRef}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        drawDistance={drawDistance}
         onScroll={navigation.handleScroll}
         scrollEventThrottle={16}
         refreshControl={refreshControl}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OrderTotals } from '@/components/orders/OrderTotals';
@@ -65,7 +65,7 @@ function PendingOrderNotice({ businessId }: { businessId: string }): ReactNode {
   );
 }
 
-export function CartContent({ quote }: { quote: CartQuote }): ReactNode {
+export const CartContent = memo(function CartContent({ quote }: { quote: CartQuote }): ReactNode {
   const { cart, business } = quote;
   const [editedLine, setEditedLine] = useState<CartLine>();
   return (
@@ -93,4 +93,4 @@ export function CartContent({ quote }: { quote: CartQuote }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,9 +1,9 @@
 import type { BusinessSummary } from '@freguesia/core/api/businesses';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BusinessLogo, DeliveryFact, RatingFact } from '@/components/business/BusinessFacts';
+import { openBusiness } from '@/components/business/open-business';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
@@ -27,7 +27,7 @@ export function BusinessRow({
   return (
     <Touchable
       accessibilityLabel={describeBusiness(business, origin)}
-      onPress={() => router.navigate(`/business/${business.id}`)}
+      onPress={() => openBusiness(business.id)}
       className="flex-row items-center gap-3 p-3"
     >
       <BusinessLogo business={business} className="h-14 w-14 rounded-card" />

@@ -32,6 +32,10 @@ interface HomeHeaderProps {
   onChangeCategory: (category: Category | undefined) => void;
 }
 
+interface CategoryChipProps extends Pick<HomeHeaderProps, 'category' | 'onChangeCategory'> {
+  isSelected: boolean;
+}
+
 function LocationButton({ label, value, onPress, className }: LocationButtonProps): ReactNode {
   return (
     <Touchable
@@ -95,15 +99,32 @@ const LocationBar = memo(function LocationBar(): ReactNode {
   );
 });
 
-export function HomeHeader({
+const CategoryChip = memo(function CategoryChip({
+  category,
+  isSelected,
+  onChangeCategory,
+}: CategoryChipProps): ReactNode {
+  const { t } = useTranslation();
+  // A mouse cannot drag the row sideways, and without icons every chip fits.
+  const hasIcon = !useIsWide();
+  return (
+    <Chip
+      variant="onBrand"
+      icon={category && hasIcon ? CATEGORY_ICONS[category] : undefined}
+      label={t(`home.categories.${category ?? 'all'}`)}
+      selected={isSelected}
+      onPress={() => onChangeCategory(isSelected ? undefined : category)}
+    />
+  );
+});
+
+export const HomeHeader = memo(function HomeHeader({
   searchText,
   category,
   onChangeSearchText,
   onChangeCategory,
 }: HomeHeaderProps): ReactNode {
   const { t } = useTranslation();
-  // A mouse cannot drag the row sideways, and without icons every chip fits.
-  const hasIcons = !useIsWide();
   return (
     <GradientHeader>
       <LocationBar />
@@ -115,16 +136,14 @@ export function HomeHeader({
       />
       <ChipRow>
         {[undefined, ...CATEGORIES].map((option) => (
-          <Chip
+          <CategoryChip
             key={option ?? 'all'}
-            variant="onBrand"
-            icon={option && hasIcons ? CATEGORY_ICONS[option] : undefined}
-            label={t(`home.categories.${option ?? 'all'}`)}
-            selected={option === category}
-            onPress={() => onChangeCategory(option === category ? undefined : option)}
+            category={option}
+            isSelected={option === category}
+            onChangeCategory={onChangeCategory}
           />
         ))}
       </ChipRow>
     </GradientHeader>
   );
-}
+});

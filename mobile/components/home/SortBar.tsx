@@ -1,5 +1,5 @@
 import type { BusinessSort } from '@freguesia/core/api/discovery';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -14,7 +14,7 @@ interface SortBarProps {
   onChange: (sort: BusinessSort) => void;
 }
 
-export function SortBar({ origin, sort, onChange }: SortBarProps): ReactNode {
+export const SortBar = memo(function SortBar({ origin, sort, onChange }: SortBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
@@ -34,4 +34,4 @@ export function SortBar({ origin, sort, onChange }: SortBarProps): ReactNode {
       </View>
     </View>
   );
-}
+});

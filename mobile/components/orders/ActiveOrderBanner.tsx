@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,11 @@ import { getOrderHeadline, summarizeExpectedTime } from '@/lib/orders/order-text
 import { ORDER_STATUS_STYLES } from './order-status-styles';
 
 /** Leads to the customer's newest live order. Renders nothing when there is none. */
-export function ActiveOrderBanner({ className = '' }: { className?: string }): ReactNode {
+export const ActiveOrderBanner = memo(function ActiveOrderBanner({
+  className = '',
+}: {
+  className?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const [order, ...otherOrders] = useActiveOrders() ?? [];
   if (!order) return null;
@@ -52,4 +56,4 @@ export function ActiveOrderBanner({ className = '' }: { className?: string }): R
       )}
     </View>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { Button } from './Button';
@@ -52,6 +53,7 @@ export function PagedList<Item>({
   ref,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
+  const drawDistance = useDrawDistance(query.items);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <View className="grow p-1.5">{renderItem(item, index)}</View>,
     [renderItem],
@@ -63,6 +65,7 @@ export function PagedList<Item>({
       renderItem={renderCell}
       keyExtractor={keyExtractor}
       numColumns={columnCount}
+      drawDistance={drawDistance}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

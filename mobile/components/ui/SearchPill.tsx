@@ -1,7 +1,7 @@
 import { LIMITS } from '@freguesia/core/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/theme';
@@ -16,7 +16,7 @@ interface SearchPillProps extends TextInputProps {
   variant?: 'default' | 'onBrand';
 }
 
-export function SearchPill({
+export const SearchPill = memo(function SearchPill({
   accessibilityLabel,
   variant = 'default',
   className = '',
@@ -51,4 +51,4 @@ export function SearchPill({
       )}
     </View>
   );
-}
+});

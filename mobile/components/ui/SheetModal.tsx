@@ -1,13 +1,21 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER } from '@/constants/theme';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { confirmDiscard } from '@/lib/confirm';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { OverlayHost } from './OverlayHost';
-import { SheetBackdrop, SheetBackground, SheetContext, SheetFooter, SheetHeader } from './SheetParts';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetBody,
+  SheetContentContext,
+  SheetFooter,
+  SheetFrameContext,
+  SheetHeader,
+} from './SheetParts';
 
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 24;
@@ -31,27 +39,26 @@ export interface SheetProps {
   hasUnsavedChanges?: boolean;
 }
 
-/** A native modal hosts the sheet, so React context reaches its content and focus stays inside it. */
-export function SheetModal({
-  visible,
+interface SheetFrameProps extends Required<Omit<SheetProps, 'visible' | 'children' | 'footer'>> {
+  hasFooter: boolean;
+}
+
+/** Memoized, so that typing or choosing inside the sheet renders only its content again. */
+const SheetFrame = memo(function SheetFrame({
   title,
   onClose,
   onOpen,
-  children,
-  footer,
-  fullHeight = false,
-  hasUnsavedChanges = false,
-}: SheetProps): ReactNode {
+  hasFooter,
+  fullHeight,
+  hasUnsavedChanges,
+}: SheetFrameProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  // The library's own footer adjustment has no effect in a browser.
-  const [footerHeight, setFooterHeight] = useState(0);
-  if (!visible) return null;
-
-  async function requestClose(): Promise<void> {
+  const requestClose = useCallback(async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) sheetRef.current?.forceClose();
-  }
+  }, [hasUnsavedChanges]);
+  const frame = useMemo(() => ({ title, requestClose }), [title, requestClose]);
 
   return (
     <Modal
@@ -64,7 +71,7 @@ export function SheetModal({
     >
       {/* The modal covers the whole window, so its insets may differ from the screen's. */}
       <SafeAreaProvider>
-        <SheetContext value={{ title, footer, requestClose, setFooterHeight }}>
+        <SheetFrameContext value={frame}>
           <KeyboardSafeView className="flex-1">
             <GestureHandlerRootView>
               <BottomSheet
@@ -85,26 +92,48 @@ export function SheetModal({
                 backdropComponent={SheetBackdrop}
                 backgroundComponent={SheetBackground}
                 handleComponent={SheetHeader}
-                footerComponent={footer ? SheetFooter : undefined}
-                onChange={(index) => index === 0 && onOpen?.()}
+                footerComponent={hasFooter ? SheetFooter : undefined}
+                onChange={(index) => index === 0 && onOpen()}
                 onClose={onClose}
                 style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
               >
-                <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                  <View
-                    className="gap-4 px-4 pt-1"
-                    style={{ paddingBottom: GUTTER + (footer ? footerHeight : 0) }}
-                  >
-                    {children}
-                  </View>
-                  {!footer && <SafeAreaView edges={['bottom']} />}
-                </BottomSheetScrollView>
+                <SheetBody />
               </BottomSheet>
             </GestureHandlerRootView>
           </KeyboardSafeView>
-        </SheetContext>
+        </SheetFrameContext>
       </SafeAreaProvider>
       <OverlayHost />
     </Modal>
+  );
+});
+
+/** A native modal hosts the sheet, so React context reaches its content and focus stays inside it. */
+export function SheetModal({
+  visible,
+  title,
+  onClose,
+  onOpen,
+  children,
+  footer,
+  fullHeight = false,
+  hasUnsavedChanges = false,
+}: SheetProps): ReactNode {
+  // The library's own footer adjustment has no effect in a browser.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const handleClose = useLatestCallback(onClose);
+  const handleOpen = useLatestCallback(() => onOpen?.());
+  if (!visible) return null;
+  return (
+    <SheetContentContext value={{ children, footer, footerHeight, setFooterHeight }}>
+      <SheetFrame
+        title={title}
+        onClose={handleClose}
+        onOpen={handleOpen}
+        hasFooter={Boolean(footer)}
+        fullHeight={fullHeight}
+        hasUnsavedChanges={hasUnsavedChanges}
+      />
+    </SheetContentContext>
   );
 }

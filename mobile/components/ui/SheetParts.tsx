@@ -1,5 +1,6 @@
 import {
   BottomSheetFooter,
+  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
@@ -9,20 +10,21 @@ import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii } from '@/constants/theme';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, GUTTER, radii } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface SheetContent {
-  title?: string;
+  children?: ReactNode;
   footer?: ReactNode;
-  requestClose?: () => void;
+  footerHeight: number;
   setFooterHeight?: (height: number) => void;
 }
 
-/** The library takes these parts as component types; a context updates them without remounting. */
-export const SheetContext = createContext<SheetContent>({});
+// The library takes these parts as component types; the contexts update them without remounting.
+export const SheetFrameContext = createContext<{ title?: string; requestClose?: () => void }>({});
+export const SheetContentContext = createContext<SheetContent>({ footerHeight: 0 });
 
 const BACKGROUND_STYLE = {
   backgroundColor: colors.white,
@@ -35,7 +37,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNod
 }
 
 export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
-  const { requestClose } = use(SheetContext);
+  const { requestClose } = use(SheetFrameContext);
   const fadeStyle = useAnimatedStyle(
     () => ({ opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp') }),
     [animatedIndex],
@@ -54,7 +56,7 @@ export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps
 
 export function SheetHeader(): ReactNode {
   const { t } = useTranslation();
-  const { title, requestClose } = use(SheetContext);
+  const { title, requestClose } = use(SheetFrameContext);
   return (
     <View className="pb-1 pl-4 pr-2 pt-2">
       <View className="mr-2 h-1 w-10 self-center rounded-full bg-divider" />
@@ -75,8 +77,20 @@ export function SheetHeader(): ReactNode {
   );
 }
 
+export function SheetBody(): ReactNode {
+  const { children, footer, footerHeight } = use(SheetContentContext);
+  return (
+    <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <View className="gap-4 px-4 pt-1" style={{ paddingBottom: GUTTER + (footer ? footerHeight : 0) }}>
+        {children}
+      </View>
+      {!footer && <SafeAreaView edges={['bottom']} />}
+    </BottomSheetScrollView>
+  );
+}
+
 export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
-  const { footer, setFooterHeight } = use(SheetContext);
+  const { footer, setFooterHeight } = use(SheetContentContext);
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetFooter {...props}>

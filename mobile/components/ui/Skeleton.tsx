@@ -1,8 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, View } from 'react-native';
-
-const PULSE = { duration: 700, useNativeDriver: Platform.OS !== 'web' };
+import { View } from 'react-native';
+import { PulseView } from './PulseView';
 
 /** A grey block; `className` gives its size and corner radius. */
 export function Skeleton({ className }: { className: string }): ReactNode {
@@ -18,18 +17,10 @@ export function SkeletonGroup({
   className?: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const animation = Animated.loop(
-      Animated.sequence([0.45, 1].map((toValue) => Animated.timing(opacity, { ...PULSE, toValue }))),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [opacity]);
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={{ opacity }}>
+    <PulseView accessible role="progressbar" aria-label={t('common.loading')}>
       <View className={className}>{children}</View>
-    </Animated.View>
+    </PulseView>
   );
 }
 
