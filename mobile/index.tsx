@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { AppRoot } from '@/components/AppRoot';
 import { routeContext } from '@/components/navigation/route-context';
 import { resolveApiUrl } from '@/lib/api-url';
+import { schedulePreload } from '@/lib/preload';
 import { longPollSource } from '@/lib/push/long-poll-source';
 import { createPushGateway } from '@/lib/push/push-gateway';
 import { systemNotifier } from '@/lib/push/system-notifier';
@@ -16,3 +18,9 @@ function App(): ReactNode {
 }
 
 registerRootComponent(App);
+
+// Asynchronous, so that a browser without service workers causes a rejection, which the preload ignores.
+if (Platform.OS === 'web')
+  schedulePreload(async () =>
+    navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/service-worker.js`),
+  );

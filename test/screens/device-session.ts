@@ -25,6 +25,7 @@ export async function openDeviceSession(
   pixelRatio: number,
 ) {
   const context = await browser.newContext({
+    serviceWorkers: 'block',
     baseURL: device.api.baseUrl,
     locale: language,
     timezoneId: 'America/Sao_Paulo',
