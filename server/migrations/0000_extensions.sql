@@ -12,3 +12,11 @@ BEGIN
   RETURN variants;
 END
 $$;
+--> statement-breakpoint
+-- RFC 9562: 48 bits of Unix milliseconds, the version, then the variant and random bits of a version 4 UUID.
+CREATE FUNCTION generate_uuid_v7() RETURNS uuid LANGUAGE sql VOLATILE PARALLEL SAFE AS $$
+  SELECT (
+    lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+    || '7' || right(gen_random_uuid()::text, 21)
+  )::uuid
+$$;

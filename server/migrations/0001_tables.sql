@@ -253,7 +253,7 @@ CREATE TABLE "devices" (
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT generate_uuid_v7() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"order_id" uuid,
@@ -301,7 +301,7 @@ CREATE TABLE "order_adjustments" (
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT generate_uuid_v7() NOT NULL,
 	"code" text NOT NULL,
 	"customer_id" uuid,
 	"business_id" uuid NOT NULL,
@@ -353,7 +353,7 @@ CREATE TABLE "stock_reservations" (
 );
 --> statement-breakpoint
 CREATE TABLE "captures" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT generate_uuid_v7() NOT NULL,
 	"order_id" uuid NOT NULL,
 	"reference" text NOT NULL,
 	"amount_cents" integer NOT NULL,

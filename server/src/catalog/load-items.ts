@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Item } from '@freguesia/core/api/catalog';
 import type { Executor } from '../database/connection';
-import { getOnlyRow, prepareQuery } from '../database/queries';
+import { getOnlyRow, isInArrayParameter, prepareQuery } from '../database/queries';
 import { itemJson } from './item-json';
 import { items, sections } from './tables';
 
@@ -20,7 +20,7 @@ const itemsByIdQuery = prepareQuery((executor) =>
   executor
     .select({ item: itemJson })
     .from(items)
-    .where(and(isOfBusiness, sql`${items.id} = any(${sql.placeholder('itemIds')})`))
+    .where(and(isOfBusiness, isInArrayParameter(items.id, 'itemIds')))
     .prepare('load_items_by_id'),
 );
 

@@ -6,6 +6,12 @@ export function instant(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
 }
 
+/**
+ * The default id of tables that every order writes to. Consecutive rows share index pages, whereas
+ * each random id dirties a page of its own, which PostgreSQL then copies whole into its log.
+ */
+export const timeOrderedUuid: SQL = sql`generate_uuid_v7()`;
+
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** `column IN (…)` with inline literals, as CHECK constraints and partial indexes need. For constants only. */

@@ -35,7 +35,7 @@ function validateInput(schema: z.ZodType, input: unknown, source: string): unkno
 
 /** Access is checked before the body is read, so anonymous callers cannot make the server buffer uploads. */
 export function mountRoute(app: Hono, context: AppContext, route: Route): void {
-  app.on(route.method, route.path, async (hono) => {
+  app.on(route.method, route.path, async (hono: Context) => {
     hono.set('routePath', route.path);
     const user = await authenticateRequest(context, hono, route.access);
     const params = route.params && requireFound(route.params.safeParse(hono.req.param()).data, 'Resource');

@@ -1,3 +1,4 @@
+import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
@@ -20,7 +21,7 @@ export interface RouteRequest<RouteAccess extends Access, Params, Query, Headers
   query: Query;
   headers: Headers;
   body: Body;
-  hono: Context;
+  hono: Context<{ Bindings: HttpBindings }>;
 }
 
 export interface Route<

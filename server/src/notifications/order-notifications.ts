@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { MINUTE_MS } from '@freguesia/core/durations';
 import { formatMoney } from '@freguesia/core/money';
 import { REFUNDED_STATUSES } from '@freguesia/core/order-states';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
+import { prepareQuery } from '../database/queries';
 import type { OrderRow } from '../orders/tables';
 import { insertNotifications, type NewNotification } from './insert-notifications';
 import { listOrderRecipients, type OrderRecipient } from './order-recipients';
@@ -75,13 +76,14 @@ function buildMemberContent(
   return { kind, backstopDelayMs, ...texts[kind](values) };
 }
 
-/** Marks them read, so that a device that reconnects later does not announce an order that no longer waits. */
-async function dismissNewOrderNotifications(executor: Executor, orderId: string): Promise<void> {
-  await executor
+/** Marks the `new_order` notifications read, so that a device that reconnects later does not announce them. */
+const dismissNewOrderQuery = prepareQuery((executor) =>
+  executor
     .update(notifications)
     .set({ read: true, backstopAt: null })
-    .where(and(eq(notifications.orderId, orderId), eq(notifications.kind, 'new_order')));
-}
+    .where(and(eq(notifications.orderId, sql.placeholder('orderId')), eq(notifications.kind, 'new_order')))
+    .prepare('dismiss_new_order_notifications'),
+);
 
 /** Notifies the customer and the members of `event`, in the caller's transaction. `order` is the updated row. */
 export async function createOrderNotifications(
@@ -91,7 +93,7 @@ export async function createOrderNotifications(
   event: OrderEvent = { type: 'status_changed' },
 ): Promise<void> {
   const hasLeftPaidStatus = event.type === 'status_changed' && order.statusHistory.at(-2)?.status === 'paid';
-  if (hasLeftPaidStatus) await dismissNewOrderNotifications(executor, order.id);
+  if (hasLeftPaidStatus) await dismissNewOrderQuery(executor).execute({ orderId: order.id });
 
   const recipients = await listOrderRecipients(executor, order);
   const newNotifications = recipients.flatMap((recipient) =>

@@ -10,13 +10,12 @@ import type { OrderRow } from '../orders/tables';
 import type { OrderTexts, OrderTextValues } from './order-texts';
 import { englishOrderTexts } from './order-texts-en';
 import { portugueseOrderTexts } from './order-texts-pt-br';
+import { getTimeFormats } from './time-formats';
 
 const TEXTS_BY_LANGUAGE: Record<Language, OrderTexts> = {
   'pt-BR': portugueseOrderTexts,
   en: englishOrderTexts,
 };
-const TIME_FORMAT: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-const DATE_TIME_FORMAT: Intl.DateTimeFormatOptions = { ...TIME_FORMAT, day: 'numeric', month: 'short' };
 
 /** One user may be both the customer and a member. */
 export interface OrderRecipient {
@@ -69,8 +68,9 @@ export async function listOrderRecipients(executor: Executor, order: OrderRow): 
       rejectReason,
       businessName,
       total: formatMoney(order.totalCents),
-      estimatedTime: order.estimatedAt?.toLocaleString(language, { ...TIME_FORMAT, timeZone }) ?? null,
-      scheduledTime: order.scheduledFor?.toLocaleString(language, { ...DATE_TIME_FORMAT, timeZone }) ?? null,
+      estimatedTime: order.estimatedAt && getTimeFormats(language, timeZone).time.format(order.estimatedAt),
+      scheduledTime:
+        order.scheduledFor && getTimeFormats(language, timeZone).dateTime.format(order.scheduledFor),
     },
   }));
 }

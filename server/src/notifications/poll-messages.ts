@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { z } from 'zod';
 import { idSchema } from '@freguesia/core/api/fields';
 import type { PushBatch, PushMessage, PushQuery } from '@freguesia/core/api/notifications';
@@ -25,7 +26,7 @@ function subscribeToDevice(
   context: AppContext,
   deviceId: string,
   timeoutMs: number,
-  signal: AbortSignal,
+  socket: Socket,
 ): DeviceSubscription {
   const events = getDeviceEvents(context);
   if (events.listenerCount(deviceId) >= LIMITS.pushPollsPerDevice) {
@@ -34,7 +35,7 @@ function subscribeToDevice(
     });
   }
   let hasEvent = false;
-  let isClosed = signal.aborted;
+  let isClosed = socket.destroyed;
   let resume: (() => void) | undefined;
 
   function handleEvent(): void {
@@ -45,6 +46,7 @@ function subscribeToDevice(
   function close(): void {
     isClosed = true;
     clearTimeout(timer);
+    socket.off('close', close);
     events.off(deviceId, handleEvent);
     resume?.();
   }
@@ -56,7 +58,7 @@ function subscribeToDevice(
   }
 
   const timer = setTimeout(close, timeoutMs);
-  signal.addEventListener('abort', close);
+  socket.on('close', close);
   events.on(deviceId, handleEvent);
   return { waitForEvent, close };
 }
@@ -66,18 +68,21 @@ function createBatch(items: PushMessage[], isInterrupted: boolean): PushBatch {
   return { items, nextCursor, isInterrupted };
 }
 
-/** Acknowledges `cursor`, then waits for messages without holding a database connection. */
+/**
+ * Acknowledges `cursor`, then waits for messages without holding a database connection. It watches `socket`
+ * for a disconnect, because the request's AbortSignal would cost every waiting device 2 KB.
+ */
 export async function pollMessages(
   context: AppContext,
   key: DeviceKey,
   { cursor, waitSeconds }: PushQuery,
-  requestSignal: AbortSignal,
+  socket: Socket,
 ): Promise<PushBatch> {
   const { shutdownSignal } = context;
   if (cursor) await acknowledgeMessages(context, key, decodeCursor(cursor, cursorKeySchema));
 
   // Subscribing before the first query leaves no gap in which a commit could go unnoticed.
-  const subscription = subscribeToDevice(context, key.deviceId, waitSeconds * SECOND_MS, requestSignal);
+  const subscription = subscribeToDevice(context, key.deviceId, waitSeconds * SECOND_MS, socket);
   try {
     let messages: PushMessage[] | null = requireFound(await listPendingMessages(context, key), 'Device');
     while (messages?.length === 0 && !shutdownSignal.aborted && (await subscription.waitForEvent())) {

@@ -4,7 +4,8 @@ import { DAY_MS, HOUR_MS } from '@freguesia/core/durations';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { AppContext } from '../context';
-import { getOnlyRow, prepareQuery } from '../database/queries';
+import { createPlaceholders } from '../database/placeholders';
+import { getOnlyRow, isInArrayParameter, prepareQuery } from '../database/queries';
 import type { Worker } from '../jobs/scheduler';
 import { presentNotification } from './notification-list';
 import { devices, notifications, pushDeliveries } from './tables';
@@ -17,6 +18,11 @@ const MAX_DELIVERY_AGE_MS = 7 * DAY_MS;
 /** A device, together with the session that must own it. */
 export type DeviceKey = { deviceId: string; sessionId: string };
 
+const isOwnedDevice = and(
+  eq(devices.id, sql.placeholder('deviceId')),
+  eq(devices.sessionId, sql.placeholder('sessionId')),
+);
+
 const pendingMessagesQuery = prepareQuery((executor) =>
   executor
     .select({ notification: notifications, notificationsEnabled: users.notificationsEnabled })
@@ -24,23 +30,52 @@ const pendingMessagesQuery = prepareQuery((executor) =>
     .innerJoin(users, eq(users.id, devices.userId))
     .leftJoin(pushDeliveries, eq(pushDeliveries.deviceId, devices.id))
     .leftJoin(notifications, eq(notifications.id, pushDeliveries.notificationId))
-    .where(
-      and(eq(devices.id, sql.placeholder('deviceId')), eq(devices.sessionId, sql.placeholder('sessionId'))),
-    )
+    .where(isOwnedDevice)
     .orderBy(notifications.sequence)
     .limit(PUSH_BATCH_SIZE)
     .prepare('list_pending_messages'),
 );
 
+const registerQuery = prepareQuery((executor) =>
+  executor
+    .insert(devices)
+    .values(createPlaceholders(['sessionId', 'userId', 'createdAt']))
+    .onConflictDoUpdate({ target: devices.sessionId, set: createPlaceholders(['userId']) })
+    .returning({ id: devices.id })
+    .prepare('register_device'),
+);
+
+const acknowledgeQuery = prepareQuery((executor) => {
+  const ownedDevice = executor.select({ id: devices.id }).from(devices).where(isOwnedDevice);
+  const acknowledged = executor.$with('acknowledged').as(
+    executor
+      .delete(pushDeliveries)
+      .where(
+        and(
+          inArray(pushDeliveries.deviceId, ownedDevice),
+          isInArrayParameter(pushDeliveries.notificationId, 'notificationIds'),
+        ),
+      )
+      .returning({ notificationId: pushDeliveries.notificationId }),
+  );
+  return executor
+    .with(acknowledged)
+    .update(notifications)
+    .set({ backstopAt: null })
+    .where(
+      and(
+        inArray(notifications.id, executor.select().from(acknowledged)),
+        isNotNull(notifications.backstopAt),
+        ne(notifications.kind, 'new_order'),
+      ),
+    )
+    .prepare('acknowledge_messages');
+});
+
 /** Idempotent: a session has one device. */
 export async function registerDevice({ db, clock }: AppContext, user: SessionUser): Promise<Device> {
-  return getOnlyRow(
-    await db
-      .insert(devices)
-      .values({ sessionId: user.sessionId, userId: user.id, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: devices.sessionId, set: { userId: user.id } })
-      .returning({ id: devices.id }),
-  );
+  const device = { sessionId: user.sessionId, userId: user.id, createdAt: clock.now() };
+  return getOnlyRow(await registerQuery(db).execute(device));
 }
 
 /** The device's oldest unacknowledged messages; null if the session has no such device. */
@@ -65,32 +100,7 @@ export async function acknowledgeMessages(
   key: DeviceKey,
   notificationIds: string[],
 ): Promise<void> {
-  const ownedDevice = db
-    .select({ id: devices.id })
-    .from(devices)
-    .where(and(eq(devices.id, key.deviceId), eq(devices.sessionId, key.sessionId)));
-  const acknowledged = db.$with('acknowledged').as(
-    db
-      .delete(pushDeliveries)
-      .where(
-        and(
-          inArray(pushDeliveries.deviceId, ownedDevice),
-          inArray(pushDeliveries.notificationId, notificationIds),
-        ),
-      )
-      .returning({ notificationId: pushDeliveries.notificationId }),
-  );
-  await db
-    .with(acknowledged)
-    .update(notifications)
-    .set({ backstopAt: null })
-    .where(
-      and(
-        inArray(notifications.id, db.select().from(acknowledged)),
-        isNotNull(notifications.backstopAt),
-        ne(notifications.kind, 'new_order'),
-      ),
-    );
+  await acknowledgeQuery(db).execute({ ...key, notificationIds });
 }
 
 export const pushDeliveryCleanupWorker: Worker = {

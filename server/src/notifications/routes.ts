@@ -47,6 +47,11 @@ export const notificationRoutes: Route[] = [
     query: pushQuerySchema,
     response: pushBatchSchema,
     handle: ({ context, user, params, query, hono }) =>
-      pollMessages(context, { deviceId: params.id, sessionId: user.sessionId }, query, hono.req.raw.signal),
+      pollMessages(
+        context,
+        { deviceId: params.id, sessionId: user.sessionId },
+        query,
+        hono.env.incoming.socket,
+      ),
   }),
 ];

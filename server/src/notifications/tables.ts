@@ -2,13 +2,13 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_KINDS } from '@freguesia/core/notification-kinds';
 import { sessions, users } from '../accounts/tables';
-import { instant, isOneOf } from '../database/columns';
+import { instant, isOneOf, timeOrderedUuid } from '../database/columns';
 import { orders } from '../orders/tables';
 
 export const notifications = pgTable(
   'notifications',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(timeOrderedUuid),
     /** Insertion order, which may differ from commit order: good for sorting, not for a push cursor. */
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     userId: uuid()

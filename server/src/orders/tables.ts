@@ -24,7 +24,7 @@ import type { CouponBenefit, DeliveryPolicy } from '@freguesia/core/pricing';
 import { users } from '../accounts/tables';
 import { businesses } from '../businesses/tables';
 import { type CouponRow, coupons } from '../coupons/tables';
-import { instant, isOneOf } from '../database/columns';
+import { instant, isOneOf, timeOrderedUuid } from '../database/columns';
 
 export interface StatusHistoryEntry {
   status: OrderStatus;
@@ -46,7 +46,7 @@ export type CouponSnapshot = CouponBenefit & Pick<CouponRow, 'maxUses' | 'maxUse
 export const orders = pgTable(
   'orders',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(timeOrderedUuid),
     code: text().notNull().unique('orders_code'),
     /** Null once the customer's data is erased. */
     customerId: uuid().references(() => users.id),

@@ -2,9 +2,18 @@ import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { businesses } from '../businesses/tables';
 import type { AppContext } from '../context';
 import type { Transaction } from '../database/connection';
+import { prepareQuery } from '../database/queries';
 import { notifyBusinessPaused } from '../notifications/notify-user';
 
 const TIMEOUTS_BEFORE_PAUSE = 2;
+
+const resetQuery = prepareQuery((executor) =>
+  executor
+    .update(businesses)
+    .set({ consecutiveTimeoutCount: 0 })
+    .where(and(eq(businesses.id, sql.placeholder('businessId')), gt(businesses.consecutiveTimeoutCount, 0)))
+    .prepare('reset_timeout_count'),
+);
 
 /** Counts an accept timeout. The second in a row pauses the business until someone reopens it. */
 export async function incrementTimeoutCount(
@@ -27,8 +36,5 @@ export async function incrementTimeoutCount(
 }
 
 export async function resetTimeoutCount(tx: Transaction, businessId: string): Promise<void> {
-  await tx
-    .update(businesses)
-    .set({ consecutiveTimeoutCount: 0 })
-    .where(and(eq(businesses.id, businessId), gt(businesses.consecutiveTimeoutCount, 0)));
+  await resetQuery(tx).execute({ businessId });
 }

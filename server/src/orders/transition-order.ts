@@ -52,16 +52,20 @@ const updateOrderQuery = prepareQuery((executor) =>
     .prepare('update_order_status'),
 );
 
+const prepMinutesQuery = prepareQuery((executor) =>
+  executor
+    .select({ prepMinutes: businesses.prepMinutes })
+    .from(businesses)
+    .where(eq(businesses.id, sql.placeholder('businessId')))
+    .prepare('read_prep_minutes'),
+);
+
 function isAcceptOverdue(order: OrderRow, now: Date): boolean {
   return order.status === 'paid' && order.acceptExpiresAt !== null && order.acceptExpiresAt <= now;
 }
 
 async function readPrepMinutes(tx: Transaction, businessId: string): Promise<number> {
-  const rows = await tx
-    .select({ prepMinutes: businesses.prepMinutes })
-    .from(businesses)
-    .where(eq(businesses.id, businessId));
-  return getOnlyRow(rows).prepMinutes;
+  return getOnlyRow(await prepMinutesQuery(tx).execute({ businessId })).prepMinutes;
 }
 
 /** The columns that entering `step.status` sets. */

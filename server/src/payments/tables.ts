@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { PAYMENT_METHODS } from '@freguesia/core/order-states';
-import { instant, isOneOf } from '../database/columns';
+import { instant, isOneOf, timeOrderedUuid } from '../database/columns';
 import { orders } from '../orders/tables';
 
 /** `not_created` until the provider has the charge, then the charge's last known status. */
@@ -73,7 +73,7 @@ export type CaptureOutcome = (typeof CAPTURE_OUTCOMES)[number];
 export const captures = pgTable(
   'captures',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(timeOrderedUuid),
     orderId: uuid()
       .notNull()
       .references(() => orders.id),
