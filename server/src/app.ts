@@ -6,8 +6,6 @@ import { createErrorResponse } from './http/error-response';
 import { ApiError } from './http/errors';
 import { mountRoute } from './http/mount-route';
 import { createOpenApiDocument } from './http/openapi';
-import { createRequestLogger } from './http/request-log';
-import { createDefaultHeaders } from './http/response-headers';
 import { mountWebApp } from './http/web-app';
 import { memoizeByObject } from './memoize';
 import { routes } from './routes';
@@ -19,7 +17,6 @@ const getOpenApiDocument = memoizeByObject(createOpenApiDocument);
 export function createApp(context: AppContext): Hono {
   const { settings, logger } = context;
   const app = new Hono();
-  app.use(createRequestLogger(context), createDefaultHeaders(context));
   if (settings.corsOrigins.length > 0) {
     app.use(
       cors({
@@ -31,7 +28,7 @@ export function createApp(context: AppContext): Hono {
   }
 
   for (const route of routes) mountRoute(app, context, route);
-  app.get('/openapi.json', (hono) => hono.json(getOpenApiDocument(routes)));
+  app.get('/openapi.json', async (hono) => hono.json(await getOpenApiDocument(routes)));
   if (settings.webRoot) mountWebApp(app, settings.webRoot, settings.mapTileUrl);
   if (settings.wellKnownDirectory) mountAppLinkFiles(app, settings.wellKnownDirectory);
 

@@ -1,13 +1,13 @@
 import { once, setMaxListeners } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
-import { getRequestListener } from '@hono/node-server';
 import type { Logger } from 'pino';
 import { createApp } from './app';
 import type { AppContext } from './context';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import type { Gateways } from './gateways/gateways';
+import { createRequestListener } from './http/request-listener';
 import { Scheduler } from './jobs/scheduler';
 import type { ServerSettings } from './settings';
 import { workers } from './workers';
@@ -53,7 +53,7 @@ export async function startServer(
     shutdownSignal: shutdown.signal,
   };
 
-  const listener = getRequestListener(createApp(context).fetch);
+  const listener = createRequestListener(context, createApp(context));
   const server = settings.tls ? https.createServer(settings.tls, listener) : http.createServer(listener);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   try {

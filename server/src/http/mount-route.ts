@@ -4,6 +4,7 @@ import { findSessionUser, type SessionUser } from '../accounts/sessions';
 import type { AppContext } from '../context';
 import { ApiError, requireFound } from './errors';
 import { readBody } from './request-body';
+import type { HonoContext } from './request-listener';
 import type { Access, Route } from './route';
 
 const MAX_REPORTED_ISSUES = 10;
@@ -35,8 +36,8 @@ function validateInput(schema: z.ZodType, input: unknown, source: string): unkno
 
 /** Access is checked before the body is read, so anonymous callers cannot make the server buffer uploads. */
 export function mountRoute(app: Hono, context: AppContext, route: Route): void {
-  app.on(route.method, route.path, async (hono: Context) => {
-    hono.set('routePath', route.path);
+  app.on(route.method, route.path, async (hono: HonoContext) => {
+    hono.env.record.route = route.path;
     const user = await authenticateRequest(context, hono, route.access);
     const params = route.params && requireFound(route.params.safeParse(hono.req.param()).data, 'Resource');
     const query = route.query && validateInput(route.query, hono.req.query(), 'query');

@@ -1,4 +1,4 @@
-import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
+import type { RouteConfig } from '@hono/zod-openapi';
 import { z } from 'zod';
 import type { Route } from './route';
 
@@ -42,7 +42,9 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
-export function createOpenApiDocument(routes: readonly Route[]): object {
+export async function createOpenApiDocument(routes: readonly Route[]): Promise<object> {
+  // Imported on demand: it loads a second copy of zod, and most processes never serve this document.
+  const { OpenAPIHono } = await import('@hono/zod-openapi');
   const generator = new OpenAPIHono();
   generator.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
     type: 'http',

@@ -1,8 +1,7 @@
-import type { HttpBindings } from '@hono/node-server';
-import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
 import type { AppContext } from '../context';
+import type { HonoContext } from './request-listener';
 
 /** `optional` identifies the caller if a valid token is sent, and serves anonymous callers too. */
 export type Access = 'public' | 'optional' | 'user' | 'operator';
@@ -21,7 +20,7 @@ export interface RouteRequest<RouteAccess extends Access, Params, Query, Headers
   query: Query;
   headers: Headers;
   body: Body;
-  hono: Context<{ Bindings: HttpBindings }>;
+  hono: HonoContext;
 }
 
 export interface Route<
