@@ -4,10 +4,8 @@ import { isBusinessOpen } from '@freguesia/core/hours';
 import { businesses, businessMembers } from '../businesses/tables';
 import type { AppContext } from '../context';
 import { isOneOf } from '../database/columns';
-import { prepareQuery } from '../database/queries';
+import { isInArrayParameter, prepareQuery } from '../database/queries';
 import { orders } from '../orders/tables';
-
-const isOwnMembership = eq(businessMembers.userId, sql.placeholder('userId'));
 
 const businessesQuery = prepareQuery((executor) => {
   const { id, name, hours, timeZone, isOpenManual, reopenAt, isAutoPaused } = businesses;
@@ -15,21 +13,21 @@ const businessesQuery = prepareQuery((executor) => {
     .select({ id, name, hours, timeZone, isOpenManual, reopenAt, isAutoPaused, role: businessMembers.role })
     .from(businessMembers)
     .innerJoin(businesses, eq(id, businessMembers.businessId))
-    .where(isOwnMembership)
+    .where(eq(businessMembers.userId, sql.placeholder('userId')))
     .orderBy(businessMembers.createdAt)
     .prepare('list_alarm_businesses');
 });
 
+/** Not a join: with statistics from a quiet hour, the planner would read every active order in the city. */
 const ordersQuery = prepareQuery((executor) => {
   const { id, code, businessId, status } = orders;
   const deadline = sql`case when ${status} = 'paid' then ${orders.acceptExpiresAt} else ${orders.scheduledFor} end`;
   return executor
     .select({ id, code, businessId, status, deadline: deadline.mapWith(orders.createdAt) })
-    .from(businessMembers)
-    .innerJoin(orders, eq(businessId, businessMembers.businessId))
+    .from(orders)
     .where(
       and(
-        isOwnMembership,
+        isInArrayParameter(businessId, 'businessIds'),
         isOneOf(status, ['paid', 'accepted']),
         isNull(orders.prepareAt),
         sql`${deadline} is not null`,
@@ -41,7 +39,7 @@ const ordersQuery = prepareQuery((executor) => {
 
 export async function readAlarmState({ db, clock }: AppContext, userId: string): Promise<AlarmState> {
   const businessRows = await businessesQuery(db).execute({ userId });
-  const orderRows = await ordersQuery(db).execute({ userId });
+  const orderRows = await ordersQuery(db).execute({ businessIds: businessRows.map(({ id }) => id) });
   const alerts = orderRows.map((order) => ({ ...order, deadline: order.deadline.toISOString() }));
   return {
     waitingOrders: alerts.filter((order) => order.status === 'paid'),

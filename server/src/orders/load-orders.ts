@@ -39,7 +39,7 @@ const SURPLUS_REFUND_REASONS: readonly Refund['reason'][] = [
   'wrong_amount',
 ];
 
-const loadedOrderColumns = {
+export const loadedOrderColumns = {
   ...getTableColumns(orders),
   customer: sql<LoadedOrder['customer']>`(
     select json_build_object('name', name, 'phone', phone) from ${users} where id = ${orders}.customer_id

@@ -98,9 +98,10 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(table.customerId)
       .where(isOneOf(table.status, ['pending_payment'])),
+    // The second condition keeps the planner from scanning this index for one business's paid orders.
     index('orders_accept_deadline')
       .on(table.acceptExpiresAt)
-      .where(isOneOf(table.status, ['paid'])),
+      .where(sql`${table.status} = 'paid' and ${table.acceptExpiresAt} is not null`),
     index('orders_preparation_due')
       .on(table.prepareAt)
       .where(sql`${table.prepareAt} is not null`),

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema } from '@freguesia/core/api/fields';
 import type { ConsoleSearch } from '@freguesia/core/api/operator';
@@ -16,12 +16,7 @@ import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import { requireFound } from '../http/errors';
 import { createPage, decodeCursor } from '../http/pagination';
-import {
-  businessOwedCents,
-  isBalanceUnsettled,
-  isPendingPayoutOfBusiness,
-  loadBalances,
-} from './load-balances';
+import { isBalanceUnsettled, isPendingPayoutOfBalance, loadBalances } from './load-balances';
 import { merchantBalances, payouts } from './tables';
 
 const sortKeySchema = z.object({ owedCents: z.int(), businessId: idSchema });
@@ -30,20 +25,21 @@ type SortKey = z.output<typeof sortKeySchema>;
 /** The first `limit + 1` keys after `cursor`. Names are matched in memory, by the same rules as in customers' search. */
 async function listSortKeys(executor: Executor, { q, cursor, limit }: ConsoleSearch): Promise<SortKey[]> {
   const lastKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
+  const { businessId, owedCents } = merchantBalances;
   const isAfterCursor =
-    lastKey &&
-    sql`(-${businessOwedCents}, ${businesses.id}) > (${-lastKey.owedCents}, ${lastKey.businessId})`;
+    lastKey && sql`(-${owedCents}, ${businessId}) > (${-lastKey.owedCents}, ${lastKey.businessId})`;
+  // A subquery, unlike a join, runs only for the rows within the limit.
+  const name = sql<string>`(select name from ${businesses} where id = ${businessId})`;
   const query = executor
-    .select({ businessId: businesses.id, name: businesses.name, owedCents: businessOwedCents })
-    .from(businesses)
-    .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
-    .leftJoin(payouts, isPendingPayoutOfBusiness)
+    .select({ businessId, name, owedCents })
+    .from(merchantBalances)
+    .leftJoin(payouts, isPendingPayoutOfBalance)
     .where(and(isBalanceUnsettled, isAfterCursor))
-    .orderBy(desc(businessOwedCents), businesses.id);
+    .orderBy(desc(owedCents), businessId);
   const words = splitSearchWords(q);
   if (words.length === 0) return query.limit(limit + 1);
   return (await query)
-    .filter(({ name }) => containsAllWords(normalizeSearchText(name), words))
+    .filter((row) => containsAllWords(normalizeSearchText(row.name), words))
     .slice(0, limit + 1);
 }
 

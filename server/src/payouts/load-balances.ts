@@ -21,13 +21,12 @@ export interface LoadedBalance extends Balance {
   payee: Payee | null;
 }
 
-export const isPendingPayoutOfBusiness = and(
-  eq(payouts.businessId, businesses.id),
+export const isPendingPayoutOfBalance = and(
+  eq(payouts.businessId, merchantBalances.businessId),
   isOneOf(payouts.status, ['pending']),
 );
-/** Requires `merchantBalances`, and `payouts` joined on `isPendingPayoutOfBusiness`. */
+/** Requires `merchantBalances`, and `payouts` joined on `isPendingPayoutOfBalance`. */
 export const isBalanceUnsettled = or(ne(merchantBalances.owedCents, 0), isNotNull(payouts.id));
-export const businessOwedCents = sql`coalesce(${merchantBalances.owedCents}, 0)`.mapWith(Number);
 
 /**
  * A subquery for what each business's orders earned in the matching entries. An order whose matching entries
@@ -66,7 +65,7 @@ export async function loadBalances(
       isSuspended: sql<boolean>`${businesses.suspendedAt} is not null
         or ${businesses.ownerId} in (select id from ${users} where suspended_at is not null)`,
       isClosed: sql<boolean>`${businesses.closedAt} is not null`,
-      owedCents: businessOwedCents,
+      owedCents: sql`coalesce(${merchantBalances.owedCents}, 0)`.mapWith(Number),
       paidOutCents: sql`coalesce(${merchantBalances.paidOutCents}, 0)`.mapWith(Number),
       heldCents: sql`coalesce(held.cents, 0)`.mapWith(Number),
       disputedCents: sql`coalesce(disputed.cents, 0)`.mapWith(Number),
@@ -75,7 +74,7 @@ export async function loadBalances(
     .from(businesses)
     .leftJoin(merchantBalances, eq(merchantBalances.businessId, businesses.id))
     .leftJoin(payoutKeys, eq(payoutKeys.businessId, businesses.id))
-    .leftJoin(payouts, isPendingPayoutOfBusiness)
+    .leftJoin(payouts, isPendingPayoutOfBalance)
     .leftJoin(sql`${held} held`, sql`held.business_id = ${businesses.id}`)
     .leftJoin(
       sql`${selectEarnings(isOwnEntry, isOrderDisputed)} disputed`,
