@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { type Context, Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { AppContext } from './context';
 import { mountAppLinkFiles } from './http/app-links';
@@ -32,7 +32,9 @@ export function createApp(context: AppContext): Hono {
   if (settings.webRoot) mountWebApp(app, settings.webRoot, settings.mapTileUrl);
   if (settings.wellKnownDirectory) mountAppLinkFiles(app, settings.wellKnownDirectory);
 
-  app.notFound((hono) => createErrorResponse(new ApiError('not_found', 'Route not found'), hono, logger));
-  app.onError((error, hono) => createErrorResponse(error, hono, logger));
+  app.notFound((hono: Context) =>
+    createErrorResponse(new ApiError('not_found', 'Route not found'), hono, logger),
+  );
+  app.onError((error, hono: Context) => createErrorResponse(error, hono, logger));
   return app;
 }
