@@ -127,6 +127,15 @@ test('the owner is told that the shop paused itself, and reopens it', async ({ s
   expect(await owner.api.get(`/businesses/${shop.business.id}`)).toMatchObject({ isOpen: true });
 });
 
+test('the alarm rings after its script failed to download once', async ({ server, openApp }) => {
+  const { owner, payOrder } = await createCounter(server);
+  const order = await payOrder();
+  const page = await openApp(owner, '/merchant/orders', { initScripts, blockedUrl: '**/OrderAlarm-*.js' });
+  await expect(getOrderCard(page, order)).toBeVisible();
+  await page.context().unrouteAll();
+  await expect.poll(() => isAlarmRinging(page)).toBe(true);
+});
+
 test('a customer loads nothing of the alarm', async ({ server, openApp }) => {
   const page = await openApp(await createUser(server), '/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
