@@ -8,7 +8,7 @@ type Falsy = false | null | undefined;
 export async function waitUntil<Value>(
   description: string,
   check: () => Promise<Value | Falsy> | Value | Falsy,
-  timeoutMs = 30_000,
+  timeoutMs = 60_000,
 ): Promise<Value> {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {

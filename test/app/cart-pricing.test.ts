@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Item } from '@freguesia/core/api/catalog';
 import type { Order } from '@freguesia/core/api/orders';
+import { SECOND_MS } from '@freguesia/core/durations';
 import { sumCents } from '@freguesia/core/money';
 import { GROUP_PRICINGS } from '@freguesia/core/pricing';
 import { waitUntil } from '../../dev/server/wait-until';
@@ -130,7 +131,7 @@ test('the bank is paid what the cart displays, and refunds never exceed it', asy
 
     await shop.owner.api.patch(`/orders/${order.id}/status`, { status: 'rejected', reason: 'Closing early' });
     await waitUntil('every refund is done', async () => {
-      await server.runWorkers();
+      await server.advanceClock(SECOND_MS);
       const rejectedOrder: Order = await customer.api.get(`/orders/${order.id}`);
       return rejectedOrder.refunds.every((refund) => refund.status === 'done');
     });
@@ -138,4 +139,4 @@ test('the bank is paid what the cart displays, and refunds never exceed it', asy
   });
 
   await fc.assert(property, { numRuns: 30 });
-}, 180_000);
+});

@@ -26,6 +26,9 @@ export async function registerDevice(server: TestServer, api: ApiClient) {
     async startWaiting() {
       const reply = poll(25);
       await waitUntil('the server holds the poll', countOpenPolls);
+      // The server subscribes before its first query, which answers 404 if the device is already deleted.
+      const pool = server.getContext().db.$client;
+      await waitUntil('its first query has finished', () => pool.idleCount === pool.totalCount);
       return { reply };
     },
   };

@@ -54,7 +54,9 @@ export async function startTestServer({
     async query(statement: string, parameters?: unknown[]): Promise<Json[]> {
       return (await server.context.db.$client.query(statement, parameters)).rows;
     },
+    /** Jobs that earlier requests started finish first, so they never read the clock on both sides of the jump. */
     async advanceClock(durationMs: number) {
+      await server.scheduler.waitForPendingTasks();
       await standIns.clock.advance(durationMs);
       await runWorkers();
     },
