@@ -51,6 +51,6 @@ module.exports = {
   silent: true,
   // The app's cache and polling timers outlive its last test.
   forceExit: true,
-  // With an empty cache, the first test also compiles React Native.
+  // With an empty cache, the first hook also compiles React Native.
   testTimeout: 600_000,
 };

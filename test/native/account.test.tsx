@@ -7,17 +7,14 @@ import { longPollSource } from '@/lib/push/long-poll-source';
 import { createPushGateway } from '@/lib/push/push-gateway';
 import { ApiClient } from '../../dev/server/api-client';
 import { createShop, createUser, PASSWORD } from '../support/factories';
+import { pressControl } from './support/controls';
 import { notifier, renderApp, server } from './support/render-app';
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByLabelText(name));
-}
 
 async function signIn(email: string) {
   await screen.findByText('Forgot your password?');
   await fireEventAsync.changeText(screen.getAllByLabelText('E-mail').at(-1), email);
   await fireEventAsync.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 }
 
 test('signing in keeps the token in the secure store', async () => {
@@ -45,7 +42,7 @@ test("Contact opens the mail app with the operator's address", async () => {
   const { contact } = await server.api.get('/legal');
   await renderApp(null, '/legal/contact');
 
-  await pressButton('Send an e-mail');
+  await pressControl('Send an e-mail');
 
   expect(openURL).toHaveBeenCalledWith(`mailto:${contact}`);
 });
@@ -53,8 +50,8 @@ test("Contact opens the mail app with the operator's address", async () => {
 test("a permanently refused location permission leads to the device's settings", async () => {
   await renderApp(await createUser(server, { cityId: null }));
 
-  await pressButton('Use my location');
-  await pressButton('Open settings');
+  await pressControl('Use my location');
+  await pressControl('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -64,7 +61,7 @@ test("a blocked notification permission leads to the device's settings", async (
   const push = createPushGateway(longPollSource, { ...notifier, readPermission: async () => 'blocked' });
   await renderApp(await createUser(server), '/profile', push);
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -72,7 +69,7 @@ test("a blocked notification permission leads to the device's settings", async (
 test("the system's back action declines a dialog", async () => {
   const customer = await createUser(server);
   await renderApp(customer, '/profile');
-  await pressButton('Delete my data');
+  await pressControl('Delete my data');
   const title = await screen.findByText('Delete your account and data?');
 
   await fireEventAsync(title, Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose');

@@ -1,10 +1,11 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 import { createShop, createUser } from '../support/factories';
 import { createPaidOrder, placeOrder } from '../support/order-factories';
 import { PIZZA_WITH_EXTRAS } from '../support/pizza-options';
+import { pressControl } from './support/controls';
 import { renderApp, server } from './support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -12,10 +13,6 @@ jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
 }));
-
-async function pressControl(label: string | RegExp) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
 
 test('a customer goes from Home to a paid order by PIX', async () => {
   await createShop(server, { name: 'Cantina Nativa' }, PIZZA_WITH_EXTRAS);
@@ -56,7 +53,6 @@ test('a closed card sheet can be reopened, and paying in it leads to tracking', 
   await waitFor(() =>
     expect(openAuthSessionAsync).toHaveBeenCalledWith(expect.any(String), returnUrl, expect.anything()),
   );
-  await waitFor(() => expect(screen.getByLabelText('Enter card details')).toBeEnabled());
   await pressControl('Enter card details');
 
   expect(await screen.findByLabelText(/^Paid, .*\d\d:\d\d/)).toBeOnTheScreen();
