@@ -100,6 +100,7 @@ test('the chosen delivery address survives a restart', async ({ server, openApp 
   await createAddress(customer, { label: '', street: 'Avenida Nossa Senhora da Luz dos Pinhais' });
   const page = await openApp(customer, '/addresses');
   await page.getByRole('radio', { name: 'Home' }).click();
+  await expect(page.getByRole('radio', { name: 'Home' })).toBeChecked();
   await captureScreen(page, 'addresses');
 
   await page.reload();

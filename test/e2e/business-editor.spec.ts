@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 import { choosePhoto } from './support/photos';
 import { decodeQrCode } from './support/qr-code';
-import { captureScreen } from './support/screens';
+import { captureDialog, captureScreen } from './support/screens';
 import { submitCredentials } from './support/sign-in-page';
 import { WIDE_VIEWPORT } from './support/viewports';
 
@@ -74,8 +74,10 @@ test('a day takes several periods, one overnight, and is copied to another day',
 test('the editor saves fees, scheduling, legal details and pictures', async ({ server, openApp }) => {
   const { owner, business } = await createShop(server);
   const page = await openApp(owner, '/merchant/business', { viewport: WIDE_VIEWPORT });
-  await choosePhoto(page, 'Logo');
-  await choosePhoto(page, 'Cover');
+  for (const label of ['Logo', 'Cover']) {
+    await choosePhoto(page, label);
+    await expect(getButton(page, `Remove ${label}`)).toBeEnabled();
+  }
   await page.getByRole('switch', { name: 'Scheduled orders' }).click();
   await getField(page, 'Orders per half hour').fill('4');
   await getField(page, 'Free delivery on orders from').fill('80');
@@ -130,7 +132,7 @@ test('leaving the editor with unsaved changes asks first', async ({ server, open
 test('staff pause the business from the bar', async ({ server, openApp }) => {
   const page = await openApp(await createStaffMember(server, await createShop(server)), '/merchant/catalog');
   await page.getByRole('switch', { name: 'Take orders, Open' }).click();
-  await captureScreen(page, 'pause-sheet');
+  await captureDialog(page, 'pause-sheet');
   await page.getByRole('button', { name: 'Pause for 30 minutes' }).click();
   await expect(page.getByRole('switch', { name: /Paused, until \d\d:\d\d/ })).not.toBeChecked();
 });

@@ -97,6 +97,7 @@ test('an edited line survives a restart', async ({ server, openCart }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('Well done');
   await page.getByRole('button', { name: 'Increase quantity' }).click();
   await page.getByRole('button', { name: /^Update/ }).click();
+  await expect(page.getByText('Note: Well done')).toBeVisible();
   await page.reload();
 
   await expect(page.getByText('Note: Well done')).toBeVisible();

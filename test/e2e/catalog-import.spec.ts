@@ -4,7 +4,7 @@ import writeWorkbook from 'write-excel-file/node';
 import { listCatalogItems } from '../support/catalog-files';
 import { createShop } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screens';
+import { captureDialog, captureScreen } from './support/screens';
 
 async function chooseFile(page: Page, content: string | Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -54,7 +54,7 @@ test('the merchant picks a sheet and maps an unrecognised column', async ({ serv
 
   await page.getByText('Bebidas', { exact: true }).click();
   await page.getByRole('button', { name: 'Price, Not imported' }).click();
-  await captureScreen(page, 'import-mapping');
+  await captureDialog(page, 'import-mapping');
   await page.getByRole('radio', { name: /^Balcão/ }).click();
   await getImportButton(page).click();
 

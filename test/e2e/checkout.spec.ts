@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MINUTE_MS, PAYMENT_TIMEOUT_MS } from '@freguesia/core/durations';
+import { MINUTE_MS, PAYMENT_TIMEOUT_MS, SECOND_MS } from '@freguesia/core/durations';
 import { createAddress, createShop } from '../support/factories';
 import { PIZZA_WITH_EXTRAS } from '../support/pizza-options';
 import { expect } from './support/fixtures';
@@ -29,6 +29,14 @@ async function submitAndDropReply(page: Page) {
   );
   await getPayButton(page).click();
   await expect(page.getByText('We couldn’t confirm your order.')).toBeVisible();
+}
+
+/** Runs the page's paused clock for `durationMs`, then resumes it and leaves every later poll unanswered. */
+async function allowOrderPollsFor(page: Page, durationMs: number) {
+  const pollUrl = /\/orders\?.*filter=active/;
+  await Promise.all([page.waitForResponse(pollUrl), page.clock.runFor(durationMs)]);
+  await page.route(pollUrl, () => undefined);
+  await page.clock.resume();
 }
 
 test.describe('PIX', () => {
@@ -114,15 +122,19 @@ test.describe('PIX', () => {
 });
 
 test.describe('card', () => {
-  test('Acceptance check 6: a confirmed card payment makes the order paid and shows it to the merchant', async ({
+  test('Acceptance check 6: a confirmed card payment makes the order paid and shows it to the merchant within 5 seconds', async ({
     server,
     customer,
     openApp,
     openCart,
   }) => {
     const shop = await createShop(server);
-    const merchantPage = await openApp(shop.owner, '/merchant/orders');
+    const merchantPage = await openApp(shop.owner, '/merchant/orders', {
+      blockedUrl: '**/devices',
+      hasFakeClock: true,
+    });
     await expect(merchantPage.getByText('No new orders')).toBeVisible();
+    await merchantPage.clock.pauseAt(Date.now() + MINUTE_MS);
     const page = await openCart(shop, AT_CHECKOUT);
     await openCardPage(page);
 
@@ -131,9 +143,9 @@ test.describe('card', () => {
     await expect(getReachedStep(page, 'Paid')).toBeVisible();
     const [order] = (await customer.api.get('/orders')).items;
     expect(order).toMatchObject({ status: 'paid', paymentMethod: 'card' });
-    await expect(merchantPage.getByRole('group', { name: `Order ${order.code}` })).toBeVisible({
-      timeout: 5000,
-    });
+
+    await allowOrderPollsFor(merchantPage, 5 * SECOND_MS);
+    await expect(merchantPage.getByRole('group', { name: `Order ${order.code}` })).toBeVisible();
   });
 
   test('a decline explains itself and offers PIX, with the cart intact', async ({ server, openCart }) => {
@@ -187,6 +199,7 @@ test.describe('exactly one order results from', () => {
   test('two taps in the same frame', async ({ server, customer, openCart }) => {
     const page = await openCart(await createShop(server), AT_CHECKOUT);
 
+    await expect(getPayButton(page)).toBeEnabled();
     await getPayButton(page).evaluate((button: HTMLElement) => {
       button.click();
       button.click();

@@ -110,6 +110,7 @@ test('a coupon that runs out before placement is removed with the reason', async
   const page = await openCart(shop);
   await page.getByRole('button', { name: 'Add a coupon' }).click();
   await applyCode(page, 'LAST');
+  await expectAmount(page, 'Total: R$ 35,00');
   await getCheckoutButton(page).click();
   await placeOrder(await createUser(server), shop, { couponCode: 'LAST', totalCents: 3500 });
 

@@ -11,7 +11,7 @@ import {
 } from '../support/factories';
 import { createOperator } from '../support/operator-factories';
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screens';
+import { captureDialog, captureScreen } from './support/screens';
 import { WIDE_VIEWPORT } from './support/viewports';
 
 test('Acceptance check 12: "Delete my data" signs out and sets deletionRequestedAt', async ({
@@ -22,7 +22,7 @@ test('Acceptance check 12: "Delete my data" signs out and sets deletionRequested
   const page = await openApp(customer, '/profile');
 
   await page.getByRole('button', { name: 'Delete my data' }).click();
-  await captureScreen(page, 'profile-delete');
+  await captureDialog(page, 'profile-delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete my data' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
@@ -77,8 +77,10 @@ test('the e-mail is verified with a mailed code', async ({ server, openApp }) =>
   const code = await receiveCode(server, customer.user.email, () =>
     page.getByRole('button', { name: 'Send code' }).click(),
   );
+  const codeField = page.getByRole('textbox', { name: '6-digit code' });
+  await expect(codeField).toBeVisible();
   await captureScreen(page, 'profile-verify');
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+  await codeField.fill(code);
 
   await expect(page.getByText('E-mail verified')).toBeVisible();
   expect((await customer.api.get('/me')).isEmailVerified).toBe(true);
@@ -239,6 +241,7 @@ test('an owner of two businesses keeps the selected one after a restart', async 
   await expect(secondBusiness).not.toBeChecked();
 
   await secondBusiness.click();
+  await expect(secondBusiness).toBeChecked();
   await page.reload();
 
   await expect(secondBusiness).toBeChecked();

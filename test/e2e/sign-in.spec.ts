@@ -174,8 +174,10 @@ test('an expired session returns to Sign-in and keeps the cart', async ({ server
   await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
   await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
 
+  // The app is closed first, since a running one would notice before the restart.
+  await page.goto('about:blank');
   await customer.api.post('/auth/logout');
-  await page.reload();
+  await page.goto(`/app/business/${business.id}`);
   await expect(page.getByText('Your session expired.')).toBeVisible();
   await submitCredentials(page, customer.user.email);
 

@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import { createUser } from '../support/factories';
 import { expect, test, WEB_ROOT } from './support/fixtures';
 import { readScript, sumGzippedBytes } from './support/script-size';
@@ -13,13 +12,8 @@ function listInitialScripts() {
   return [...html.matchAll(/<script src="([^"]+)"/g)].map(([, urlPath]) => urlPath);
 }
 
-async function reloadWithInitialScriptsOnly(page: Page) {
-  const initialScripts = listInitialScripts();
-  await page.route(
-    ({ pathname }) => pathname.endsWith('.js') && !initialScripts.includes(pathname),
-    (route) => route.abort(),
-  );
-  await page.reload();
+function isDeferredScript({ pathname }: URL) {
+  return pathname.endsWith('.js') && !listInitialScripts().includes(pathname);
 }
 
 test('the initial scripts stay under 700 KB gzipped', () => {
@@ -27,19 +21,22 @@ test('the initial scripts stay under 700 KB gzipped', () => {
 });
 
 test('Home needs only the initial scripts', async ({ server, openApp }) => {
-  const page = await openApp(await createUser(server), '/', { locale: 'pt-BR' });
-
-  await reloadWithInitialScriptsOnly(page);
+  const page = await openApp(await createUser(server), '/', {
+    locale: 'pt-BR',
+    blockedUrl: isDeferredScript,
+  });
 
   await expect(page.getByRole('searchbox', { name: 'Buscar lojas e produtos' })).toBeVisible();
 });
 
 test('a deferred screen whose download failed opens on retry', async ({ server, openApp }) => {
-  const page = await openApp(await createUser(server), '/profile', { locale: 'pt-BR' });
-  await reloadWithInitialScriptsOnly(page);
+  const page = await openApp(await createUser(server), '/profile', {
+    locale: 'pt-BR',
+    blockedUrl: isDeferredScript,
+  });
   await expect(page.getByRole('button', { name: 'Tentar de novo' })).toBeVisible();
 
-  await page.unrouteAll();
+  await page.context().unrouteAll();
   await page.getByRole('button', { name: 'Tentar de novo' }).click();
 
   await expect(page.getByText('Ana Souza').first()).toBeVisible();

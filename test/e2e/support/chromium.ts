@@ -37,13 +37,14 @@ const PLAYWRIGHT_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export function createLaunchOptions() {
+export function createLaunchOptions(extraArguments: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
       '--autoplay-policy=no-user-gesture-required',
       `--disable-features=${[...BROWSER_UI_FEATURES, ...PLAYWRIGHT_FEATURES].join(',')}`,
+      ...extraArguments,
     ],
   };
 }

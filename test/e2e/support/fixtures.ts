@@ -22,8 +22,10 @@ type SignedInActor = Pick<Actor, 'api' | 'token'>;
 interface OpenAppOptions extends BrowserContextOptions {
   /** Run in the page before the app's code. */
   initScripts?: (() => void)[];
-  /** A glob for requests that fail as if the network dropped them. */
-  blockedUrl?: string;
+  /** Matches the requests that fail as if the network dropped them. */
+  blockedUrl?: string | ((url: URL) => boolean);
+  /** Lets the test pause and advance the page's timers through `page.clock`. */
+  hasFakeClock?: boolean;
 }
 
 /** Opens `path` (without /app) in a new browser context, signed in as `actor` unless it is null. */
@@ -61,20 +63,26 @@ export const test = base.extend<{ openApp: OpenApp }, { server: TestServer }>({
     const errors: string[] = [];
 
     await use(
-      async (actor, path = '/', { baseURL = server.url, initScripts = [], blockedUrl, ...options } = {}) => {
+      async (
+        actor,
+        path = '/',
+        { baseURL = server.url, initScripts = [], blockedUrl, hasFakeClock, ...options } = {},
+      ) => {
         const storageState = actor ? await createStorageState(baseURL, actor) : undefined;
         const context = await browser.newContext({ baseURL, storageState, ...options });
         contexts.push(context);
         collectErrors(context, errors);
         for (const script of initScripts) await context.addInitScript(script);
         if (blockedUrl) await context.route(blockedUrl, (route) => route.abort());
+        if (hasFakeClock) await context.clock.install();
         const page = await context.newPage();
         await page.goto(`/app${path}`);
         return page;
       },
     );
 
+    // Checked before closing, which aborts the requests in flight.
+    expect.soft(errors, `Console and page errors in "${testInfo.title}"`).toEqual([]);
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, `Console and page errors in "${testInfo.title}"`).toEqual([]);
   },
 });

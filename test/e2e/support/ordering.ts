@@ -1,5 +1,6 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import type { Item } from '@freguesia/core/api/catalog';
+import { waitUntil } from '../../../dev/server/wait-until';
 import type { Cart } from '../../../mobile/lib/cart/cart';
 import type { CartLine } from '../../../mobile/lib/cart/cart-lines';
 import { createUser, type Actor, type Shop } from '../../support/factories';
@@ -75,10 +76,9 @@ export function getQrCode(page: Page) {
   return page.getByRole('img', { name: 'PIX QR code' });
 }
 
-export async function scanPixCode(page: Page) {
-  const code = await decodeQrCode(getQrCode(page));
-  if (!code) throw new Error('The screenshot holds no readable QR code');
-  return code;
+/** Like a camera, keeps scanning while the code is moving or covered by a toast. */
+export function scanPixCode(page: Page) {
+  return waitUntil('the QR code is readable', () => decodeQrCode(getQrCode(page)));
 }
 
 export async function openCardPage(page: Page) {
