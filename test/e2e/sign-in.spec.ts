@@ -207,6 +207,8 @@ test('Contact offers to send an e-mail', async ({ openApp }) => {
 test('the sign-in tabs stay in place when the method changes', async ({ openApp }) => {
   const page = await openApp(null, '/sign-in', { viewport: SMALL_PHONE_VIEWPORT });
   const phoneTab = page.getByRole('tab', { name: 'Phone' });
+  await expect(phoneTab).toBeVisible();
+  await page.evaluate('document.fonts.ready');
   const initialBox = await phoneTab.boundingBox();
 
   await phoneTab.click();
