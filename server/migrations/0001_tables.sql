@@ -657,6 +657,7 @@ CREATE INDEX "orders_business" ON "orders" USING btree ("business_id","created_a
 CREATE INDEX "orders_business_active" ON "orders" USING btree ("business_id","created_at") WHERE "orders"."status" in ('paid', 'accepted', 'preparing', 'ready', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("customer_id") WHERE "orders"."status" in ('pending_payment');--> statement-breakpoint
 CREATE INDEX "orders_accept_deadline" ON "orders" USING btree ("accept_expires_at") WHERE "orders"."status" = 'paid' and "orders"."accept_expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_estimate" ON "orders" USING btree ("estimated_at") WHERE "orders"."status" in ('accepted', 'preparing', 'ready', 'out_for_delivery') and "orders"."estimated_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_preparation_due" ON "orders" USING btree ("prepare_at") WHERE "orders"."prepare_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_coupon" ON "orders" USING btree ("coupon_id","customer_id") WHERE "orders"."coupon_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_slot" ON "orders" USING btree ("business_id","scheduled_for") WHERE "orders"."scheduled_for" is not null;--> statement-breakpoint

@@ -98,10 +98,13 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(table.customerId)
       .where(isOneOf(table.status, ['pending_payment'])),
-    // The second condition keeps the planner from scanning this index for one business's paid orders.
+    // IS NOT NULL keeps the planner from scanning these two indexes for one business's orders.
     index('orders_accept_deadline')
       .on(table.acceptExpiresAt)
       .where(sql`${table.status} = 'paid' and ${table.acceptExpiresAt} is not null`),
+    index('orders_estimate')
+      .on(table.estimatedAt)
+      .where(sql`${isOneOf(table.status, IN_PROGRESS_STATUSES)} and ${table.estimatedAt} is not null`),
     index('orders_preparation_due')
       .on(table.prepareAt)
       .where(sql`${table.prepareAt} is not null`),
