@@ -1,11 +1,11 @@
 import type { User, UserPatch } from '@freguesia/core/api/users';
 import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UserContext } from '@/context/user';
 import { api, fetchJson } from '@/lib/api';
 import { getLanguage } from '@/lib/i18n';
 import { sessionStore, updateSessionUser, USER_QUERY_KEY } from '@/lib/session';
-import { useStore } from './useStore';
 
 const userQuery = queryOptions({
   queryKey: USER_QUERY_KEY,
@@ -17,7 +17,7 @@ const userQuery = queryOptions({
 });
 
 export function useOptionalUser(): User | undefined {
-  return useStore(sessionStore).session?.user;
+  return use(UserContext);
 }
 
 /** The signed-in user, for screens behind the sign-in guard. */
