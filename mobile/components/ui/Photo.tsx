@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { resolveServerUrl } from '@/lib/api';
+import { RemoteImage } from './RemoteImage';
 
 interface PhotoProps extends Pick<ViewProps, 'className' | 'style'> {
   /** Absolute, or relative to the API. */
@@ -29,15 +29,11 @@ export function Photo({
   return (
     <View className={`overflow-hidden bg-field ${className}`} style={style}>
       {url && url !== failedUrl ? (
-        <Image
-          source={resolveServerUrl(url)}
-          recyclingKey={url}
-          accessible={accessibilityLabel !== null}
-          accessibilityLabel={accessibilityLabel ?? ''}
+        <RemoteImage
+          url={resolveServerUrl(url)}
+          accessibilityLabel={accessibilityLabel}
           contentFit={contentFit}
-          cachePolicy="memory-disk"
           onError={() => setFailedUrl(url)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <View className="absolute inset-0 items-center justify-center bg-brand-soft">
