@@ -1,9 +1,9 @@
 import '../global.css';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { startTransition, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { prefetchHome } from '@/components/home/prefetch-home';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { GatewaysContext, type Gateways } from '@/context/gateways';
+import { prefetchAddresses } from '@/hooks/useAddresses';
 import { startApp } from '@/lib/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,10 +20,8 @@ export function AppRoot({ apiUrl, gateways, routeContext }: AppRootProps): React
 
   useEffect(() => {
     void startApp(apiUrl).then(() => {
-      // Home repeats a request that failed, and shows the error.
-      prefetchHome().catch(() => undefined);
-      // A transition yields while it renders, so that replies are handled as they arrive.
-      startTransition(() => setIsStarted(true));
+      prefetchAddresses();
+      setIsStarted(true);
     });
   }, [apiUrl]);
 

@@ -9,7 +9,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, fetchJson } from '@/lib/api';
-import { preferencesStore, savePreferences, type Preferences } from '@/lib/preferences';
+import { preferencesStore, savePreferences } from '@/lib/preferences';
+import { sessionStore } from '@/lib/session';
 import { showErrorToast } from '@/lib/toast';
 import { useStore } from './useStore';
 import { useUser } from './useUser';
@@ -29,29 +30,26 @@ interface DeliveryAddress {
   selectAddress: (addressId: string) => void;
 }
 
+/** Home's list waits for the addresses, so this requests them while the first screen renders. */
+export function prefetchAddresses(): void {
+  const { session, queryClient } = sessionStore.get();
+  if (session) void queryClient.prefetchQuery({ ...addressesQuery, staleTime: Infinity });
+}
+
 /** Newest first. */
 export function useAddresses(): UseQueryResult<Address[]> {
   return useQuery(addressesQuery);
 }
 
 /** The address chosen while browsing the current city, else the newest one in that city. */
-export function findDeliveryAddress(
-  addresses: Address[],
-  cityId: string | null,
-  { delivery }: Preferences,
-): Address | undefined {
-  const selectedId = delivery?.cityId === cityId ? delivery.addressId : undefined;
-  return (
-    addresses.find(({ id }) => id === selectedId) ?? addresses.find((address) => address.cityId === cityId)
-  );
-}
-
 export function useDeliveryAddress(): DeliveryAddress {
   const { id: userId, cityId } = useUser();
   const { data: addresses = NO_ADDRESSES, isPending } = useAddresses();
-  const preferences = useStore(preferencesStore);
+  const { delivery } = useStore(preferencesStore);
+  const selectedId = delivery?.cityId === cityId ? delivery.addressId : undefined;
   return {
-    address: findDeliveryAddress(addresses, cityId, preferences),
+    address:
+      addresses.find(({ id }) => id === selectedId) ?? addresses.find((address) => address.cityId === cityId),
     addresses,
     isPending,
     selectAddress: (addressId) => void savePreferences(userId, { delivery: { cityId, addressId } }),

@@ -9,7 +9,7 @@ import { deduplicateById, filterBusinesses, type BusinessFilters } from '@/lib/b
 import { BUSINESS_LIST_QUERY_KEY } from '@/lib/storefront-queries';
 import { useAddresses } from './useAddresses';
 import { useIsOnline } from './useIsOnline';
-import { usePagedSelection, type PagedQuery, type PagedQueryOptions } from './usePagedQuery';
+import { usePagedSelection, type PagedQuery } from './usePagedQuery';
 
 export interface BusinessMatches {
   business: BusinessSummary;
@@ -31,34 +31,23 @@ function listBusinesses({ pages }: InfiniteData<Page<BusinessSummary>>): Busines
   return deduplicateById(pages.flatMap((page) => page.items));
 }
 
-export function getBusinessListOptions({
-  cityId,
-  category,
-  searchText,
-  sort,
-  origin,
-}: BusinessFilters): PagedQueryOptions {
-  return {
-    queryKey: BUSINESS_LIST_QUERY_KEY,
-    path: '/businesses',
-    params: { cityId, category, q: searchText || undefined, sort, lat: origin?.lat, lng: origin?.lng },
-    meta: { persist: searchText === '' },
-  };
-}
-
 /** Offline, `filters` apply to every business seen before, so that categories, search and sorting still work. */
 export function useBusinessList(filters: BusinessFilters): PagedQuery<BusinessSummary> {
+  const { cityId, category, searchText, sort, origin } = filters;
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isOriginPending = useAddresses().isPending;
   const query = usePagedSelection(
     {
-      ...getBusinessListOptions(filters),
+      queryKey: BUSINESS_LIST_QUERY_KEY,
+      path: '/businesses',
+      params: { cityId, category, q: searchText || undefined, sort, lat: origin?.lat, lng: origin?.lng },
       enabled: !isOriginPending,
       // Businesses open and close while the list is on screen.
       refetchInterval: isFocused ? MINUTE_MS : undefined,
       keepPrevious: true,
+      meta: { persist: searchText === '' },
     },
     listBusinesses,
   );

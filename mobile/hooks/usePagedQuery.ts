@@ -5,11 +5,10 @@ import {
   type InfiniteData,
   type QueryKey,
   type QueryMeta,
-  type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 import { fetchJson } from '@/lib/api';
 
-export interface PagedQueryOptions {
+interface PagedQueryOptions {
   /** `params` is appended to it. */
   queryKey: QueryKey;
   path: string;
@@ -37,24 +36,6 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-export function getPagedQueryOptions<Reply extends Page<unknown>>({
-  queryKey,
-  path,
-  params,
-  keepPrevious,
-  ...options
-}: PagedQueryOptions): UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, string | null> {
-  return {
-    queryKey: [...queryKey, params ?? {}],
-    queryFn: ({ pageParam, signal }) =>
-      fetchJson<Reply>(path, { params: { ...params, cursor: pageParam }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-    ...options,
-  };
-}
-
 /** Reads a route that returns `{items, nextCursor}`. */
 export function usePagedQuery<Item>(options: PagedQueryOptions): PagedQuery<Item> {
   return usePagedSelection(options, flattenPages<Item>);
@@ -62,10 +43,19 @@ export function usePagedQuery<Item>(options: PagedQueryOptions): PagedQuery<Item
 
 /** Like `usePagedQuery`, with `select` deriving the items from the pages. Keep its identity stable. */
 export function usePagedSelection<Reply extends Page<unknown>, Item>(
-  options: PagedQueryOptions,
+  { queryKey, path, params, keepPrevious, ...options }: PagedQueryOptions,
   select: (data: InfiniteData<Reply>) => Item[],
 ): PagedQuery<Item> {
-  const query = useInfiniteQuery({ ...getPagedQueryOptions<Reply>(options), select });
+  const query = useInfiniteQuery({
+    queryKey: [...queryKey, params ?? {}],
+    queryFn: ({ pageParam, signal }) =>
+      fetchJson<Reply>(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
+  });
   // Offline, the previous items would stay on screen as if they matched the new `params`.
   const items = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const { error, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;

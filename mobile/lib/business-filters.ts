@@ -6,8 +6,6 @@ import { calculateDistanceKm } from '@freguesia/core/distance';
 import { createSearchMatcher, normalizeSearchText } from '@freguesia/core/search-text';
 import type { Origin } from './business-format';
 
-export const DEFAULT_SORT: BusinessSort = 'distance';
-
 export interface BusinessFilters {
   cityId: string | null;
   category: Category | undefined;

@@ -6,7 +6,7 @@ import { createStore } from './store';
 export type Role = User['roles'][number];
 
 /** What the user last chose on this device. It authorises nothing. */
-export interface Preferences {
+interface Preferences {
   role?: Role;
   businessId?: string;
   delivery?: { cityId: string | null; addressId: string };

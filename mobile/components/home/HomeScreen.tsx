@@ -1,3 +1,4 @@
+import type { BusinessSort } from '@freguesia/core/api/discovery';
 import type { Category } from '@freguesia/core/categories';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useUser } from '@/hooks/useUser';
-import { DEFAULT_SORT } from '@/lib/business-filters';
 import { BusinessGrid } from './BusinessGrid';
 import { HomeHeader } from './HomeHeader';
 import { SearchResults } from './SearchResults';
@@ -17,7 +17,7 @@ function CityHome({ cityId }: { cityId: string | null }): ReactNode {
   const isWide = useIsWide();
   const [typedText, setTypedText] = useState('');
   const [category, setCategory] = useState<Category>();
-  const [chosenSort, setChosenSort] = useState(DEFAULT_SORT);
+  const [chosenSort, setChosenSort] = useState<BusinessSort>('distance');
   const debouncedText = useDebouncedValue(typedText.trim());
   // Clearing the field takes effect without the delay.
   const searchText = typedText === '' ? '' : debouncedText;
