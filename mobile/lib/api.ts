@@ -11,7 +11,12 @@ import { getApiError, isNetworkError } from './errors';
 import { recordServerTime } from './server-time';
 import { endSession, sessionStore, USER_QUERY_KEY } from './session';
 
-export const api = axios.create({ timeout: 15 * SECOND_MS, transitional: { clarifyTimeoutError: true } });
+export const api = axios.create({
+  timeout: 15 * SECOND_MS,
+  transitional: { clarifyTimeoutError: true },
+  // The API uses no cookies, and reading one delays each request until the current render ends.
+  withXSRFToken: false,
+});
 
 export function getAuthorizationHeader(): string | undefined {
   const { session } = sessionStore.get();
