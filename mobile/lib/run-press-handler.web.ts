@@ -5,7 +5,7 @@ import type { PressHandler } from './run-press-handler';
 /** Each of these runs a pending handler first, so that inputs take effect in their order. */
 const FLUSH_EVENT_TYPES = ['pointerdown', 'keydown'];
 
-/** Browsers paint after an input event before they run timers. */
+/** After an input event, Chromium paints before it runs timers. */
 function runInNextTask(action: () => void): void {
   const listeners = new AbortController();
   const timer = setTimeout(flushAction);

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useDrawDistance } from '@/hooks/useDrawDistance';
 import { useSetAvailability } from '@/hooks/useItemMutations';
 import { usePermission } from '@/hooks/useMyBusiness';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -72,6 +73,7 @@ export const EditorList = memo(function EditorList({
     () => buildEditorRows(catalog.sections, { query, filter, columnCount }),
     [catalog, query, filter, columnCount],
   );
+  const drawDistance = useDrawDistance(rows);
   const renderRow = useCallback<ListRenderItem<EditorRow>>(
     ({ item: row }) => <EditorListRow row={row} columnCount={columnCount} actions={actions} />,
     [columnCount, actions],
@@ -89,6 +91,7 @@ export const EditorList = memo(function EditorList({
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
+        drawDistance={drawDistance}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
