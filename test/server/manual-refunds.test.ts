@@ -57,14 +57,23 @@ test('a refund cannot be taken over while the provider holds an attempt', async 
   expect(await requestAction('take-over')).toBe('refund_in_flight');
 });
 
-test.each(['take-over', 'retry'])(
+test.each(['take-over', 'retry', 'hand-back'])(
   'another operator cannot %s a refund that is taken over',
   async (action) => {
     const { requestAction } = await createFlaggedRefund();
     await requestAction('take-over');
-    expect(await requestAction(action, otherOperator)).toBe('already_resolved');
+    expect(await requestAction(action, otherOperator)).toBe('refund_taken_over');
   },
 );
+
+test('another operator can hand back a refund whose holder has lost the role', async () => {
+  const { requestAction } = await createFlaggedRefund();
+  const formerOperator = await createOperator(server);
+  await requestAction('take-over', formerOperator);
+  await formerOperator.api.delete('/me');
+  await requestAction('hand-back');
+  expect(await requestAction('retry')).toBe('ok');
+});
 
 test('a refund that is handed back is paid by the provider', async () => {
   const { requestAction, waitForRefunds, getRefundedCents } = await createFlaggedRefund();

@@ -51,6 +51,7 @@ export const ERROR_STATUSES = {
   refund_exceeds_balance: 409,
   refund_in_flight: 409,
   refund_not_taken_over: 409,
+  refund_taken_over: 409,
   provider_unavailable: 503,
 
   // Console and payouts

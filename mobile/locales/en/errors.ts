@@ -40,6 +40,7 @@ export const errors: Record<ErrorCode, string> = {
   payment_processing: 'Your earlier payment is still being processed. Wait a moment before trying again.',
   last_item_removal: 'This is the only item left. Reject or cancel the order instead.',
   refund_exceeds_balance: 'That is more than can still be refunded on this order.',
+  refund_taken_over: 'Someone else has taken this refund over. Talk to them.',
   refund_not_taken_over: 'This refund is back on automatic attempts. Take it over first.',
   refund_in_flight: 'The payment service may still complete this refund. Wait for its answer.',
   provider_unavailable: 'The payment service is not answering. Try again in a moment.',

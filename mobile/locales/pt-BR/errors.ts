@@ -41,6 +41,7 @@ export const errors: typeof en = {
     'Seu pagamento anterior ainda está em processamento. Aguarde um pouco para tentar de novo.',
   last_item_removal: 'Este é o único item que resta. Recuse ou cancele o pedido.',
   refund_exceeds_balance: 'Esse valor é maior do que ainda pode ser reembolsado neste pedido.',
+  refund_taken_over: 'Outra pessoa assumiu este reembolso. Fale com ela.',
   refund_not_taken_over: 'Este reembolso voltou às tentativas automáticas. Assuma o reembolso primeiro.',
   refund_in_flight: 'O serviço de pagamento ainda pode concluir este reembolso. Aguarde a resposta.',
   provider_unavailable: 'O serviço de pagamento não está respondendo. Tente de novo em instantes.',

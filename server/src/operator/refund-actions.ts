@@ -39,8 +39,14 @@ export async function startManualRefund({ tx, operatorId, id, body }: ActionRequ
   return describeResult(await takeOverRefund(tx, id, operatorId), 'take_over_refund', body.reason);
 }
 
-export async function cancelManualRefund({ context, tx, id, body }: ActionRequest): Promise<ActionResult> {
-  return describeResult(await handBackRefund(context, tx, id), 'hand_back_refund', body.reason);
+export async function cancelManualRefund({
+  context,
+  tx,
+  operatorId,
+  id,
+  body,
+}: ActionRequest): Promise<ActionResult> {
+  return describeResult(await handBackRefund(context, tx, id, operatorId), 'hand_back_refund', body.reason);
 }
 
 export async function recordManualRefund({

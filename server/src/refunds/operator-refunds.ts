@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { getUser } from '../accounts/find-user';
 import type { AppContext } from '../context';
 import type { Transaction } from '../database/connection';
 import { ApiError } from '../http/errors';
@@ -77,9 +78,13 @@ export async function retryRefund(
 ): Promise<OperatorRefundResult> {
   const { refund } = await lockRefund(tx, refundId);
   if (refund.status !== 'pending') return { refund, isRepeated: true };
-  if (refund.takenOverBy) throw new ApiError('already_resolved', 'An operator has taken the refund over');
+  if (refund.takenOverBy) throw createTakenOverError();
   await tx.update(refunds).set({ dueAt: context.clock.now() }).where(eq(refunds.id, refundId));
   return { refund, isRepeated: false };
+}
+
+function createTakenOverError(): ApiError {
+  return new ApiError('refund_taken_over', 'An operator has taken the refund over');
 }
 
 function requireIdleRefund({ refund, attempt }: LockedRefund): void {
@@ -99,24 +104,29 @@ export async function takeOverRefund(
   const { refund } = locked;
   requireIdleRefund(locked);
   if (refund.takenOverBy === operatorId) return { refund, isRepeated: true };
-  if (refund.takenOverBy)
-    throw new ApiError('already_resolved', 'Another operator has taken the refund over');
+  if (refund.takenOverBy) throw createTakenOverError();
   if ((await readExcessCents(tx, refund)) > 0)
     throw new ApiError('already_resolved', 'A reversal has returned some of this money');
   await tx.update(refunds).set({ takenOverBy: operatorId, dueAt: null }).where(eq(refunds.id, refundId));
   return { refund, isRepeated: false };
 }
 
-/** Resumes the retries of a refund that was taken over and not paid. */
+/**
+ * Resumes the retries of a refund that was taken over and not paid. Only its holder knows that,
+ * so another operator may do it only after the holder has lost the role.
+ */
 export async function handBackRefund(
   context: AppContext,
   tx: Transaction,
   refundId: string,
+  operatorId: string,
 ): Promise<OperatorRefundResult> {
   const { refund } = await lockRefund(tx, refundId);
   if (!refund.takenOverBy) return { refund, isRepeated: true };
   if (refund.status !== 'pending')
     throw new ApiError('already_resolved', `The refund is already ${refund.status}`);
+  if (refund.takenOverBy !== operatorId && (await getUser(tx, refund.takenOverBy)).isOperator)
+    throw createTakenOverError();
   await tx
     .update(refunds)
     .set({ takenOverBy: null, dueAt: context.clock.now() })
