@@ -241,7 +241,7 @@ CREATE TABLE "outgoing_messages" (
 	"send_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "outgoing_messages_channel" CHECK ("outgoing_messages"."channel" in ('sms', 'mail')),
-	CONSTRAINT "outgoing_messages_purpose" CHECK ("outgoing_messages"."purpose" in ('backstop', 'notice'))
+	CONSTRAINT "outgoing_messages_purpose" CHECK ("outgoing_messages"."purpose" in ('backstop', 'notice', 'reminder'))
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (

@@ -6,7 +6,7 @@ import { generateEmail, generatePhone } from '../support/factories';
 import { setPayoutKey } from '../support/operator-factories';
 import { startSuiteServer } from '../support/suite-server';
 
-// Five codes, four backstops and one notice.
+// Five codes and four backstops.
 const server = await startSuiteServer({ dailySmsLimit: 10 });
 
 beforeEach(() => server.advanceClock(DAY_MS));
@@ -46,6 +46,13 @@ test('codes resume after 24 hours', async () => {
   await requestCodes(6);
   await server.advanceClock(DAY_MS);
   expect(await requestCodes(1)).toEqual([204]);
+});
+
+test('one IP address is refused after 300 requests for a code in a day', async () => {
+  const phone = generatePhone();
+  for (let index = 0; index < 300; index += 1)
+    await server.api.request('POST', '/auth/phone/request', { phone });
+  expect(await requestCodes(1)).toEqual([429]);
 });
 
 test('a flood of codes and notices does not silence the backstop', async () => {

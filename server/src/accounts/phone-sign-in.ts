@@ -4,8 +4,10 @@ import type { Language } from '@freguesia/core/languages';
 import type { AppContext } from '../context';
 import { runTransaction, type Transaction } from '../database/connection';
 import { ApiError } from '../http/errors';
+import { enforceRateLimit } from '../http/rate-limit';
 import { checkCode, consumeCode, createInvalidCodeError, enforceCodeLimits, sendCode } from './codes';
 import { findUser, hasVerifiedPhone, lockUser } from './find-user';
+import { CODES_PER_ADDRESS } from './rate-limits';
 import { startSession } from './start-session';
 import { type UserRow, users } from './tables';
 
@@ -14,7 +16,9 @@ const DEFAULT_NAMES: Record<Language, string> = { 'pt-BR': 'Cliente', en: 'Custo
 export async function requestSignInCode(
   context: AppContext,
   { phone, language }: PhoneCodeRequest,
+  ipAddress: string,
 ): Promise<void> {
+  await enforceRateLimit(context, CODES_PER_ADDRESS, ipAddress);
   await enforceCodeLimits(context, 'sign_in', phone);
   const user = await findUser(context.db, hasVerifiedPhone(phone));
   await sendCode(context, {

@@ -20,5 +20,7 @@ export const CODES_PER_RECIPIENT: RateLimit[] = [
   { name: 'code-burst', maxCount: 5, windowMs: 15 * MINUTE_MS },
   { name: 'code-daily', maxCount: 20, windowMs: DAY_MS },
 ];
+/** Stops one caller from exhausting the daily SMS quota. */
+export const CODES_PER_ADDRESS: RateLimit = { name: 'code-address', maxCount: 300, windowMs: DAY_MS };
 /** Stops one account from sending codes to many numbers. */
 export const VERIFICATIONS_PER_USER: RateLimit = { name: 'verification', maxCount: 20, windowMs: DAY_MS };

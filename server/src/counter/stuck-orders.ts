@@ -58,7 +58,7 @@ function remindMembers(context: AppContext, orderId: string): Promise<void> {
       if (role !== 'owner') continue;
       const { title, body } = texts[user.language];
       await enqueueMessage(context, tx, user, {
-        purpose: 'notice',
+        purpose: 'reminder',
         subject: title,
         text: `Freguesia: ${body}`,
       });

@@ -4,7 +4,7 @@ import { ApiError } from '../http/errors';
 import { enforceRateLimit } from '../http/rate-limit';
 
 /** Each purpose has its own share of `dailySmsLimit`, so that a flood of codes cannot silence the backstop. */
-const PERCENT_BY_PURPOSE = { code: 50, backstop: 40, notice: 10 };
+const PERCENT_BY_PURPOSE = { code: 50, backstop: 40, notice: 5, reminder: 5 };
 
 /** Counts one SMS against the day's quota for `purpose`. Returns false if the quota is exhausted. */
 export async function consumeSmsQuota(

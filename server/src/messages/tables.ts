@@ -3,7 +3,7 @@ import { users } from '../accounts/tables';
 import { instant, isOneOf } from '../database/columns';
 
 const CHANNELS = ['sms', 'mail'] as const;
-const PURPOSES = ['backstop', 'notice'] as const;
+const PURPOSES = ['backstop', 'notice', 'reminder'] as const;
 
 /** The queue of SMS and mail. A row is deleted once it is sent. */
 export const outgoingMessages = pgTable(
