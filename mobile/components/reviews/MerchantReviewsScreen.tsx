@@ -72,8 +72,6 @@ export function MerchantReviewsScreen(): ReactNode {
   return (
     <Screen scroll={false} width="wide">
       <PagedList
-        // FlashList keeps a grid's row heights when the column count changes.
-        key={columnCount}
         query={query}
         renderItem={renderItem}
         keyExtractor={(review) => review.id}

@@ -60,6 +60,8 @@ export function PagedList<Item>({
   );
   return (
     <FlashList
+      // FlashList keeps a grid's row heights when the column count changes.
+      key={columnCount}
       ref={ref}
       data={query.items}
       renderItem={renderCell}
