@@ -136,6 +136,12 @@ test('the alarm rings after its script failed to download once', async ({ server
   await expect.poll(() => isAlarmRinging(page)).toBe(true);
 });
 
+test("a merchant is told when the alarm's script fails to download", async ({ server, openApp }) => {
+  const { owner } = await createCounter(server);
+  const page = await openApp(owner, '/merchant/orders', { blockedUrl: '**/OrderAlarm-*.js' });
+  await expect(page.getByText('The order alarm did not load.')).toBeVisible();
+});
+
 test('a customer loads nothing of the alarm', async ({ server, openApp }) => {
   const page = await openApp(await createUser(server), '/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();

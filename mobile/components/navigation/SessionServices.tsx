@@ -5,6 +5,8 @@ import { useRoleRestoration } from '@/hooks/useRoleRestoration';
 import { usePaymentResumption, usePaymentWatcher } from '@/hooks/useUnpaidOrder';
 import { useMembershipSync } from '@/hooks/useMembershipSync';
 import { useOptionalUser, useUserSync } from '@/hooks/useUser';
+import { i18n } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
 
 const DOWNLOAD_RETRY_DELAY_MS = 3 * SECOND_MS;
 
@@ -13,6 +15,7 @@ async function loadOrderAlarm(): Promise<{ default: ComponentType }> {
   try {
     return await import('@/components/alarm/OrderAlarm');
   } catch {
+    showToast(i18n.t('counter.alarm.notLoaded'), 'danger');
     await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_RETRY_DELAY_MS));
     return loadOrderAlarm();
   }

@@ -6,7 +6,7 @@ export interface PushEvent {
   message: PushMessage;
 }
 
-/** `allowed` includes a permission that has not been asked for yet. */
+/** A permission not asked for yet is `allowed`, except on Android 13 and later, which reports it as blocked. */
 export type PushPermission = 'allowed' | 'blocked' | 'unsupported';
 
 export interface PushGateway {

@@ -99,6 +99,7 @@ export const counter = {
     notFiscal: 'This is not a tax receipt.',
   },
   alarm: {
+    notLoaded: 'The order alarm did not load. Check your connection and reload the page.',
     waiting_one: '{{count}} order waiting',
     waiting_other: '{{count}} orders waiting',
     timeLeft: '{{time}} left to answer',

@@ -103,6 +103,7 @@ export const counter: typeof en = {
     notFiscal: 'Não é documento fiscal.',
   },
   alarm: {
+    notLoaded: 'O alarme de pedidos não carregou. Confira a internet e recarregue a página.',
     waiting_one: '{{count}} pedido esperando',
     waiting_other: '{{count}} pedidos esperando',
     timeLeft: 'Responda em até {{time}} min',
